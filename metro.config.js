@@ -1,11 +1,14 @@
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const path = require('node:path');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const {withNativeWind} = require('nativewind/metro');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+function matchDirectory(name) {
+  const escapedPath = path.join(__dirname, name, path.sep).replace(/[^\w/]/g, '\\$&');
+  return new RegExp(`^${escapedPath}`);
+}
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+const config = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {blockList: ['server', '.cache'].map(matchDirectory)},
+});
+
+module.exports = withNativeWind(config, {input: './global.css', inlineRem: 16});
