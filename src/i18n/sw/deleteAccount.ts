@@ -1,0 +1,3 @@
+import type {deleteAccount as english} from '../en/deleteAccount';
+
+export const deleteAccount: typeof english = {};

@@ -1,0 +1,3 @@
+import type {disputes as english} from '../en/disputes';
+
+export const disputes: typeof english = {};

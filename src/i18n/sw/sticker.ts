@@ -1,0 +1,3 @@
+import type {sticker as english} from '../en/sticker';
+
+export const sticker: typeof english = {};

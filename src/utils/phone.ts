@@ -1,0 +1,56 @@
+export type PhoneError =
+  'empty' | 'invalidCharacters' | 'foreign' | 'notMobile' | 'tooShort' | 'tooLong';
+export type PhoneResult = {isValid: true; phone: string} | {isValid: false; error: PhoneError};
+
+const COUNTRY_CODE = '255';
+const NATIONAL_LENGTH = 9;
+// Includes the Unicode dashes and the format characters that chat apps add to a copied number.
+const SEPARATORS = /[\s().\-\u2010-\u2015\u2212\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+
+/** Strips separators, the country code and the trunk prefix from a complete or partial number. */
+export function getNationalDigits(input: string): string {
+  return input
+    .replace(SEPARATORS, '')
+    .replace(/^(\+|00)?255/, '')
+    .replace(/^0/, '');
+}
+
+function findPhoneError(input: string): PhoneError | undefined {
+  const compactInput = input.replace(SEPARATORS, '');
+  const nationalDigits = getNationalDigits(input);
+  if (compactInput === '') return 'empty';
+  if (!/^\+?\d+$/.test(compactInput)) return 'invalidCharacters';
+  if (/^(\+|00)(?!255)/.test(compactInput)) return 'foreign';
+  if (/^[^67]/.test(nationalDigits)) {
+    return nationalDigits.length > NATIONAL_LENGTH + 1 ? 'foreign' : 'notMobile';
+  }
+  if (nationalDigits.length < NATIONAL_LENGTH) return 'tooShort';
+  if (nationalDigits.length > NATIONAL_LENGTH) return 'tooLong';
+  return undefined;
+}
+
+/** Parses a typed or pasted Tanzanian mobile number into E.164. */
+export function parsePhone(input: string): PhoneResult {
+  const error = findPhoneError(input);
+  return error
+    ? {isValid: false, error}
+    : {isValid: true, phone: `+${COUNTRY_CODE}${getNationalDigits(input)}`};
+}
+
+/** Returns the E.164 form of `input`, or undefined when it is not a valid number. */
+export function normalizePhone(input: string): string | undefined {
+  const result = parsePhone(input);
+  return result.isValid ? result.phone : undefined;
+}
+
+/** Formats `+255712345678` as `0712 345 678`. */
+export function formatPhone(phone: string): string {
+  const digits = getNationalDigits(phone);
+  return `0${digits.slice(0, 3)} ${digits.slice(3, 6)} ${digits.slice(6)}`;
+}
+
+/** Formats `+255712345678` as `0712 ••• 678`. */
+export function maskPhone(phone: string): string {
+  const digits = getNationalDigits(phone);
+  return `0${digits.slice(0, 3)} ••• ${digits.slice(6)}`;
+}
