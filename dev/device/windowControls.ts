@@ -1,0 +1,7 @@
+import type {DeviceControls} from './createSimulator';
+
+declare global {
+  interface Window {
+    deviceControls: DeviceControls;
+  }
+}
