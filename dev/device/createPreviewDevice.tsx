@@ -6,6 +6,7 @@ import {getProductPicture} from './pictures';
 import {PreviewCameraView} from './PreviewCameraView';
 import {PreviewDatePicker} from './PreviewDatePicker';
 import {PreviewQrScanner} from './PreviewQrScanner';
+import {showNotice} from './showNotice';
 import './windowControls';
 
 const REFRESH_TOKEN_KEY = 'keychain:refreshToken';
@@ -55,8 +56,7 @@ export async function createPreviewDevice(): Promise<Device> {
     shareSheet: {
       async shareText(text) {
         controls.log.sharedTexts.push(text);
-        // A browser has no share sheet; the prompt offers the text for copying.
-        window.prompt('Share', text);
+        showNotice(`Shared: ${text}`);
       },
       async shareFile(file) {
         controls.log.sharedFiles.push(file);
@@ -77,7 +77,7 @@ export async function createPreviewDevice(): Promise<Device> {
     async openUrl(url) {
       controls.log.openedUrls.push(url);
       if (url.startsWith('tel:')) {
-        window.prompt('Call', url);
+        showNotice(`Opened: ${url}`);
       } else {
         window.open(url, '_blank', 'noopener');
       }
