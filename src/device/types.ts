@@ -39,7 +39,7 @@ export interface DatePickerProps {
 export interface Photos {
   /** Resolves to temporary URIs, or to an empty array when the seller cancels. */
   pickFromGallery(selectionLimit: number): Promise<string[]>;
-  /** Resolves to the URI of a temporary upright JPEG within the limits of `photoSize.ts`. */
+  /** Resolves to the URI of a temporary JPEG within the limits of `photoSize.ts`. */
   resize(uri: string): Promise<string>;
 }
 
@@ -148,7 +148,7 @@ export interface Notifications {
 
 export type HapticKind = 'success' | 'error' | 'selection';
 
-/** The capabilities that only a phone has. */
+/** The capabilities that only a phone has. Temporary files last until the next launch. */
 export interface Device {
   CameraView: ComponentType<CameraViewProps>;
   QrScanner: ComponentType<QrScannerProps>;

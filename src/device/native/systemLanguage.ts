@@ -1,0 +1,3 @@
+export function getSystemLanguage(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().locale.replace(/-.*/, '');
+}
