@@ -1,0 +1,34 @@
+import {randomInt} from 'node:crypto';
+import type {Plan} from '../src/db/schema/sellers.ts';
+import type {Dependencies} from '../src/dependencies.ts';
+import type {Language} from '../src/lib/language.ts';
+import {addSeconds, DAY_SECONDS} from '../src/lib/time.ts';
+import {findOrCreateSeller} from '../src/modules/sellers/findOrCreateSeller.ts';
+import {updateProfile} from '../src/modules/sellers/profile.ts';
+import {updateSeller} from '../src/modules/sellers/sellerQueries.ts';
+
+export interface SellerOptions {
+  plan?: Plan;
+  phone?: string;
+  handle?: string;
+  displayName?: string;
+  smsLanguage?: Language;
+}
+
+/** Creates a seller with a complete profile and, on a paid plan, 30 days left. */
+export async function createSeller(dependencies: Dependencies, options: SellerOptions = {}) {
+  const randomDigits = String(randomInt(10_000_000)).padStart(7, '0');
+  const {
+    plan = 'free',
+    phone = `+25562${randomDigits}`,
+    handle = `neema-${randomDigits}`,
+    displayName = 'Neema Fashion',
+    smsLanguage = 'en',
+  } = options;
+  const {id} = await findOrCreateSeller(dependencies, phone);
+  await updateProfile(dependencies, id, {displayName, handle, city: 'Dar es Salaam', smsLanguage});
+  const planExpiresAt =
+    plan === 'free' ? null : addSeconds(dependencies.clock.now(), 30 * DAY_SECONDS);
+  await updateSeller(dependencies.database, id, {plan, planExpiresAt});
+  return {id, phone, handle};
+}

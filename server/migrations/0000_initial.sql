@@ -1,0 +1,187 @@
+CREATE TYPE "public"."photo_source" AS ENUM('camera', 'gallery');--> statement-breakpoint
+CREATE TYPE "public"."notification_kind" AS ENUM('cancel_confirmed', 'cancel_denied', 'cancel_expired', 'pin_expired', 'sms_failed', 'quota_warning', 'quota_reached', 'plan_activated', 'plan_expiring', 'plan_expired', 'payment_failed', 'trusted_earned', 'dispute_opened', 'dispute_closed', 'verification_approved', 'verification_rejected');--> statement-breakpoint
+CREATE TYPE "public"."parcel_condition" AS ENUM('intact', 'damaged');--> statement-breakpoint
+CREATE TYPE "public"."dispute_outcome" AS ENUM('delivery_confirmed', 'not_delivered', 'damaged_in_transit', 'settled', 'inconclusive');--> statement-breakpoint
+CREATE TYPE "public"."dispute_party" AS ENUM('seller', 'buyer', 'carrier');--> statement-breakpoint
+CREATE TYPE "public"."event_type" AS ENUM('registered', 'pickup_confirmed', 'collection_confirmed', 'pin_wrong', 'pin_resent', 'sms_failed', 'carrier_change_started', 'carrier_change_abandoned', 'carrier_changed', 'office_changed', 'eta_changed', 'buyer_phone_changed', 'cancel_requested', 'cancel_confirmed', 'cancel_denied', 'cancel_expired', 'no_show', 'dispute_opened', 'dispute_closed');--> statement-breakpoint
+CREATE TYPE "public"."no_show_reason" AS ENUM('buyer_absent', 'carrier_absent', 'parcel_lost');--> statement-breakpoint
+CREATE TYPE "public"."parcel_mode" AS ENUM('carrier', 'self');--> statement-breakpoint
+CREATE TYPE "public"."parcel_status" AS ENUM('registered', 'in_transit', 'delivered', 'cancelled', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."pin_purpose" AS ENUM('pickup', 'collection', 'carrier_change');--> statement-breakpoint
+CREATE TYPE "public"."language" AS ENUM('en', 'sw');--> statement-breakpoint
+CREATE TYPE "public"."plan" AS ENUM('free', 'pro', 'business');--> statement-breakpoint
+CREATE TYPE "public"."verification_state" AS ENUM('none', 'pending', 'verified', 'rejected');--> statement-breakpoint
+CREATE TABLE "code_subjects" (
+	"subject_hash" text PRIMARY KEY NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp (3) with time zone,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "one_time_codes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"subject_hash" text NOT NULL,
+	"code_hash" text,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"previous_token_hash" text,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash"),
+	CONSTRAINT "sessions_previousTokenHash_unique" UNIQUE("previous_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"parcel_id" uuid,
+	"source" "photo_source" NOT NULL,
+	"sha256" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"attached_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "notifications_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"seller_id" uuid NOT NULL,
+	"kind" "notification_kind" NOT NULL,
+	"data" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"target_parcel_id" uuid,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "queued_sms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seller_id" uuid,
+	"phone" text NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"scheduled_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"parcel_id" uuid NOT NULL,
+	"type" "event_type" NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"actor_phone_masked" text,
+	"photo_keys" uuid[] DEFAULT '{}' NOT NULL,
+	"data" jsonb DEFAULT '{}'::jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "parcels" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "parcels_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"code" text NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"description" text NOT NULL,
+	"photo_keys" uuid[] NOT NULL,
+	"buyer_phone" text NOT NULL,
+	"buyer_name" text,
+	"previous_buyer_phone" text,
+	"declared_value_tzs" integer NOT NULL,
+	"destination_city" text NOT NULL,
+	"mode" "parcel_mode" NOT NULL,
+	"carrier_phone" text,
+	"pending_carrier_phone" text,
+	"office" text,
+	"waybill_number" text,
+	"picked_up_at" timestamp (3) with time zone,
+	"eta_date" date,
+	"status" "parcel_status" DEFAULT 'registered' NOT NULL,
+	"condition" "parcel_condition",
+	"no_show_reason" "no_show_reason",
+	"change_count" integer DEFAULT 0 NOT NULL,
+	"has_sms_failure" boolean DEFAULT false NOT NULL,
+	"cancel_request_expires_at" timestamp (3) with time zone,
+	"last_event_type" "event_type" NOT NULL,
+	"last_event_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"anonymized_at" timestamp (3) with time zone,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "parcels_code_unique" UNIQUE("code"),
+	CONSTRAINT "parcels_change_count" CHECK ("parcels"."change_count" between 0 and 3),
+	CONSTRAINT "parcels_declared_value" CHECK ("parcels"."declared_value_tzs" between 1 and 50000000),
+	CONSTRAINT "parcels_condition" CHECK (("parcels"."status" = 'delivered') = ("parcels"."condition" is not null)),
+	CONSTRAINT "parcels_no_show_reason" CHECK (("parcels"."status" = 'failed') = ("parcels"."no_show_reason" is not null)),
+	CONSTRAINT "parcels_self_carry" CHECK ("parcels"."mode" = 'carrier' or "parcels"."status" <> 'in_transit'),
+	CONSTRAINT "parcels_distinct_phones" CHECK ("parcels"."carrier_phone" <> "parcels"."buyer_phone")
+);
+--> statement-breakpoint
+CREATE TABLE "contacts" (
+	"seller_id" uuid NOT NULL,
+	"phone" text NOT NULL,
+	"label" text,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "contacts_seller_id_phone_pk" PRIMARY KEY("seller_id","phone")
+);
+--> statement-breakpoint
+CREATE TABLE "deleted_phones" (
+	"phone_hash" text PRIMARY KEY NOT NULL,
+	"lifetime_parcels" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "handle_reservations" (
+	"handle_hash" text PRIMARY KEY NOT NULL,
+	"seller_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sellers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"phone" text,
+	"display_name" text,
+	"handle" text,
+	"city" text,
+	"sms_language" "language" DEFAULT 'sw' NOT NULL,
+	"plan" "plan" DEFAULT 'free' NOT NULL,
+	"plan_expires_at" timestamp (3) with time zone,
+	"lifetime_parcels" integer DEFAULT 0 NOT NULL,
+	"month_parcels" integer DEFAULT 0 NOT NULL,
+	"month_key" text NOT NULL,
+	"status_counts" jsonb DEFAULT '{"registered":0,"in_transit":0,"delivered":0,"cancelled":0,"failed":0}'::jsonb NOT NULL,
+	"confirmed_deliveries" integer DEFAULT 0 NOT NULL,
+	"damaged_deliveries" integer DEFAULT 0 NOT NULL,
+	"distinct_buyers" integer DEFAULT 0 NOT NULL,
+	"trusted" boolean DEFAULT false NOT NULL,
+	"verification" "verification_state" DEFAULT 'none' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "sellers_phone_unique" UNIQUE("phone"),
+	CONSTRAINT "sellers_handle_unique" UNIQUE("handle"),
+	CONSTRAINT "sellers_handle_format" CHECK ("sellers"."handle" ~ '^[a-z0-9-]{3,30}$'),
+	CONSTRAINT "sellers_damaged_count" CHECK ("sellers"."damaged_deliveries" <= "sellers"."confirmed_deliveries")
+);
+--> statement-breakpoint
+ALTER TABLE "one_time_codes" ADD CONSTRAINT "one_time_codes_subject_hash_code_subjects_subject_hash_fk" FOREIGN KEY ("subject_hash") REFERENCES "public"."code_subjects"("subject_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_target_parcel_id_parcels_id_fk" FOREIGN KEY ("target_parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "queued_sms" ADD CONSTRAINT "queued_sms_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parcels" ADD CONSTRAINT "parcels_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contacts" ADD CONSTRAINT "contacts_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handle_reservations" ADD CONSTRAINT "handle_reservations_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "code_subjects_updated_at_index" ON "code_subjects" USING btree ("updated_at");--> statement-breakpoint
+CREATE INDEX "one_time_codes_subject_hash_sent_at_index" ON "one_time_codes" USING btree ("subject_hash","sent_at");--> statement-breakpoint
+CREATE INDEX "sessions_seller_id_index" ON "sessions" USING btree ("seller_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "media_seller_id_attached_at_index" ON "media" USING btree ("seller_id","attached_at");--> statement-breakpoint
+CREATE INDEX "media_parcel_id_index" ON "media" USING btree ("parcel_id");--> statement-breakpoint
+CREATE INDEX "media_created_at_index" ON "media" USING btree ("created_at") WHERE "media"."attached_at" is null;--> statement-breakpoint
+CREATE INDEX "notifications_seller_id_id_index" ON "notifications" USING btree ("seller_id","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("seller_id") WHERE not "notifications"."read";--> statement-breakpoint
+CREATE INDEX "notifications_target_parcel_id_index" ON "notifications" USING btree ("target_parcel_id");--> statement-breakpoint
+CREATE INDEX "events_parcel_id_id_index" ON "events" USING btree ("parcel_id","id");--> statement-breakpoint
+CREATE INDEX "parcels_seller_id_sequence_index" ON "parcels" USING btree ("seller_id","sequence");--> statement-breakpoint
+CREATE INDEX "parcels_seller_id_status_sequence_index" ON "parcels" USING btree ("seller_id","status","sequence");--> statement-breakpoint
+CREATE INDEX "parcels_buyer_phone_seller_id_index" ON "parcels" USING btree ("buyer_phone","seller_id");--> statement-breakpoint
+CREATE INDEX "contacts_seller_id_last_used_at_index" ON "contacts" USING btree ("seller_id","last_used_at");--> statement-breakpoint
+CREATE INDEX "sellers_plan_expires_at_index" ON "sellers" USING btree ("plan_expires_at") WHERE "sellers"."plan" <> 'free';

@@ -1,0 +1,15 @@
+import type {Dependencies} from '../dependencies.ts';
+import {deleteStaleCodes} from '../modules/auth/oneTimeCodes.ts';
+import {deleteExpiredSessions} from '../modules/auth/sessions.ts';
+import {requeueStalledSms} from '../modules/sms/smsQueue.ts';
+
+/** Each runs every minute, and must be safe to repeat and to run in two processes at once. */
+export const periodicOperations: ((dependencies: Dependencies) => Promise<void>)[] = [
+  requeueStalledSms,
+  deleteStaleCodes,
+  deleteExpiredSessions,
+];
+
+export async function runPeriodicOperations(dependencies: Dependencies): Promise<void> {
+  for (const operation of periodicOperations) await operation(dependencies);
+}

@@ -1,0 +1,67 @@
+import {expect, test} from 'vitest';
+import {createTestServer} from '../../../test/support/testServer.ts';
+import {DAY_SECONDS} from '../../lib/time.ts';
+
+const server = await createTestServer();
+
+test('a typed profile is stored in its clean form, with its public URL', async () => {
+  const seller = await server.createSeller();
+
+  const {body} = await seller.patch('/me', {
+    displayName: ' Duka  la Asha ',
+    handle: '@Duka-Asha ',
+    city: 'chuga',
+  });
+
+  expect(body).toMatchObject({
+    displayName: 'Duka la Asha',
+    handle: 'duka-asha',
+    city: 'Arusha',
+    publicUrl: 'https://kabidhi.example/s/duka-asha',
+  });
+});
+
+test.each([
+  ['ab', 'handle_invalid'],
+  ['duka la asha', 'handle_invalid'],
+  ['a'.repeat(31), 'handle_invalid'],
+  ['m-pesa-tz', 'handle_reserved'],
+  ['kabidhi1', 'handle_reserved'],
+  ['tra-ofisi', 'handle_reserved'],
+])('the handle %s is refused with %s', async (handle, code) => {
+  const seller = await server.createSeller();
+
+  expect((await seller.patch('/me', {handle})).body).toMatchObject({code, field: 'handle'});
+});
+
+test('a handle that only contains a short reserved word is accepted', async () => {
+  const seller = await server.createSeller();
+
+  expect((await seller.patch('/me', {handle: 'asha-traders'})).status).toBe(200);
+});
+
+test("another seller's former handle stays taken", async () => {
+  const formerOwner = await server.createSeller({handle: 'duka-asha'});
+  await formerOwner.patch('/me', {handle: 'asha-store'});
+  const seller = await server.createSeller();
+
+  expect((await seller.patch('/me', {handle: 'duka-asha'})).body.code).toBe('handle_taken');
+});
+
+test('a seller can return to their own former handle', async () => {
+  const seller = await server.createSeller({handle: 'duka-asha'});
+  await seller.patch('/me', {handle: 'asha-store'});
+
+  expect((await seller.patch('/me', {handle: 'duka-asha'})).body.handle).toBe('duka-asha');
+});
+
+test('an expired plan shows as free', async () => {
+  const seller = await server.createSeller({plan: 'pro'});
+  server.clock.advance(30 * DAY_SECONDS);
+
+  expect((await seller.get('/me')).body).toMatchObject({
+    plan: 'free',
+    planExpiresAt: null,
+    quota: {limit: 3},
+  });
+});

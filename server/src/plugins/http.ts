@@ -1,0 +1,32 @@
+import fastifyCompress from '@fastify/compress';
+import fastifyHelmet from '@fastify/helmet';
+import fastifyRateLimit from '@fastify/rate-limit';
+import type {FastifyInstance} from 'fastify';
+import {ApiError} from '../errors.ts';
+
+/** Security headers, compression, per-IP limits (opted into by route) and the access log. */
+export async function registerHttpPlugins(app: FastifyInstance): Promise<void> {
+  await app.register(fastifyHelmet);
+  await app.register(fastifyCompress, {encodings: ['gzip'], globalDecompression: false});
+  await app.register(fastifyRateLimit, {
+    global: false,
+    errorResponseBuilder: (_request, {ttl}) =>
+      new ApiError('rate_limited', {retryAfterSeconds: Math.ceil(ttl / 1000)}),
+  });
+
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store').header('x-request-id', request.id);
+    done();
+  });
+
+  // Logs the route pattern, because a URL can hold a signature, a parcel code or a phone number.
+  app.addHook('onResponse', (request, reply, done) => {
+    request.log.info({
+      method: request.method,
+      route: request.routeOptions.url,
+      statusCode: reply.statusCode,
+      durationMs: Math.round(reply.elapsedTime),
+    });
+    done();
+  });
+}

@@ -1,0 +1,14 @@
+import type {RoutePlugin} from './dependencies.ts';
+import {authRoutes} from './modules/auth/authRoutes.ts';
+import {cityRoutes} from './modules/cities/cityRoutes.ts';
+import {contactRoutes} from './modules/contacts/contactRoutes.ts';
+import {parcelRoutes} from './modules/parcels/parcelRoutes.ts';
+import {sellerRoutes} from './modules/sellers/sellerRoutes.ts';
+
+export const routePlugins: RoutePlugin[] = [
+  authRoutes,
+  sellerRoutes,
+  cityRoutes,
+  contactRoutes,
+  parcelRoutes,
+];
