@@ -20,6 +20,7 @@ export function PreviewQrScanner({onScan, style}: QrScannerProps) {
 const styles = StyleSheet.create({
   viewfinder: {alignItems: 'center', justifyContent: 'center'},
   input: {
+    position: 'relative',
     width: 190,
     padding: 8,
     borderRadius: 8,

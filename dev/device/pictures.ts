@@ -1,21 +1,25 @@
-/** Draws `subject` on a table in front of a wall, and returns the picture's data URI. */
-function drawScene(wallColor: string, tableColor: string, subject: string): string {
+/** Returns the data URI of a lit picture of the SVG elements in `content`. */
+function drawPicture(wallColor: string, content: string): string {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="960" height="1280" viewBox="0 0 300 400">
     <radialGradient id="light" cx=".4" cy=".35" r=".8">
       <stop stop-color="#fff" stop-opacity=".22"/><stop offset="1" stop-opacity=".22"/>
     </radialGradient>
-    <filter id="blur"><feGaussianBlur stdDeviation="4"/></filter>
     <rect width="300" height="400" fill="${wallColor}"/>
-    <rect y="215" width="300" height="185" fill="${tableColor}"/>
-    <path d="M0 215h300M0 250h300M0 296h300M0 354h300" stroke="#000" stroke-opacity=".08"/>
-    <ellipse cx="154" cy="262" rx="82" ry="16" opacity=".3" filter="url(#blur)"/>
-    ${subject}
+    ${content}
     <rect width="300" height="400" fill="url(#light)"/>
   </svg>`;
   return `data:image/svg+xml;base64,${btoa(svg)}`;
 }
 
-const PARCEL = drawScene(
+function drawProduct(wallColor: string, tableColor: string, product: string): string {
+  const table = `<filter id="blur"><feGaussianBlur stdDeviation="4"/></filter>
+    <rect y="215" width="300" height="185" fill="${tableColor}"/>
+    <path d="M0 215h300M0 250h300M0 296h300M0 354h300" stroke="#000" stroke-opacity=".08"/>
+    <ellipse cx="154" cy="262" rx="82" ry="16" opacity=".3" filter="url(#blur)"/>`;
+  return drawPicture(wallColor, table + product);
+}
+
+const PARCEL = drawProduct(
   '#cfe3e0',
   '#8d6b4f',
   `<path d="M150 128l74 30-74 34-74-34z" fill="#e8bf87"/>
@@ -26,7 +30,7 @@ const PARCEL = drawScene(
    <path d="M93 202l32 15M93 210l22 11M93 218l28 14" stroke="#334155" stroke-width="2.5"/>`,
 );
 
-const SHOE = drawScene(
+const SHOE = drawProduct(
   '#dbeafe',
   '#c9b79c',
   `<path d="M76 244c-4-30-2-54 6-72 12 12 28 12 38-10l14-2c14 30 40 46 74 54 16 4 22 16 20 30z" fill="#2563eb"/>
@@ -36,7 +40,7 @@ const SHOE = drawScene(
    <path d="M80 259h144" stroke="#f97316" stroke-width="5" stroke-linecap="round"/>`,
 );
 
-const HANDBAG = drawScene(
+const HANDBAG = drawProduct(
   '#fde9c8',
   '#5f7d75',
   `<path d="M118 180c0-66 64-66 64 0" fill="none" stroke="#6b2f12" stroke-width="7"/>
@@ -46,7 +50,7 @@ const HANDBAG = drawScene(
    <rect x="140" y="212" width="20" height="18" rx="4" fill="#fbbf24"/>`,
 );
 
-const FABRICS = drawScene(
+const FABRICS = drawProduct(
   '#fbe2ea',
   '#a58466',
   `<rect x="76" y="232" width="148" height="34" rx="15" fill="#0f766e"/>
@@ -60,8 +64,7 @@ const FABRICS = drawScene(
    </g>`,
 );
 
-export const PORTRAIT = drawScene(
-  '#d9e2f3',
+export const PORTRAIT = drawPicture(
   '#d9e2f3',
   `<path d="M30 400c0-100 44-140 120-140s120 40 120 140z" fill="#0f766e"/>
    <path d="M130 220h40v44q-20 24-40 0z" fill="#6b4026"/>
