@@ -2,6 +2,7 @@ import type {RoutePlugin} from './dependencies.ts';
 import {authRoutes} from './modules/auth/authRoutes.ts';
 import {cityRoutes} from './modules/cities/cityRoutes.ts';
 import {contactRoutes} from './modules/contacts/contactRoutes.ts';
+import {mediaRoutes} from './modules/media/mediaRoutes.ts';
 import {parcelRoutes} from './modules/parcels/parcelRoutes.ts';
 import {sellerRoutes} from './modules/sellers/sellerRoutes.ts';
 
@@ -10,5 +11,6 @@ export const routePlugins: RoutePlugin[] = [
   sellerRoutes,
   cityRoutes,
   contactRoutes,
+  mediaRoutes,
   parcelRoutes,
 ];

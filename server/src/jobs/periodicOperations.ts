@@ -1,6 +1,7 @@
 import type {Dependencies} from '../dependencies.ts';
 import {deleteStaleCodes} from '../modules/auth/oneTimeCodes.ts';
 import {deleteExpiredSessions} from '../modules/auth/sessions.ts';
+import {deleteQueuedMediaFiles, deleteUnattachedUploads} from '../modules/media/deleteMedia.ts';
 import {requeueStalledSms} from '../modules/sms/smsQueue.ts';
 
 /** Each runs every minute, and must be safe to repeat and to run in two processes at once. */
@@ -8,6 +9,9 @@ export const periodicOperations: ((dependencies: Dependencies) => Promise<void>)
   requeueStalledSms,
   deleteStaleCodes,
   deleteExpiredSessions,
+  deleteUnattachedUploads,
+  // After every operation that deletes media rows, so that one run also deletes their files.
+  deleteQueuedMediaFiles,
 ];
 
 export async function runPeriodicOperations(dependencies: Dependencies): Promise<void> {

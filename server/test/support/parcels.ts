@@ -1,24 +1,15 @@
 import {randomUUID} from 'node:crypto';
 import {expect} from 'vitest';
-import {media} from '../../src/db/schema/media.ts';
+import {storePhoto} from '../../src/modules/media/storePhoto.ts';
+import {createImage} from './uploads.ts';
 
 export const BUYER_PHONE = '+255754111218';
 export const CARRIER_PHONE = '+255713333560';
 
 /** Returns the key of an unattached photo. */
 export async function createPhoto(seller) {
-  const {database, clock} = seller.dependencies;
-  const key = randomUUID();
-  await database
-    .insert(media)
-    .values({
-      key,
-      sellerId: seller.id,
-      source: 'camera',
-      sha256: '0'.repeat(64),
-      createdAt: clock.now(),
-    });
-  return key;
+  const image = await createImage().jpeg().toBuffer();
+  return storePhoto(seller.dependencies, {sellerId: seller.id, image, source: 'camera'});
 }
 
 export async function buildNewParcel(seller, overrides = {}) {
