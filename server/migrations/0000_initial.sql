@@ -45,6 +45,10 @@ CREATE TABLE "media" (
 	"attached_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "media_deletions" (
+	"key" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "notifications_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"seller_id" uuid NOT NULL,
