@@ -8,6 +8,7 @@ import {PlanSchema} from '../src/modules/sellers/sellerSchemas.ts';
 import {signAccessToken} from '../src/plugins/authentication.ts';
 import {createSeller} from './createSeller.ts';
 import type {DevDependencies} from './devDependencies.ts';
+import {registerSampleParcel} from './seed/sampleParcels.ts';
 
 const config = {skipSellerAuth: true};
 
@@ -57,6 +58,9 @@ export const devRoutes: FastifyPluginAsyncTypebox<DevDependencies> = async (app,
 
   app.post('/dev/sellers', {config, schema: {body: SellerBody}}, async ({body}) => {
     const seller = await createSeller(dependencies, body);
+    for (let index = 0; index < (body.parcelCount ?? 0); index++) {
+      await registerSampleParcel(dependencies, seller.id, index);
+    }
     return {
       ...seller,
       accessToken: signAccessToken(app, seller.id),
