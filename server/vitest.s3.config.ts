@@ -1,3 +1,3 @@
 import {defineConfig} from 'vitest/config';
 
-export default defineConfig({test: {include: ['src/**/*.s3-test.ts']}});
+export default defineConfig({test: {include: ['test/*.s3-test.ts']}});

@@ -1,7 +1,7 @@
 import {AwsClient} from 'aws4fetch';
 import {beforeAll, describe, expect, it} from 'vitest';
-import {describeMediaStorageContract} from '../../test/mediaStorageContract.ts';
-import {createS3MediaStorage} from './s3MediaStorage.ts';
+import {describeMediaStorageContract} from './mediaStorageContract.ts';
+import {createS3MediaStorage} from '../src/gateways/s3MediaStorage.ts';
 
 // These values match the SeaweedFS server that .ci/with-seaweedfs starts.
 const options = {
