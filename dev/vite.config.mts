@@ -1,7 +1,6 @@
 import {fileURLToPath} from 'node:url';
 import tailwindcss from 'tailwindcss';
 import {defineConfig} from 'vite';
-import {textScalePlugin} from './textScalePlugin';
 
 const projectDirectory = fileURLToPath(new URL('..', import.meta.url));
 
@@ -19,7 +18,7 @@ export default defineConfig(({mode}) => ({
   resolve: {alias: {'react-native': 'react-native-web'}, extensions},
   oxc: {jsx: {runtime: 'automatic', importSource: 'nativewind'}},
   css: {
-    postcss: {plugins: [tailwindcss(`${projectDirectory}tailwind.config.js`), textScalePlugin]},
+    postcss: {plugins: [tailwindcss(`${projectDirectory}tailwind.config.js`)]},
   },
   optimizeDeps: {rolldownOptions: {moduleTypes, resolve: {extensions}}},
   build: {rolldownOptions: {moduleTypes}, chunkSizeWarningLimit: 4000, reportCompressedSize: false},

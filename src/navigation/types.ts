@@ -19,8 +19,8 @@ export type RootStackParamList = {
   Sticker: {parcelId: string; isNew?: boolean};
   ParcelDetail: {parcelId: string};
   Handover: {parcelId: string; purpose: 'pickup' | 'collection' | 'carrier_change'};
-  Receipt: {parcelId: string; eventId: string};
-  Scan: {expectedParcelId?: string} | undefined;
+  Receipt: {parcelId: string; eventId: number};
+  Scan: {expectedCode?: string} | undefined;
   Payment: undefined;
   Export: undefined;
   ApiKeys: undefined;

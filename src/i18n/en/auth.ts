@@ -1,1 +1,22 @@
-export const auth = {};
+export const auth = {
+  title: 'Proof of every handover',
+  subtitle: 'Your carrier and your buyer need no app. Any phone that gets SMS will do.',
+  chain: {seller: 'You', carrier: 'Carrier', buyer: 'Buyer', photos: 'Photos', pin: 'PIN by SMS'},
+  phoneLabel: 'Your phone number',
+  phoneHint: 'We will send you a 6-digit code.',
+  sendCode: 'Send code',
+  privacyPrefix: 'By continuing you accept the',
+  privacyLink: 'privacy notice',
+  verify: {
+    header: 'Sign in',
+    title: 'Enter your code',
+    sentTo: 'We sent it by SMS to {{phone}}.',
+    label: '6-digit code',
+    submit: 'Sign in',
+    resendIn: 'Resend in {{wait}}',
+    resend: 'Resend code',
+    resent: 'We sent a new code.',
+    changeNumber: 'Change number',
+    lockedTitle: 'This number is locked',
+  },
+};

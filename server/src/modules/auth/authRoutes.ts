@@ -14,7 +14,10 @@ import {sendSignInCode, verifySignInCode} from './signIn.ts';
 
 const Tokens = defineSchema(
   'Tokens',
-  Type.Object({accessToken: Type.String(), refreshToken: Type.String()}),
+  Type.Object({
+    accessToken: Type.String(),
+    refreshToken: Type.String({description: 'Valid until its successor is first used.'}),
+  }),
 );
 const RefreshTokenBody = defineBody({refreshToken: Type.String({maxLength: 100})});
 

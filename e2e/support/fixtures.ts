@@ -1,0 +1,50 @@
+import path from 'node:path';
+import {test as baseTest, type Page} from '@playwright/test';
+import {createCapture} from './capture';
+import {createDevServer, type DevServer, type SellerOptions, type TestSeller} from './devServer';
+import {createSellerApi, type SellerApi} from './sellerApi';
+import {PREVIEW_URL, servePreview, storeSession} from './servePreview';
+import {startServer} from './startServer';
+
+export {expect} from '@playwright/test';
+export {createPhone} from './sellerApi';
+
+interface TestFixtures {
+  server: DevServer;
+  /** Set with `test.use({sellerOptions: {plan: 'free'}})`. */
+  sellerOptions: SellerOptions;
+  seller: TestSeller;
+  api: SellerApi;
+  /** `page`, signed in as `seller`. Open a screen with `app.goto('/account')`. */
+  app: Page;
+  /** Saves `screenshots/<scenario file name>/<name>.<variant>.png`. */
+  capture: Awaited<ReturnType<typeof createCapture>>;
+}
+
+export const test = baseTest.extend<TestFixtures, {serverUrl: string}>({
+  serverUrl: [
+    async ({}, provide) => {
+      const server = await startServer();
+      await provide(server.url);
+      await server.stop();
+    },
+    {scope: 'worker', timeout: 120_000},
+  ],
+  baseURL: PREVIEW_URL,
+  context: async ({context, serverUrl}, provide) => {
+    await servePreview(context, serverUrl);
+    await provide(context);
+  },
+  server: ({request, serverUrl}, provide) => provide(createDevServer(request, serverUrl)),
+  sellerOptions: [{plan: 'business'}, {option: true}],
+  seller: async ({server, sellerOptions}, provide) =>
+    provide(await server.createSeller(sellerOptions)),
+  api: ({request, serverUrl, seller}, provide) =>
+    provide(createSellerApi(request, serverUrl, seller.accessToken)),
+  app: async ({page, seller}, provide) => {
+    await storeSession(page, seller.refreshToken);
+    await provide(page);
+  },
+  capture: async ({page}, provide, {file}) =>
+    provide(await createCapture(page, path.basename(file, '.ts'))),
+});

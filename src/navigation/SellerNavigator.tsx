@@ -1,0 +1,15 @@
+import {AccountScreen} from '../screens/account/AccountScreen';
+import {EditProfileScreen} from '../screens/profile/EditProfileScreen';
+import {Stack} from './Stack';
+import {TabNavigator} from './TabNavigator';
+
+/** The screens of a signed-in seller who has a profile. */
+export function SellerNavigator() {
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,17 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {TabBar} from './TabBar';
+import type {TabParamList} from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={{headerShown: false}} tabBar={props => <TabBar {...props} />}>
+      <Tab.Screen name="Parcels">{() => null}</Tab.Screen>
+
+      <Tab.Screen name="Inbox">{() => null}</Tab.Screen>
+
+      <Tab.Screen name="Plan">{() => null}</Tab.Screen>
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,31 @@
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+import {Button, Icon, SectionLabel, Text} from '../../../components';
+import {useDevice} from '../../../context/DeviceProvider';
+
+export function PublicLink({url}: {url: string}) {
+  const {t} = useTranslation('account');
+  const {shareSheet, openUrl, reportError} = useDevice();
+  return (
+    <View className="gap-2">
+      <SectionLabel label={t('publicLink.label')} />
+      <Pressable
+        role="link"
+        aria-label={`${t('publicLink.open')} ${url}`}
+        onPress={() => openUrl(url).catch(reportError)}
+        className="min-h-11 flex-row items-center gap-2 rounded-input bg-accent-tint px-3.5 py-2 active:opacity-70">
+        <Text variant="caption" weight="semibold" color="accent" className="flex-1">
+          {url.replace(/^https?:\/\//, '')}
+        </Text>
+        <Icon name="open-outline" size={18} color="accent" />
+      </Pressable>
+      <Button
+        isCompact
+        variant="secondary"
+        icon="share-social-outline"
+        label={t('publicLink.share')}
+        onPress={() => shareSheet.shareText(t('publicLink.shareText', {url})).catch(reportError)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Avatar, Badge, Text} from '../../../components';
+import type {Seller} from '../../../services/generatedApi';
+
+export function SellerIdentity({seller}: {seller: Seller}) {
+  const {t} = useTranslation('account');
+  const isVerified = seller.verification === 'verified';
+  return (
+    <View className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <Avatar isLarge name={seller.displayName ?? ''} />
+        <View className="flex-1">
+          <Text variant="bar">{seller.displayName}</Text>
+          <Text variant="caption">@{seller.handle}</Text>
+          <Text variant="caption">{seller.city}</Text>
+        </View>
+      </View>
+      {(seller.trusted || isVerified) && (
+        <View className="flex-row flex-wrap gap-2">
+          {seller.trusted && <Badge icon="ribbon" tone="success" label={t('trusted.badge')} />}
+          {isVerified && <Badge icon="id-card" tone="accent" label={t('verification.badge')} />}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import type {FormikProps} from 'formik';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {formatDuration} from '../utils/duration';
+import {ERROR_RECOVERIES, type ApiErrorCode, type Recovery} from './errorRecoveries';
+import type {ApiError as ErrorResponse} from './generatedApi';
+
+export type ApiError = Omit<ErrorResponse, 'code'> & {code: ApiErrorCode};
+
+function isApiError(value: unknown): value is ApiError {
+  return (
+    typeof value === 'object' &&
+    value !== null &&
+    'code' in value &&
+    typeof value.code === 'string' &&
+    value.code in ERROR_RECOVERIES
+  );
+}
+
+/** Anything else, such as a proxy's error page or a newer server's code, is an `internal_error`. */
+export function toApiError(error: unknown): ApiError {
+  return isApiError(error) ? error : {code: 'internal_error', message: 'Unrecognised error'};
+}
+
+export function useDescribeError(): (error: unknown) => {message: string; recovery: Recovery} {
+  const {t} = useTranslation('errors');
+  return error => {
+    const {code, attemptsLeft, maxLength, retryAfterSeconds} = toApiError(error);
+    const wait = retryAfterSeconds ? formatDuration(retryAfterSeconds) : t('unknownWait');
+    return {
+      message: t(`codes.${code}`, {attemptsLeft, maxLength, wait}),
+      recovery: ERROR_RECOVERIES[code],
+    };
+  };
+}
+
+type Form = Pick<FormikProps<object>, 'values' | 'setFieldError'>;
+
+/** Shows an error beside the Formik field that it names. Any other error becomes `formError`. */
+export function useFormError() {
+  const describeError = useDescribeError();
+  const [formError, setFormError] = useState<ApiError>();
+
+  function showError(error: unknown, form: Form) {
+    const apiError = toApiError(error);
+    if (apiError.field && apiError.field in form.values) {
+      form.setFieldError(apiError.field, describeError(apiError).message);
+    } else {
+      setFormError(apiError);
+    }
+  }
+
+  return {formError, showError, clearError: () => setFormError(undefined)};
+}

@@ -1,0 +1,523 @@
+import { api } from "./api";
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    sendSignInCode: build.mutation<
+      SendSignInCodeApiResponse,
+      SendSignInCodeApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/code`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    verifySignInCode: build.mutation<
+      VerifySignInCodeApiResponse,
+      VerifySignInCodeApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/verify`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    refreshTokens: build.mutation<
+      RefreshTokensApiResponse,
+      RefreshTokensApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/refresh`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/sign-out`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    getSeller: build.query<GetSellerApiResponse, GetSellerApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    updateSeller: build.mutation<UpdateSellerApiResponse, UpdateSellerApiArg>({
+      query: (queryArg) => ({
+        url: `/me`,
+        method: "PATCH",
+        body: queryArg.sellerChanges,
+      }),
+    }),
+    listCities: build.query<ListCitiesApiResponse, ListCitiesApiArg>({
+      query: () => ({ url: `/cities` }),
+    }),
+    listContacts: build.query<ListContactsApiResponse, ListContactsApiArg>({
+      query: () => ({ url: `/contacts` }),
+    }),
+    uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
+      query: (queryArg) => ({
+        url: `/media`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    getMediaUrl: build.query<GetMediaUrlApiResponse, GetMediaUrlApiArg>({
+      query: (queryArg) => ({
+        url: `/media/${encodeURIComponent(String(queryArg.key))}/url`,
+      }),
+    }),
+    registerParcel: build.mutation<
+      RegisterParcelApiResponse,
+      RegisterParcelApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/parcels`,
+        method: "POST",
+        body: queryArg.newParcel,
+      }),
+    }),
+    listParcels: build.query<ListParcelsApiResponse, ListParcelsApiArg>({
+      query: (queryArg) => ({
+        url: `/parcels`,
+        params: {
+          status: queryArg.status,
+          search: queryArg.search,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    getParcel: build.query<GetParcelApiResponse, GetParcelApiArg>({
+      query: (queryArg) => ({
+        url: `/parcels/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as generatedApi };
+export type SendSignInCodeApiResponse = /** status 200 Default Response */ {
+  phone: string;
+  resendInSeconds: number;
+};
+export type SendSignInCodeApiArg = {
+  body: {
+    /** A mobile number, as typed. */
+    phone: string;
+    language?: Language;
+  };
+};
+export type VerifySignInCodeApiResponse =
+  /** status 200 Default Response */ Tokens;
+export type VerifySignInCodeApiArg = {
+  body: {
+    /** A mobile number, as typed. */
+    phone: string;
+    code: string;
+  };
+};
+export type RefreshTokensApiResponse =
+  /** status 200 Default Response */ Tokens;
+export type RefreshTokensApiArg = {
+  body: {
+    refreshToken: string;
+  };
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = {
+  body: {
+    refreshToken: string;
+  };
+};
+export type GetSellerApiResponse = /** status 200 Default Response */ Seller;
+export type GetSellerApiArg = void;
+export type UpdateSellerApiResponse = /** status 200 Default Response */ Seller;
+export type UpdateSellerApiArg = {
+  sellerChanges: SellerChanges;
+};
+export type ListCitiesApiResponse = /** status 200 Default Response */ {
+  items: City[];
+};
+export type ListCitiesApiArg = void;
+export type ListContactsApiResponse = /** status 200 Default Response */ {
+  items: Contact[];
+};
+export type ListContactsApiArg = void;
+export type UploadMediaApiResponse = /** status 200 Default Response */ {
+  key: string;
+};
+export type UploadMediaApiArg = {
+  body: {
+    /** JPEG, PNG or WebP; 10 MB and 50 megapixels at most. */
+    file: Blob;
+    source?: "camera" | "gallery";
+    uploadId?: string;
+  };
+};
+export type GetMediaUrlApiResponse = /** status 200 Default Response */ {
+  url: string;
+  thumbnailUrl: string;
+  expiresInSeconds: number;
+};
+export type GetMediaUrlApiArg = {
+  key: string;
+};
+export type RegisterParcelApiResponse =
+  /** status 200 Default Response */ ParcelDetail;
+export type RegisterParcelApiArg = {
+  newParcel: NewParcel;
+};
+export type ListParcelsApiResponse =
+  /** status 200 Default Response */ ParcelPage;
+export type ListParcelsApiArg = {
+  status?:
+    | "registered"
+    | "in_transit"
+    | "delivered"
+    | "cancelled"
+    | "failed"
+    | "needs_attention";
+  /** A code, part of one, or its URL. */
+  search?: string;
+  cursor?: string;
+};
+export type GetParcelApiResponse =
+  /** status 200 Default Response */ ParcelDetail;
+export type GetParcelApiArg = {
+  id: string;
+};
+export type ErrorCode =
+  | "validation_failed"
+  | "payload_too_large"
+  | "unauthorized"
+  | "not_found"
+  | "rate_limited"
+  | "internal_error"
+  | "service_unavailable"
+  | "text_required"
+  | "text_too_long"
+  | "phone_invalid"
+  | "phone_too_short"
+  | "phone_too_long"
+  | "phone_landline"
+  | "phone_foreign"
+  | "buyer_is_seller"
+  | "carrier_is_seller"
+  | "carrier_is_buyer"
+  | "city_invalid"
+  | "eta_in_past"
+  | "date_range_invalid"
+  | "code_wrong"
+  | "code_expired"
+  | "code_locked"
+  | "code_limit_reached"
+  | "sms_failed"
+  | "handle_invalid"
+  | "handle_reserved"
+  | "handle_taken"
+  | "profile_incomplete"
+  | "media_not_found"
+  | "media_not_image"
+  | "media_corrupt"
+  | "media_too_large"
+  | "media_too_many_pixels"
+  | "media_limit_reached"
+  | "quota_reached"
+  | "parcel_id_taken"
+  | "action_not_available"
+  | "change_limit_reached"
+  | "carrier_change_pending"
+  | "buyer_phone_already_changed"
+  | "buyer_phone_locked"
+  | "cancel_request_open"
+  | "cancel_limit_reached"
+  | "eta_required"
+  | "no_show_too_early"
+  | "dispute_open"
+  | "carrier_phone_required"
+  | "pin_wrong"
+  | "pin_locked"
+  | "pin_expired"
+  | "pin_not_active"
+  | "pin_resend_too_early"
+  | "pin_resend_limit_reached"
+  | "pin_limit_reached"
+  | "condition_required"
+  | "note_required"
+  | "plan_not_offered"
+  | "business_plan_required"
+  | "api_key_limit_reached"
+  | "id_number_length"
+  | "id_number_date"
+  | "verification_exists";
+export type ApiError = {
+  code: ErrorCode;
+  /** For developers. Clients translate `code`. */
+  message: string;
+  /** The request property at fault. */
+  field?: string;
+  maxLength?: number;
+  attemptsLeft?: number;
+  retryAfterSeconds?: number;
+  missingKeys?: string[];
+};
+export type Language = "en" | "sw";
+export type Tokens = {
+  accessToken: string;
+  /** Valid until its successor is first used. */
+  refreshToken: string;
+};
+export type Plan = "free" | "pro" | "business";
+export type Quota = {
+  limit: number;
+  used: number;
+  remaining: number;
+  resetDate: string | null;
+};
+export type VerificationState = "none" | "pending" | "verified" | "rejected";
+export type Seller = {
+  id: string;
+  phone: string;
+  displayName: string | null;
+  /** Null until the profile is set up. */
+  handle: string | null;
+  city: string | null;
+  publicUrl: string | null;
+  smsLanguage: Language;
+  plan: Plan;
+  planExpiresAt: string | null;
+  quota: Quota;
+  confirmedDeliveries: number;
+  damagedDeliveries: number;
+  trusted: boolean;
+  /** Intact deliveries needed for the badge. */
+  deliveriesToTrusted: number;
+  verification: VerificationState;
+  unreadNotificationCount: number;
+  createdAt: string;
+};
+export type SellerChanges = {
+  displayName?: string;
+  handle?: string;
+  /** A listed city, an alias or any town. */
+  city?: string;
+  smsLanguage?: Language;
+};
+export type City = {
+  prefix: string;
+  name: string;
+  region: string;
+  aliases: string[];
+};
+export type Contact = {
+  phone: string;
+  label: string | null;
+};
+export type ParcelMode = "carrier" | "self";
+export type ParcelStatus =
+  "registered" | "in_transit" | "delivered" | "cancelled" | "failed";
+export type CustodyState = "with_seller" | "with_carrier" | "with_buyer";
+export type EventType =
+  | "registered"
+  | "pickup_confirmed"
+  | "collection_confirmed"
+  | "pin_wrong"
+  | "pin_resent"
+  | "sms_failed"
+  | "carrier_change_started"
+  | "carrier_change_abandoned"
+  | "carrier_changed"
+  | "office_changed"
+  | "eta_changed"
+  | "buyer_phone_changed"
+  | "cancel_requested"
+  | "cancel_confirmed"
+  | "cancel_denied"
+  | "cancel_expired"
+  | "no_show"
+  | "dispute_opened"
+  | "dispute_closed";
+export type CustodyNode = {
+  role: "seller" | "carrier" | "buyer";
+  state: "confirmed" | "pending" | "broken";
+  at: string | null;
+  phoneMasked: string | null;
+};
+export type ParcelAction =
+  | "confirm_pickup"
+  | "confirm_carrier_change"
+  | "confirm_collection"
+  | "change_carrier"
+  | "abandon_carrier_change"
+  | "change_office"
+  | "change_eta"
+  | "change_buyer_phone"
+  | "request_cancel"
+  | "mark_no_show"
+  | "share_proof"
+  | "open_dispute"
+  | "delete";
+export type PinPurpose = "pickup" | "collection" | "carrier_change";
+export type Condition = "intact" | "damaged";
+export type NoShowReason = "buyer_absent" | "carrier_absent" | "parcel_lost";
+export type DisputeParty = "seller" | "buyer" | "carrier";
+export type DisputeOutcome =
+  | "delivery_confirmed"
+  | "not_delivered"
+  | "damaged_in_transit"
+  | "settled"
+  | "inconclusive";
+export type EventData = {
+  purpose?: PinPurpose;
+  /** pin_wrong: 1 to 5. */
+  attemptNumber?: number;
+  /** pin_resent: 1 to 3. */
+  resendNumber?: number;
+  /** pickup_confirmed and carrier_changed. */
+  waybillNumber?: string;
+  condition?: Condition;
+  /** collection_confirmed, dispute_opened and dispute_closed. */
+  note?: string;
+  /** A masked phone, office or date; absent if blank. */
+  oldValue?: string;
+  /** A masked phone, office or date. */
+  newValue?: string;
+  /** Changes used, if this event used one. */
+  changeCount?: number;
+  /** carrier_changed: confirmed by the carrier's PIN. */
+  isHandover?: boolean;
+  reason?: NoShowReason;
+  openedBy?: DisputeParty;
+  outcome?: DisputeOutcome;
+};
+export type ParcelEvent = {
+  id: number;
+  type: EventType;
+  at: string;
+  actorPhoneMasked: string | null;
+  photoKeys: string[];
+  data: EventData;
+};
+export type ParcelDetail = {
+  id: string;
+  code: string;
+  description: string;
+  photoKeys: string[];
+  buyerPhoneMasked: string;
+  destinationCity: string;
+  mode: ParcelMode;
+  status: ParcelStatus;
+  condition: ("intact" | "damaged" | null) | null;
+  noShowReason:
+    ("buyer_absent" | "carrier_absent" | "parcel_lost" | null) | null;
+  custodyState: CustodyState;
+  attentionReason:
+    | (
+        | "sms_failed"
+        | "cancel_pending"
+        | "carrier_change_pending"
+        | "past_eta"
+        | null
+      )
+    | null;
+  lastEventType: EventType;
+  lastEventAt: string;
+  publicUrl: string;
+  buyerPhone: string;
+  buyerName: string | null;
+  declaredValueTzs: number;
+  carrierPhone: string | null;
+  pendingCarrierPhone: string | null;
+  office: string | null;
+  waybillNumber: string | null;
+  etaDate: string | null;
+  noShowAvailableDate: string | null;
+  changeCount: number;
+  changeLimit: number;
+  cancelRequestExpiresInSeconds: number | null;
+  hasOpenDispute: boolean;
+  custodyChain: CustodyNode[];
+  availableActions: ParcelAction[];
+  blockedActions: {
+    action: ParcelAction;
+    reason: ErrorCode;
+  }[];
+  /** Oldest first. */
+  events: ParcelEvent[];
+  createdAt: string;
+};
+export type NewParcel = {
+  id: string;
+  description: string;
+  photoKeys: string[];
+  /** A mobile number, as typed. */
+  buyerPhone: string;
+  buyerName?: string;
+  declaredValueTzs: number;
+  /** A listed city, an alias or any town. */
+  destinationCity: string;
+  mode: ParcelMode;
+  /** A mobile number, as typed. */
+  carrierPhone?: string;
+  carrierName?: string;
+  office?: string;
+  etaDate?: string;
+};
+export type ParcelSummary = {
+  id: string;
+  code: string;
+  description: string;
+  photoKeys: string[];
+  buyerPhoneMasked: string;
+  destinationCity: string;
+  mode: ParcelMode;
+  status: ParcelStatus;
+  condition: ("intact" | "damaged" | null) | null;
+  noShowReason:
+    ("buyer_absent" | "carrier_absent" | "parcel_lost" | null) | null;
+  custodyState: CustodyState;
+  attentionReason:
+    | (
+        | "sms_failed"
+        | "cancel_pending"
+        | "carrier_change_pending"
+        | "past_eta"
+        | null
+      )
+    | null;
+  lastEventType: EventType;
+  lastEventAt: string;
+};
+export type ParcelPage = {
+  items: ParcelSummary[];
+  nextCursor: string | null;
+  /** On the first page only. Counts all parcels, whatever the filter. */
+  statusCounts?: {
+    registered: number;
+    in_transit: number;
+    delivered: number;
+    cancelled: number;
+    failed: number;
+    needs_attention: number;
+  };
+};
+export const {
+  useSendSignInCodeMutation,
+  useVerifySignInCodeMutation,
+  useRefreshTokensMutation,
+  useSignOutMutation,
+  useGetSellerQuery,
+  useLazyGetSellerQuery,
+  useUpdateSellerMutation,
+  useListCitiesQuery,
+  useLazyListCitiesQuery,
+  useListContactsQuery,
+  useLazyListContactsQuery,
+  useUploadMediaMutation,
+  useGetMediaUrlQuery,
+  useLazyGetMediaUrlQuery,
+  useRegisterParcelMutation,
+  useListParcelsQuery,
+  useLazyListParcelsQuery,
+  useGetParcelQuery,
+  useLazyGetParcelQuery,
+} = injectedRtkApi;
