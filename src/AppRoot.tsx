@@ -5,10 +5,11 @@ import {StatusBar} from 'react-native';
 import {initialWindowMetrics, SafeAreaProvider, type Metrics} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import type {Persistor} from 'redux-persist';
-import {PersistGate} from 'redux-persist/integration/react';
 import {DeviceProvider, useDevice} from './context/DeviceProvider';
+import {PersistorProvider} from './context/PersistorProvider';
 import {ToastProvider} from './context/ToastProvider';
 import type {Device} from './device/types';
+import {usePhotoUploader} from './features/drafts/usePhotoUploader';
 import {toLanguage} from './features/settings/settingsSlice';
 import {useAppSelector} from './hooks/useAppStore';
 import {useRefetchTriggers} from './hooks/useRefetchTriggers';
@@ -25,6 +26,7 @@ function AppContent() {
   const theme = useNavigationTheme();
   const chosenLanguage = useAppSelector(state => state.settings.language);
   useRefetchTriggers();
+  usePhotoUploader();
 
   useLayoutEffect(() => {
     i18n.changeLanguage(chosenLanguage ?? toLanguage(device.getSystemLanguage()));
@@ -62,9 +64,9 @@ export function AppRoot({
       <I18nextProvider i18n={i18n}>
         <Provider store={store}>
           <SafeAreaProvider initialMetrics={windowMetrics}>
-            <PersistGate persistor={persistor}>
+            <PersistorProvider persistor={persistor}>
               <AppContent />
-            </PersistGate>
+            </PersistorProvider>
           </SafeAreaProvider>
         </Provider>
       </I18nextProvider>

@@ -4,6 +4,8 @@ import type {KeyValueStorage} from './device/types';
 import {authSlice} from './features/auth/authSlice';
 import {createSignOutMiddleware} from './features/auth/signOutMiddleware';
 import {connectivitySlice} from './features/connectivity/connectivitySlice';
+import {photoDraftsSlice} from './features/drafts/photoDraftsSlice';
+import {registrationDraftSlice} from './features/drafts/registrationDraftSlice';
 import {settingsSlice} from './features/settings/settingsSlice';
 import {api} from './services/api';
 import {createCachePersistConfig} from './services/cachePersistence';
@@ -20,6 +22,14 @@ function createRootReducer(storage: KeyValueStorage) {
     ),
     auth: persistReducer({...createConfig('auth'), whitelist: ['isSignedIn']}, authSlice.reducer),
     connectivity: connectivitySlice.reducer,
+    photoDrafts: persistReducer(
+      {...createConfig('photoDrafts'), whitelist: ['photos']},
+      photoDraftsSlice.reducer,
+    ),
+    registrationDraft: persistReducer(
+      createConfig('registrationDraft'),
+      registrationDraftSlice.reducer,
+    ),
     settings: persistReducer(createConfig('settings'), settingsSlice.reducer),
   });
 }

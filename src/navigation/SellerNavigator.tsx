@@ -1,5 +1,7 @@
 import {AccountScreen} from '../screens/account/AccountScreen';
 import {EditProfileScreen} from '../screens/profile/EditProfileScreen';
+import {RegisterScreen} from '../screens/register/RegisterScreen';
+import {StickerScreen} from '../screens/sticker/StickerScreen';
 import {Stack} from './Stack';
 import {TabNavigator} from './TabNavigator';
 
@@ -10,6 +12,8 @@ export function SellerNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+      <Stack.Screen name="Register" component={RegisterScreen} />
+      <Stack.Screen name="Sticker" component={StickerScreen} />
     </Stack.Navigator>
   );
 }

@@ -9,7 +9,13 @@ const PERSIST_KEY = 'cache';
 /** Increment when a persisted response changes shape; older caches are then discarded. */
 const CACHE_VERSION = 1;
 const MAX_LIST_PAGES = 2;
-const MAX_ENTRIES_BY_ENDPOINT = {getSeller: 1, listParcelPages: 7, getParcel: 50};
+const MAX_ENTRIES_BY_ENDPOINT = {
+  getSeller: 1,
+  listCities: 1,
+  listContacts: 1,
+  listParcelPages: 7,
+  getParcel: 50,
+};
 
 function isSearch({originalArgs}: {originalArgs?: unknown}): boolean {
   return originalArgs instanceof Object && 'search' in originalArgs && Boolean(originalArgs.search);

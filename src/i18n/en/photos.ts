@@ -1,1 +1,36 @@
-export const photos = {};
+export const photos = {
+  source: {camera: 'Camera', gallery: 'Gallery'},
+  position: 'Photo {{position}} of {{total}}',
+  remove: 'Remove photo {{position}}',
+  status: {
+    queued: 'Photo {{position}}, waiting to upload',
+    offline: 'Photo {{position}}, waiting for a connection',
+    uploading: 'Photo {{position}}, uploading',
+    uploaded: 'Photo {{position}}, uploaded',
+    failed: 'Photo {{position}}, upload failed. Try again',
+  },
+  uploadFailed: 'A photo did not upload. It is safe on this phone: tap it to try again.',
+  unreadable: 'A photo could not be opened or saved. Try another, or free some space.',
+  cameraFailed: 'The camera did not open. Try again, or use the gallery.',
+  galleryFailed: 'The gallery did not open. Try again, or use the camera.',
+  camera: {
+    shutter: 'Take photo',
+    torchOn: 'Turn on the light',
+    torchOff: 'Turn off the light',
+    privacy: 'Photos stay private, and no location is kept.',
+    captureFailed: 'The photo was not taken. Try again.',
+  },
+  denied: {
+    title: 'Camera access is off',
+    message: 'Allow the camera for Kabidhi in Settings, or choose a photo that you already have.',
+    useGallery: 'Choose from gallery',
+  },
+  viewer: {
+    previous: 'Previous photo',
+    next: 'Next photo',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    loadFailed: 'This photo did not load.',
+    offline: 'This photo is not on this phone yet. It loads when you are back online.',
+  },
+};

@@ -1,1 +1,87 @@
-export const register = {};
+export const register = {
+  title: 'Register parcel',
+  draftSaved: 'Draft saved',
+  resumed: 'Continuing your draft',
+  startOver: 'Start over',
+  keepDraft: 'Keep my draft',
+  fields: {
+    photos: 'Photos of the goods',
+    description: 'What is inside',
+    buyerPhone: "Buyer's phone",
+    buyerName: "Buyer's name (optional)",
+    declaredValueTzs: 'Value',
+    destinationCity: 'Going to',
+    mode: 'Who carries it',
+    carrierPhone: "Carrier's phone (optional)",
+    carrierName: "Carrier's name (optional)",
+    office: 'Office (optional)',
+    etaDate: 'ETA (optional)',
+  },
+  placeholders: {
+    description: 'Like: Running shoes, 2 pairs',
+    buyerPhone: '0712 345 678',
+    carrierPhone: 'Or add it at the handover',
+    name: 'To find this number next time',
+    office: 'Where the buyer collects it',
+    etaDate: 'Day it should arrive',
+  },
+  modes: {
+    carrier: {
+      title: 'A carrier',
+      description: 'Bus, bajaji, courier',
+      addDetails: 'Add carrier, office or ETA',
+    },
+    self: {title: 'I carry it', description: 'Straight to the buyer', addDetails: 'Add an ETA'},
+  },
+  errors: {
+    photoRequired: 'Add at least one photo of the goods.',
+    descriptionRequired: 'Say what is in the parcel.',
+    cityRequired: 'Choose a town.',
+    buyerIsSeller: "This is your own number. Enter the buyer's.",
+    carrierIsSeller: 'This is your own number. Choose "I carry it" instead.',
+    carrierIsBuyer: "This is the buyer's number. Enter the carrier's.",
+    etaInPast: 'This day has passed. Choose today or later.',
+  },
+  submit: 'Register parcel',
+  submitting: 'Registering',
+  uploading: 'Uploading photo {{current}} of {{total}}',
+  offline: 'Draft saved. Register it when you are online.',
+  offlineWithPhotos_one: 'Draft saved. {{count}} photo is waiting for a connection.',
+  offlineWithPhotos_other: 'Draft saved. {{count}} photos are waiting for a connection.',
+  networkError:
+    "Can't reach server. Your draft is saved, and trying again never registers it twice.",
+  alreadyRegistered: 'Your parcel was registered as {{code}}.',
+  registeredBeforeEdits:
+    'This parcel was already registered before your last edits. Check its details.',
+  discard: {
+    action: 'Discard draft',
+    title: 'Discard this draft?',
+    message: 'What you typed and the photos you added will be removed. This cannot be undone.',
+    confirm: 'Discard',
+  },
+  replace: {
+    title: 'Replace your draft?',
+    message:
+      'You have an unfinished parcel. Starting one like {{code}} removes its details and photos.',
+    confirm: 'Replace draft',
+  },
+  quota: {
+    free: {
+      title: 'You have used your {{limit}} free parcels',
+      message: 'Choose a plan to register more. You pay by mobile money.',
+      action: 'See plans',
+    },
+    pro: {
+      title: "You have used this month's {{limit}} parcels",
+      message: 'Move to Business to register more now, or wait until {{date}}.',
+      action: 'See plans',
+    },
+    business: {
+      title: "You have used this month's {{limit}} parcels",
+      message: 'You can register again on {{date}}.',
+      action: 'See your plan',
+    },
+    draftKept: 'Your draft is kept, and opens here when you can register again.',
+    handoversWork: 'Parcels already on their way keep working.',
+  },
+};

@@ -1,0 +1,4 @@
+export {Photo} from './Photo';
+export {PhotoPicker} from './PhotoPicker';
+export {PhotoViewer} from './PhotoViewer';
+export {useDraftPhotos} from './useDraftPhotos';

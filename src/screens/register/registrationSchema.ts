@@ -1,0 +1,57 @@
+import {object, string} from 'yup';
+import type {RegistrationValues} from '../../features/drafts/registrationDraftSlice';
+import {i18n} from '../../i18n';
+import {getToday} from '../../utils/dates';
+import {createAmountSchema, createPhoneSchema} from '../../utils/fieldSchemas';
+import {normalizePhone} from '../../utils/phone';
+
+export const MAX_PHOTO_COUNT = 5;
+const MAX_DESCRIPTION_LENGTH = 120;
+const MAX_NAME_LENGTH = 40;
+const MAX_OFFICE_LENGTH = 60;
+
+function createTextSchema(max: number) {
+  return string().trim().max(max, i18n.t('validation:tooLong', {max}));
+}
+
+function createCarrierSchema(sellerPhone: string) {
+  return createPhoneSchema({isOptional: true})
+    .test(
+      'notSeller',
+      i18n.t('register:errors.carrierIsSeller'),
+      (value = '') => normalizePhone(value) !== sellerPhone,
+    )
+    .test('notBuyer', i18n.t('register:errors.carrierIsBuyer'), (value = '', {parent}) => {
+      const phone = normalizePhone(value);
+      return (
+        !phone || phone !== normalizePhone((parent as Partial<RegistrationValues>).buyerPhone ?? '')
+      );
+    });
+}
+
+export function createRegistrationSchema(sellerPhone: string) {
+  const carrierFields = {
+    carrierPhone: createCarrierSchema(sellerPhone),
+    carrierName: createTextSchema(MAX_NAME_LENGTH),
+    office: createTextSchema(MAX_OFFICE_LENGTH),
+  };
+
+  return object({
+    description: createTextSchema(MAX_DESCRIPTION_LENGTH).required(
+      i18n.t('register:errors.descriptionRequired'),
+    ),
+    buyerPhone: createPhoneSchema().test(
+      'notSeller',
+      i18n.t('register:errors.buyerIsSeller'),
+      (value = '') => normalizePhone(value) !== sellerPhone,
+    ),
+    buyerName: createTextSchema(MAX_NAME_LENGTH),
+    declaredValueTzs: createAmountSchema(),
+    destinationCity: string().required(i18n.t('register:errors.cityRequired')),
+    etaDate: string().test(
+      'notPast',
+      i18n.t('register:errors.etaInPast'),
+      value => !value || value >= getToday(),
+    ),
+  }).when('.mode', {is: 'carrier', then: schema => schema.shape(carrierFields)});
+}
