@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import {ApiError} from '../../errors.ts';
 
 const MAX_INPUT_PIXELS = 50_000_000;
+const MAX_PROGRESSIVE_SAMPLES = 3 * MAX_INPUT_PIXELS;
 const LARGE_INPUT_PIXELS = 4_000_000;
 const MAX_PHOTO_EDGE_PX = 1280;
 const THUMBNAIL_EDGE_PX = 256;
@@ -32,11 +33,13 @@ export async function processPhoto(input: PhotoInput): Promise<ProcessedPhoto> {
   if (!SIGNATURE_PATTERN.test((await readSignature(input)).toString('hex'))) {
     throw new ApiError('media_not_image', {field: 'file'});
   }
-  const {width, height} = await sharp(input, {limitInputPixels: false})
+  const {width, height, channels, isProgressive} = await sharp(input, {limitInputPixels: false})
     .metadata()
     .catch(rejectCorruptImage);
   const pixelCount = width * height;
-  if (pixelCount > MAX_INPUT_PIXELS) {
+  // A progressive image is decoded whole, so a fourth channel counts towards its limit.
+  const sampleCount = isProgressive ? pixelCount * channels : 0;
+  if (pixelCount > MAX_INPUT_PIXELS || sampleCount > MAX_PROGRESSIVE_SAMPLES) {
     throw new ApiError('media_too_many_pixels', {field: 'file'});
   }
   const queue = pixelCount > LARGE_INPUT_PIXELS ? largeInputQueue : smallInputQueue;
