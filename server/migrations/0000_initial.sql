@@ -1,3 +1,4 @@
+CREATE TYPE "public"."challenge_state" AS ENUM('sending', 'sent', 'failed', 'locked', 'expired', 'verified');--> statement-breakpoint
 CREATE TYPE "public"."photo_source" AS ENUM('camera', 'gallery');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('cancel_confirmed', 'cancel_denied', 'cancel_expired', 'pin_expired', 'sms_failed', 'quota_warning', 'quota_reached', 'plan_activated', 'plan_expiring', 'plan_expired', 'payment_failed', 'trusted_earned', 'dispute_opened', 'dispute_closed', 'verification_approved', 'verification_rejected');--> statement-breakpoint
 CREATE TYPE "public"."parcel_condition" AS ENUM('intact', 'damaged');--> statement-breakpoint
@@ -33,6 +34,36 @@ CREATE TABLE "sessions" (
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash"),
 	CONSTRAINT "sessions_previousTokenHash_unique" UNIQUE("previous_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "pin_attempts" (
+	"challenge_id" uuid NOT NULL,
+	"attempt_id" uuid NOT NULL,
+	"attempts_left" integer,
+	CONSTRAINT "pin_attempts_challenge_id_attempt_id_pk" PRIMARY KEY("challenge_id","attempt_id")
+);
+--> statement-breakpoint
+CREATE TABLE "pin_challenges" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"parcel_id" uuid NOT NULL,
+	"purpose" "pin_purpose" NOT NULL,
+	"recipient_phone" text NOT NULL,
+	"pin_hash" text NOT NULL,
+	"state" "challenge_state" NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"resend_count" integer DEFAULT 0 NOT NULL,
+	"send_id" bigint NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "pin_challenges_attempts" CHECK ("pin_challenges"."attempts" between 0 and 5),
+	CONSTRAINT "pin_challenges_resend_count" CHECK ("pin_challenges"."resend_count" between 0 and 3)
+);
+--> statement-breakpoint
+CREATE TABLE "pin_sends" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "pin_sends_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"seller_id" uuid NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "media" (
@@ -164,6 +195,9 @@ CREATE TABLE "sellers" (
 --> statement-breakpoint
 ALTER TABLE "one_time_codes" ADD CONSTRAINT "one_time_codes_subject_hash_code_subjects_subject_hash_fk" FOREIGN KEY ("subject_hash") REFERENCES "public"."code_subjects"("subject_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pin_attempts" ADD CONSTRAINT "pin_attempts_challenge_id_pin_challenges_id_fk" FOREIGN KEY ("challenge_id") REFERENCES "public"."pin_challenges"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pin_challenges" ADD CONSTRAINT "pin_challenges_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pin_sends" ADD CONSTRAINT "pin_sends_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -177,6 +211,10 @@ CREATE INDEX "code_subjects_updated_at_index" ON "code_subjects" USING btree ("u
 CREATE INDEX "one_time_codes_subject_hash_sent_at_index" ON "one_time_codes" USING btree ("subject_hash","sent_at");--> statement-breakpoint
 CREATE INDEX "sessions_seller_id_index" ON "sessions" USING btree ("seller_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "pin_challenges_parcel_id_index" ON "pin_challenges" USING btree ("parcel_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "pin_challenges_open_index" ON "pin_challenges" USING btree ("parcel_id","purpose","recipient_phone") WHERE "pin_challenges"."closed_at" is null;--> statement-breakpoint
+CREATE INDEX "pin_challenges_active_index" ON "pin_challenges" USING btree ("sent_at") WHERE "pin_challenges"."state" in ('sending', 'sent');--> statement-breakpoint
+CREATE INDEX "pin_sends_seller_id_sent_at_index" ON "pin_sends" USING btree ("seller_id","sent_at");--> statement-breakpoint
 CREATE INDEX "media_seller_id_attached_at_index" ON "media" USING btree ("seller_id","attached_at");--> statement-breakpoint
 CREATE INDEX "media_parcel_id_index" ON "media" USING btree ("parcel_id");--> statement-breakpoint
 CREATE INDEX "media_created_at_index" ON "media" USING btree ("created_at") WHERE "media"."attached_at" is null;--> statement-breakpoint

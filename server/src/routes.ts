@@ -2,6 +2,7 @@ import type {RoutePlugin} from './dependencies.ts';
 import {authRoutes} from './modules/auth/authRoutes.ts';
 import {cityRoutes} from './modules/cities/cityRoutes.ts';
 import {contactRoutes} from './modules/contacts/contactRoutes.ts';
+import {handoverRoutes} from './modules/handover/handoverRoutes.ts';
 import {mediaRoutes} from './modules/media/mediaRoutes.ts';
 import {parcelRoutes} from './modules/parcels/parcelRoutes.ts';
 import {sellerRoutes} from './modules/sellers/sellerRoutes.ts';
@@ -13,4 +14,5 @@ export const routePlugins: RoutePlugin[] = [
   contactRoutes,
   mediaRoutes,
   parcelRoutes,
+  handoverRoutes,
 ];

@@ -91,6 +91,27 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/parcels/${encodeURIComponent(String(queryArg.id))}`,
       }),
     }),
+    sendPin: build.mutation<SendPinApiResponse, SendPinApiArg>({
+      query: (queryArg) => ({
+        url: `/parcels/${encodeURIComponent(String(queryArg.id))}/pin/send`,
+        method: "POST",
+        body: queryArg.pinRequest,
+      }),
+    }),
+    resendPin: build.mutation<ResendPinApiResponse, ResendPinApiArg>({
+      query: (queryArg) => ({
+        url: `/parcels/${encodeURIComponent(String(queryArg.id))}/pin/resend`,
+        method: "POST",
+        body: queryArg.pinResendRequest,
+      }),
+    }),
+    confirmPin: build.mutation<ConfirmPinApiResponse, ConfirmPinApiArg>({
+      query: (queryArg) => ({
+        url: `/parcels/${encodeURIComponent(String(queryArg.id))}/pin/confirm`,
+        method: "POST",
+        body: queryArg.pinConfirmation,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -184,6 +205,24 @@ export type GetParcelApiResponse =
   /** status 200 Default Response */ ParcelDetail;
 export type GetParcelApiArg = {
   id: string;
+};
+export type SendPinApiResponse =
+  /** status 200 Default Response */ PinChallenge;
+export type SendPinApiArg = {
+  id: string;
+  pinRequest: PinRequest;
+};
+export type ResendPinApiResponse =
+  /** status 200 Default Response */ PinChallenge;
+export type ResendPinApiArg = {
+  id: string;
+  pinResendRequest: PinResendRequest;
+};
+export type ConfirmPinApiResponse =
+  /** status 200 Default Response */ ParcelDetail;
+export type ConfirmPinApiArg = {
+  id: string;
+  pinConfirmation: PinConfirmation;
 };
 export type ErrorCode =
   | "validation_failed"
@@ -500,6 +539,39 @@ export type ParcelPage = {
     needs_attention: number;
   };
 };
+export type ChallengeState =
+  "sending" | "sent" | "failed" | "locked" | "expired" | "verified";
+export type PinChallenge = {
+  challengeId: string;
+  purpose: PinPurpose;
+  recipientPhone: string;
+  state: ChallengeState;
+  attemptsLeft: number;
+  resendCount: number;
+  resendsLeft: number;
+  expiresInSeconds: number;
+  /** Until a resend or, when resendsLeft is 0, until a new challenge can start. */
+  nextSendInSeconds: number;
+};
+export type PinRequest = {
+  purpose: PinPurpose;
+  /** Used if the parcel has no carrier. */
+  carrierPhone?: string;
+};
+export type PinResendRequest = {
+  challengeId: string;
+  /** resendCount + 1. Repeating a number returns the challenge and sends nothing. */
+  resendNumber?: number;
+};
+export type PinConfirmation = {
+  challengeId: string;
+  attemptId: string;
+  pin: string;
+  photoKeys: string[];
+  waybillNumber?: string;
+  condition?: Condition;
+  note?: string;
+};
 export const {
   useSendSignInCodeMutation,
   useVerifySignInCodeMutation,
@@ -520,4 +592,7 @@ export const {
   useLazyListParcelsQuery,
   useGetParcelQuery,
   useLazyGetParcelQuery,
+  useSendPinMutation,
+  useResendPinMutation,
+  useConfirmPinMutation,
 } = injectedRtkApi;

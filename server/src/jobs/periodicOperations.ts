@@ -1,6 +1,8 @@
 import type {Dependencies} from '../dependencies.ts';
 import {deleteStaleCodes} from '../modules/auth/oneTimeCodes.ts';
 import {deleteExpiredSessions} from '../modules/auth/sessions.ts';
+import {recordPinTimeouts} from '../modules/handover/challengeOutcomes.ts';
+import {deleteStalePinSends} from '../modules/handover/hourlyLimit.ts';
 import {deleteQueuedMediaFiles, deleteUnattachedUploads} from '../modules/media/deleteMedia.ts';
 import {requeueStalledSms} from '../modules/sms/smsQueue.ts';
 
@@ -9,6 +11,8 @@ export const periodicOperations: ((dependencies: Dependencies) => Promise<void>)
   requeueStalledSms,
   deleteStaleCodes,
   deleteExpiredSessions,
+  recordPinTimeouts,
+  deleteStalePinSends,
   deleteUnattachedUploads,
   // After every operation that deletes media rows, so that one run also deletes their files.
   deleteQueuedMediaFiles,

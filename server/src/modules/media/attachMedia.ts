@@ -10,16 +10,30 @@ interface Attachment {
   now: Date;
 }
 
-/** An upload attaches once, so that one photo cannot stand as the evidence of two handovers. */
-export async function attachMedia(
-  transaction: Transaction,
-  {sellerId, parcelId, keys, now}: Attachment,
-): Promise<void> {
-  const attachedRows = await transaction
-    .update(media)
-    .set({parcelId, attachedAt: now})
-    .where(and(eq(media.sellerId, sellerId), inArray(media.key, keys), isNull(media.attachedAt)))
-    .returning({key: media.key});
-  const missingKeys = keys.filter(key => !attachedRows.some(row => row.key === key));
+function matchUnattached({sellerId, keys}: Attachment) {
+  return and(eq(media.sellerId, sellerId), inArray(media.key, keys), isNull(media.attachedAt));
+}
+
+function assertAllFound({keys}: Attachment, rows: {key: string}[]): void {
+  const missingKeys = keys.filter(key => !rows.some(row => row.key === key));
   if (missingKeys.length > 0) throw new ApiError('media_not_found', {missingKeys});
+}
+
+/** Throws what attachMedia would throw, and changes nothing. */
+export async function assertMediaAttachable(transaction: Transaction, attachment: Attachment) {
+  const rows = await transaction
+    .select({key: media.key})
+    .from(media)
+    .where(matchUnattached(attachment));
+  assertAllFound(attachment, rows);
+}
+
+/** An upload attaches once, so that one photo cannot stand as the evidence of two handovers. */
+export async function attachMedia(transaction: Transaction, attachment: Attachment): Promise<void> {
+  const rows = await transaction
+    .update(media)
+    .set({parcelId: attachment.parcelId, attachedAt: attachment.now})
+    .where(matchUnattached(attachment))
+    .returning({key: media.key});
+  assertAllFound(attachment, rows);
 }
