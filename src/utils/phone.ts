@@ -54,3 +54,8 @@ export function maskPhone(phone: string): string {
   const digits = getNationalDigits(phone);
   return `0${digits.slice(0, 3)} ••• ${digits.slice(6)}`;
 }
+
+/** Joins the groups of each formatted or masked number in `text` with non-breaking spaces. */
+export function keepPhonesUnbroken(text: string): string {
+  return text.replace(/\b(0\d{3}) (\d{3}|•••) (\d{3})\b/g, '$1\u00a0$2\u00a0$3');
+}

@@ -1,3 +1,41 @@
 import type {parcels as english} from '../en/parcels';
 
-export const parcels: typeof english = {};
+export const parcels: typeof english = {
+  title: 'Mizigo',
+  quotaLifetime: 'Imebaki {{remaining}} kati ya {{limit}}',
+  quotaMonthly: 'Imebaki {{remaining}} kati ya {{limit}} mwezi huu',
+  notifications: 'Taarifa zako',
+  notificationsUnread: 'Taarifa zako, {{count}} hazijasomwa',
+  account: 'Akaunti',
+  search: 'Tafuta kwa namba',
+  scan: 'Skani stika',
+  register: 'Sajili',
+  filters: 'Chuja kwa hali',
+  all: 'Yote',
+  needsAttention: 'Ya kufuatilia',
+  status: {registered: 'Umesajiliwa', in_transit: 'Uko njiani', delivered: 'Umepokelewa', damaged: 'Umeharibika', cancelled: 'Umesitishwa', failed: 'Haujafikishwa'},
+  attention: {
+    sms_failed: 'SMS haikutumwa',
+    cancel_pending: 'Unasubiri jibu la mnunuzi',
+    carrier_change_pending: 'Unasubiri msafirishaji mpya',
+    past_eta: 'Tarehe ya kufika imepita',
+  },
+  waitingFor: {carrier: 'Unasubiri msafirishaji', self: 'Unaupeleka mwenyewe'},
+  draft: {title: 'Malizia usajili', untitled: 'Kuna mzigo haujasajiliwa bado'},
+  empty: {
+    title: 'Bado hakuna mizigo',
+    message: 'Piga picha bidhaa, weka namba ya mnunuzi, upate ushahidi wa kila makabidhiano.',
+    action: 'Sajili mzigo',
+  },
+  noResults: {
+    searchTitle: 'Mzigo haukupatikana',
+    searchMessage: 'Hakiki namba iliyo kwenye stika. Inafanana na MWZ-7K4Q.',
+    filterTitle: 'Hakuna mizigo hapa',
+    filterMessage: 'Huna mzigo wenye hali hii kwa sasa.',
+    attentionTitle: 'Hakuna cha kufuatilia',
+    attentionMessage: 'Mizigo iliyochelewa, SMS zilizokwama na maombi yanayosubiri huonekana hapa.',
+    action: 'Onyesha mizigo yote',
+  },
+  loadError: 'Mizigo yako haikupakiwa',
+  loadMoreError: 'Mizigo mingine haikupakiwa.',
+};

@@ -1,3 +1,28 @@
 import type {scan as english} from '../en/scan';
 
-export const scan: typeof english = {};
+export const scan: typeof english = {
+  title: 'Skani stika',
+  instruction: 'Elekeza kamera kwenye QR ya stika',
+  checkInstruction: 'Skani stika kuhakiki kuwa ni {{code}}',
+  searching: 'Inatafuta {{code}}',
+  torchOn: 'Washa tochi',
+  torchOff: 'Zima tochi',
+  typeCode: 'Andika namba ya mzigo',
+  codeLabel: 'Namba ya mzigo',
+  codeHint: 'Imeandikwa juu ya QR, kama MWZ-7K4Q.',
+  codeRequired: 'Weka namba ya mzigo.',
+  codeInvalid: 'Namba ina herufi 3 kisha alama 4, kama MWZ-7K4Q.',
+  find: 'Tafuta mzigo',
+  check: 'Hakiki namba',
+  scanAgain: 'Skani tena',
+  denied: {
+    title: 'Kamera imezuiwa',
+    message: 'Ruhusu kamera ili kuskani stika, au andika namba ya mzigo.',
+    allow: 'Ruhusu kamera',
+  },
+  foreign: {title: 'Si stika ya Kabidhi', message: 'QR hii ni ya kitu kingine. Tafuta stika yenye namba kama MWZ-7K4Q.'},
+  unknown: {title: 'Si mzigo wako', message: '{{code}} haumo kwenye akaunti yako. Huenda ni wa muuzaji mwingine, hivyo angalia jina kwenye stika.'},
+  match: {title: 'Stika inalingana', message: 'Huu ni mzigo {{code}}.'},
+  mismatch: {title: 'Stika hailingani', message: 'Stika hii ni {{code}}, si {{expectedCode}}. Usikabidhi mzigo huu badala yake.'},
+  failure: {title: 'Imeshindwa kutafuta {{code}}'},
+};

@@ -1,0 +1,47 @@
+import type {NavigationProp} from '@react-navigation/native';
+import type {ComponentType} from 'react';
+import type {IconName} from '../../../components';
+import type {RootStackParamList} from '../../../navigation/types';
+import type {ParcelAction, ParcelDetail} from '../../../services/generatedApi';
+
+/** Actions that change nothing on the server, and so apply to every parcel. */
+export const LOCAL_ACTIONS = ['show_sticker', 'scan_sticker', 'send_another'] as const;
+
+export type DetailAction = ParcelAction | (typeof LOCAL_ACTIONS)[number];
+
+export type ActionSheetProps = {parcel: ParcelDetail; onClose: () => void};
+
+export type ActionNavigation = Pick<NavigationProp<RootStackParamList>, 'navigate'>;
+
+type ActionDefinition = {
+  icon: IconName;
+  /** Mounted over the detail screen until it calls `onClose`. */
+  Sheet?: ComponentType<ActionSheetProps>;
+  openScreen?: (navigation: ActionNavigation, parcelId: string) => void;
+};
+
+function openHandover(purpose: RootStackParamList['Handover']['purpose']): ActionDefinition['openScreen'] {
+  return (navigation, parcelId) => navigation.navigate('Handover', {parcelId, purpose});
+}
+
+export const ACTIONS: Record<DetailAction, ActionDefinition> = {
+  confirm_pickup: {icon: 'bus', openScreen: openHandover('pickup')},
+  confirm_carrier_change: {icon: 'bus', openScreen: openHandover('carrier_change')},
+  confirm_collection: {icon: 'person', openScreen: openHandover('collection')},
+
+  change_carrier: {icon: 'swap-horizontal'},
+  abandon_carrier_change: {icon: 'arrow-undo'},
+  change_office: {icon: 'business'},
+  change_eta: {icon: 'calendar'},
+  change_buyer_phone: {icon: 'call'},
+  request_cancel: {icon: 'ban'},
+  mark_no_show: {icon: 'alert-circle'},
+  delete: {icon: 'trash'},
+
+  share_proof: {icon: 'document-text'},
+  open_dispute: {icon: 'flag'},
+
+  show_sticker: {icon: 'pricetag', openScreen: (navigation, parcelId) => navigation.navigate('Sticker', {parcelId})},
+  scan_sticker: {icon: 'qr-code', openScreen: (navigation, parcelId) => navigation.navigate('Scan', {expectedParcelId: parcelId})},
+  send_another: {icon: 'copy', openScreen: (navigation, parcelId) => navigation.navigate('Register', {copyFromParcelId: parcelId})},
+};
