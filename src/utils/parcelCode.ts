@@ -10,3 +10,8 @@ export function parseParcelCode(input: string): string | undefined {
   if (!prefix || !suffix) return undefined;
   return `${prefix.replace(/0/g, 'O').replace(/1/g, 'I')}-${suffix}`;
 }
+
+/** Adds a word joiner after the hyphen of each code in `text`, so that no line breaks there. */
+export function keepCodesUnbroken(text: string): string {
+  return text.replace(/\b([A-Z]{3}-)(?=[A-Z0-9]{4}\b)/g, '$1\u2060');
+}

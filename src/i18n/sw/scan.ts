@@ -21,8 +21,8 @@ export const scan: typeof english = {
     allow: 'Ruhusu kamera',
   },
   foreign: {title: 'Si stika ya Kabidhi', message: 'QR hii ni ya kitu kingine. Tafuta stika yenye namba kama MWZ-7K4Q.'},
-  unknown: {title: 'Si mzigo wako', message: '{{code}} haumo kwenye akaunti yako. Huenda ni wa muuzaji mwingine, hivyo angalia jina kwenye stika.'},
-  match: {title: 'Stika inalingana', message: 'Huu ni mzigo {{code}}.'},
-  mismatch: {title: 'Stika hailingani', message: 'Stika hii ni {{code}}, si {{expectedCode}}. Usikabidhi mzigo huu badala yake.'},
-  failure: {title: 'Imeshindwa kutafuta {{code}}'},
+  unknown: {title: 'Si mzigo wako', message: 'Namba hii haimo kwenye akaunti yako. Huenda ni mzigo wa muuzaji mwingine, hivyo angalia jina kwenye stika.'},
+  match: {title: 'Stika inalingana', message: 'Huu ndio mzigo sahihi.'},
+  mismatch: {title: 'Stika hailingani', message: 'Unatafuta {{expectedCode}}. Stika hii ni ya mzigo mwingine.'},
+  failure: {title: 'Imeshindwa kutafuta'},
 };
