@@ -17,11 +17,11 @@ type ActionDefinition = {
   icon: IconName;
   /** Mounted over the detail screen until it calls `onClose`. */
   Sheet?: ComponentType<ActionSheetProps>;
-  openScreen?: (navigation: ActionNavigation, parcelId: string) => void;
+  openScreen?: (navigation: ActionNavigation, parcel: ParcelDetail) => void;
 };
 
 function openHandover(purpose: RootStackParamList['Handover']['purpose']): ActionDefinition['openScreen'] {
-  return (navigation, parcelId) => navigation.navigate('Handover', {parcelId, purpose});
+  return (navigation, {id: parcelId}) => navigation.navigate('Handover', {parcelId, purpose});
 }
 
 export const ACTIONS: Record<DetailAction, ActionDefinition> = {
@@ -41,7 +41,7 @@ export const ACTIONS: Record<DetailAction, ActionDefinition> = {
   share_proof: {icon: 'document-text'},
   open_dispute: {icon: 'flag'},
 
-  show_sticker: {icon: 'pricetag', openScreen: (navigation, parcelId) => navigation.navigate('Sticker', {parcelId})},
-  scan_sticker: {icon: 'qr-code', openScreen: (navigation, parcelId) => navigation.navigate('Scan', {expectedParcelId: parcelId})},
-  send_another: {icon: 'copy', openScreen: (navigation, parcelId) => navigation.navigate('Register', {copyFromParcelId: parcelId})},
+  show_sticker: {icon: 'pricetag', openScreen: (navigation, {id: parcelId}) => navigation.navigate('Sticker', {parcelId})},
+  scan_sticker: {icon: 'qr-code', openScreen: (navigation, {code}) => navigation.navigate('Scan', {expectedCode: code})},
+  send_another: {icon: 'copy', openScreen: (navigation, {id: parcelId}) => navigation.navigate('Register', {copyFromParcelId: parcelId})},
 };

@@ -32,7 +32,7 @@ export function LoadedParcel({parcel, onRefresh, onBack}: LoadedParcelProps) {
   function startAction(action: DetailAction) {
     const {Sheet, openScreen} = ACTIONS[action];
     setOpenSheet(Sheet && action);
-    openScreen?.(navigation, parcel.id);
+    openScreen?.(navigation, parcel);
   }
 
   function sharePublicLink() {

@@ -1,0 +1,88 @@
+import {useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button, EmptyState, ErrorState, Fab, IconButton, Screen, SearchField} from '../../components';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {usePullToRefresh} from '../../hooks/usePullToRefresh';
+import type {TabScreenProps} from '../../navigation/types';
+import {useDescribeError} from '../../services/apiErrors';
+import {useSeller} from '../../services/sellersApi';
+import {ListFooter} from './components/ListFooter';
+import {NoResults} from './components/NoResults';
+import {ParcelList} from './components/ParcelList';
+import {ParcelListSkeleton} from './components/ParcelListSkeleton';
+import {ParcelsHeader} from './components/ParcelsHeader';
+import {StatusFilters} from './components/StatusFilters';
+import {useFilteredParcels, type StatusFilter} from './useFilteredParcels';
+
+const SEARCH_DEBOUNCE_MS = 300;
+const MAX_SEARCH_LENGTH = 200;
+
+export function ParcelsScreen({navigation}: TabScreenProps<'Parcels'>) {
+  const {t} = useTranslation('parcels');
+  const describeError = useDescribeError();
+  const seller = useSeller();
+  const [status, setStatus] = useState<StatusFilter>();
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const {query, parcels, statusCounts, hasNoParcels, isOffline} = useFilteredParcels({status, search});
+  const refreshControl = usePullToRefresh(() => Promise.all([query.refetch(), seller.refetch()]));
+  const openParcel = useCallback((parcelId: string) => navigation.navigate('ParcelDetail', {parcelId}), [navigation]);
+  const isLoaded = query.currentData !== undefined;
+
+  function openRegister() {
+    navigation.navigate('Register');
+  }
+
+  function clearFilters() {
+    setStatus(undefined);
+    setSearchText('');
+  }
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+  }
+
+  function renderEmptyList() {
+    if (hasNoParcels) {
+      return (
+        <EmptyState illustration="parcel" title={t('empty.title')} message={t('empty.message')}>
+          <Button icon="add" label={t('empty.action')} onPress={openRegister} />
+        </EmptyState>
+      );
+    }
+    if (isLoaded) return <NoResults filters={{status, search}} onClear={clearFilters} />;
+    if (!query.isError) return <ParcelListSkeleton cardCount={4} />;
+    return <ErrorState title={t('loadError')} message={describeError(query.error).message} isOffline={isOffline} onRetry={query.refetch} />;
+  }
+
+  function renderFooter() {
+    if (parcels.length === 0 || (isLoaded && !query.hasNextPage)) return null;
+    return <ListFooter hasFailed={query.isError} onRetry={isLoaded ? loadNextPage : query.refetch} />;
+  }
+
+  return (
+    <Screen isScrollable={false} hasTabBar header={<ParcelsHeader seller={seller.data} />}>
+      {!hasNoParcels && (
+        <>
+          <View className="flex-row items-center gap-2 px-4 pt-1">
+            <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} autoCapitalize="characters" maxLength={MAX_SEARCH_LENGTH} className="flex-1" />
+            <IconButton icon="qr-code-outline" isLarge label={t('scan')} onPress={() => navigation.navigate('Scan')} />
+          </View>
+          <StatusFilters selectedStatus={status} counts={statusCounts} onSelect={setStatus} />
+        </>
+      )}
+      <ParcelList
+        // A new filter starts at the top of its results.
+        key={`${status}:${search}`}
+        parcels={parcels}
+        onOpen={openParcel}
+        onEndReached={loadNextPage}
+        refreshControl={refreshControl}
+        ListEmptyComponent={renderEmptyList()}
+        ListFooterComponent={renderFooter()}
+      />
+      {parcels.length > 0 && <Fab icon="add" label={t('register')} onPress={openRegister} />}
+    </Screen>
+  );
+}
