@@ -1,0 +1,87 @@
+import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {createParcel, createParcelPage, createSeller} from '../../../test/fixtures';
+import {failWithNetworkError, renderApp, respondWithError} from '../../../test/renderApp';
+
+const SHOES = createParcel({id: 'shoes', code: 'MWZ-7K4Q'});
+const DRESSES = createParcel({id: 'dresses', code: 'ARU-H3XD', status: 'delivered', condition: 'intact', custodyState: 'with_buyer', lastEventType: 'collection_confirmed'});
+
+function renderParcels(respondWithPage, responses = {}) {
+  return renderApp({responses: {'GET /parcels': respondWithPage, ...responses}});
+}
+
+test('a card shows the code, status, masked buyer phone and last event', async () => {
+  await renderParcels(createParcelPage([DRESSES]));
+
+  expect(await screen.findByRole('button', {name: /^ARU-H3XD, Delivered/})).toHaveTextContent(/Mwanza · 0754 ••• 218.*Buyer collected it intact/);
+});
+
+test('a card that needs attention names the reason', async () => {
+  await renderParcels(createParcelPage([createParcel({attentionReason: 'past_eta'})]));
+
+  expect(await screen.findByText('Past its ETA')).toBeOnTheScreen();
+});
+
+test('the header shows the plan, the quota left and the unread count', async () => {
+  await renderParcels(createParcelPage([SHOES]), {'GET /me': createSeller({unreadNotificationCount: 2})});
+
+  expect(await screen.findByText('Pro · 14 of 20 left this month')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Notifications, 2 unread'})).toBeOnTheScreen();
+});
+
+test('a seller without parcels is offered registration', async () => {
+  await renderParcels(createParcelPage([]));
+
+  expect(await screen.findByText('No parcels yet')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Register a parcel'})).toBeOnTheScreen();
+});
+
+test('a failed load can be retried', async () => {
+  const {api} = await renderParcels(respondWithError(500, 'internal_error'));
+  await screen.findByText("Your parcels didn't load");
+  api.setResponse('GET /parcels', createParcelPage([SHOES]));
+
+  await userEvent.press(screen.getByRole('button', {name: 'Try again'}));
+
+  expect(await screen.findByText('MWZ-7K4Q')).toBeOnTheScreen();
+});
+
+test('the end of the list loads the page at nextCursor', async () => {
+  await renderParcels(({query}) => (query.cursor === '41' ? createParcelPage([DRESSES]) : createParcelPage([SHOES], '41')));
+  await screen.findByText('MWZ-7K4Q');
+
+  fireEvent(screen.getByTestId('parcel-list'), 'endReached');
+
+  expect(await screen.findByText('ARU-H3XD')).toBeOnTheScreen();
+});
+
+test('a failed next page keeps the loaded parcels and offers a retry', async () => {
+  await renderParcels(({query}) => (query.cursor ? failWithNetworkError() : createParcelPage([SHOES], '41')));
+  await screen.findByText('MWZ-7K4Q');
+
+  fireEvent(screen.getByTestId('parcel-list'), 'endReached');
+
+  expect(await screen.findByText("More parcels didn't load.")).toBeOnTheScreen();
+  expect(screen.getByText('MWZ-7K4Q')).toBeOnTheScreen();
+});
+
+test('pull to refresh shows a new parcel', async () => {
+  const {api} = await renderParcels(createParcelPage([SHOES]));
+  await screen.findByText('MWZ-7K4Q');
+  api.setResponse('GET /parcels', createParcelPage([DRESSES, SHOES]));
+
+  await act(screen.getByTestId('parcel-list').props.refreshControl.props.onRefresh);
+
+  expect(await screen.findByText('ARU-H3XD')).toBeOnTheScreen();
+});
+
+test('without a connection, a filter applies to the cached parcels', async () => {
+  const {api} = await renderParcels(createParcelPage([SHOES, DRESSES]));
+  await screen.findByText('MWZ-7K4Q');
+  api.setResponse('GET /parcels', failWithNetworkError);
+
+  await userEvent.press(screen.getByRole('radio', {name: 'Delivered, 1'}));
+
+  await screen.findByText("More parcels didn't load.");
+  expect(screen.getByText('ARU-H3XD')).toBeOnTheScreen();
+  expect(screen.queryByText('MWZ-7K4Q')).not.toBeOnTheScreen();
+});
