@@ -1,9 +1,9 @@
-import type {AppDispatch, RootState} from '../store';
+import type {AppThunk} from '../store';
 import {parcelsApi} from './parcelsApi';
 
 /** A thunk that resolves to the id of the seller's parcel with `code`, or to undefined if none. */
-export function findParcelIdByCode(code: string) {
-  return async (dispatch: AppDispatch, getState: () => RootState): Promise<string | undefined> => {
+export function findParcelIdByCode(code: string): AppThunk<Promise<string | undefined>> {
+  return async (dispatch, getState) => {
     const cachedList = parcelsApi.endpoints.listParcelPages.select({})(getState()).data;
     const cachedParcel = cachedList?.pages.flatMap(page => page.items).find(parcel => parcel.code === code);
     if (cachedParcel) return cachedParcel.id;

@@ -3,7 +3,6 @@ export const detail = {
   shareLink: 'Share public link',
   shareMessage: 'Follow parcel {{code}} on Kabidhi: {{url}}',
   shareFailed: "The link couldn't be shared. Try again.",
-  loadError: "This parcel didn't load",
   notFound: {title: 'Parcel not found', message: 'It was deleted, or it belongs to another account.', action: 'Back to parcels'},
   headline: {
     ready: 'Ready for the carrier',

@@ -34,6 +34,5 @@ export const parcels = {
     attentionMessage: 'Late parcels, unsent SMS and pending requests show here.',
     action: 'Show all parcels',
   },
-  loadError: "Your parcels didn't load",
   loadMoreError: "More parcels didn't load.",
 };

@@ -5,7 +5,6 @@ export const detail: typeof english = {
   shareLink: 'Tuma kiungo cha umma',
   shareMessage: 'Fuatilia mzigo {{code}} kwenye Kabidhi: {{url}}',
   shareFailed: 'Kiungo hakikutumwa. Jaribu tena.',
-  loadError: 'Mzigo huu haukupakiwa',
   notFound: {title: 'Mzigo haukupatikana', message: 'Umefutwa, au ni wa akaunti nyingine.', action: 'Rudi kwenye mizigo'},
   headline: {
     ready: 'Uko tayari kwa msafirishaji',

@@ -36,6 +36,5 @@ export const parcels: typeof english = {
     attentionMessage: 'Mizigo iliyochelewa, SMS zilizokwama na maombi yanayosubiri huonekana hapa.',
     action: 'Onyesha mizigo yote',
   },
-  loadError: 'Mizigo yako haikupakiwa',
   loadMoreError: 'Mizigo mingine haikupakiwa.',
 };

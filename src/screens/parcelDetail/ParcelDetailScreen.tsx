@@ -3,24 +3,25 @@ import {BarHeader, Screen} from '../../components';
 import type {StackScreenProps} from '../../navigation/types';
 import {toApiError} from '../../services/apiErrors';
 import {useParcel} from '../../services/parcelsApi';
+import {QueryErrorState} from '../errors/QueryErrorState';
 import {LoadedParcel} from './components/LoadedParcel';
 import {ParcelDetailSkeleton} from './components/ParcelDetailSkeleton';
-import {ParcelUnavailable} from './components/ParcelUnavailable';
+import {ParcelNotFound} from './components/ParcelNotFound';
 
 export function ParcelDetailScreen({navigation, route}: StackScreenProps<'ParcelDetail'>) {
   const {t} = useTranslation('detail');
-  const {currentData: parcel, error, isFetching, refetch} = useParcel(route.params.parcelId);
+  const query = useParcel(route.params.parcelId);
   // Any other error leaves the cached parcel on screen.
-  const isDeleted = error !== undefined && toApiError(error).code === 'not_found';
+  const isNotFound = toApiError(query.error).code === 'not_found';
 
-  if (parcel && !isDeleted) return <LoadedParcel parcel={parcel} onRefresh={refetch} onBack={navigation.goBack} />;
-  return (
-    <Screen header={<BarHeader title={t('title')} onBack={navigation.goBack} />}>
-      {error ? (
-        <ParcelUnavailable error={error} isRetrying={isFetching} onRetry={refetch} onBack={() => navigation.popTo('Tabs', {screen: 'Parcels'})} />
-      ) : (
-        <ParcelDetailSkeleton />
-      )}
-    </Screen>
-  );
+  if (query.currentData && !isNotFound) {
+    return <LoadedParcel parcel={query.currentData} onRefresh={query.refetch} onBack={navigation.goBack} />;
+  }
+
+  function renderPlaceholder() {
+    if (isNotFound) return <ParcelNotFound onShowList={() => navigation.popTo('Tabs', {screen: 'Parcels'})} />;
+    return query.error ? <QueryErrorState query={query} /> : <ParcelDetailSkeleton />;
+  }
+
+  return <Screen header={<BarHeader title={t('title')} onBack={navigation.goBack} />}>{renderPlaceholder()}</Screen>;
 }

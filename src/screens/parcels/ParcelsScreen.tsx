@@ -1,12 +1,13 @@
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, EmptyState, ErrorState, Fab, IconButton, Screen, SearchField} from '../../components';
+import {Button, EmptyState, Fab, IconButton, Screen, SearchField} from '../../components';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import type {TabScreenProps} from '../../navigation/types';
-import {useDescribeError} from '../../services/apiErrors';
 import {useSeller} from '../../services/sellersApi';
+import {QueryErrorState} from '../errors/QueryErrorState';
+import {DraftHint} from './components/DraftHint';
 import {ListFooter} from './components/ListFooter';
 import {NoResults} from './components/NoResults';
 import {ParcelList} from './components/ParcelList';
@@ -20,12 +21,11 @@ const MAX_SEARCH_LENGTH = 200;
 
 export function ParcelsScreen({navigation}: TabScreenProps<'Parcels'>) {
   const {t} = useTranslation('parcels');
-  const describeError = useDescribeError();
   const seller = useSeller();
   const [status, setStatus] = useState<StatusFilter>();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
-  const {query, parcels, statusCounts, hasNoParcels, isOffline} = useFilteredParcels({status, search});
+  const {query, parcels, statusCounts, hasNoParcels} = useFilteredParcels({status, search});
   const refreshControl = usePullToRefresh(() => Promise.all([query.refetch(), seller.refetch()]));
   const openParcel = useCallback((parcelId: string) => navigation.navigate('ParcelDetail', {parcelId}), [navigation]);
   const isLoaded = query.currentData !== undefined;
@@ -52,8 +52,7 @@ export function ParcelsScreen({navigation}: TabScreenProps<'Parcels'>) {
       );
     }
     if (isLoaded) return <NoResults filters={{status, search}} onClear={clearFilters} />;
-    if (!query.isError) return <ParcelListSkeleton cardCount={4} />;
-    return <ErrorState title={t('loadError')} message={describeError(query.error).message} isOffline={isOffline} onRetry={query.refetch} />;
+    return query.error ? <QueryErrorState query={query} /> : <ParcelListSkeleton cardCount={4} />;
   }
 
   function renderFooter() {
@@ -79,6 +78,7 @@ export function ParcelsScreen({navigation}: TabScreenProps<'Parcels'>) {
         onOpen={openParcel}
         onEndReached={loadNextPage}
         refreshControl={refreshControl}
+        ListHeaderComponent={status || search ? null : <DraftHint onPress={openRegister} />}
         ListEmptyComponent={renderEmptyList()}
         ListFooterComponent={renderFooter()}
       />

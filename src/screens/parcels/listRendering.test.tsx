@@ -21,22 +21,22 @@ function spyOnCardRenders() {
 afterEach(() => jest.restoreAllMocks());
 
 test('a refetch with no change re-renders no card', async () => {
-  const {api} = await renderApp({responses: {'GET /parcels': createParcelPage(createParcels(5))}});
+  const {getRequests} = await renderApp({responses: {'GET /parcels': createParcelPage(createParcels(5))}});
   await screen.findByText('Order 4');
   const cardRenders = spyOnCardRenders();
 
   await refreshList();
 
-  expect(api.getRequests('GET /parcels')).toHaveLength(2);
+  expect(getRequests('GET /parcels')).toHaveLength(2);
   expect(cardRenders).not.toHaveBeenCalled();
 });
 
 test('a refetch with one changed parcel re-renders only its card', async () => {
   const [firstParcel, ...otherParcels] = createParcels(5);
-  const {api} = await renderApp({responses: {'GET /parcels': createParcelPage([firstParcel, ...otherParcels])}});
+  const {setResponse} = await renderApp({responses: {'GET /parcels': createParcelPage([firstParcel, ...otherParcels])}});
   await screen.findByText('Order 4');
   const cardRenders = spyOnCardRenders();
-  api.setResponse('GET /parcels', createParcelPage([{...firstParcel, attentionReason: 'past_eta'}, ...otherParcels]));
+  setResponse('GET /parcels', createParcelPage([{...firstParcel, attentionReason: 'past_eta'}, ...otherParcels]));
 
   await refreshList();
 

@@ -1,5 +1,4 @@
 import {useMemo} from 'react';
-import {toApiError} from '../../services/apiErrors';
 import type {ParcelSummary} from '../../services/generatedApi';
 import {useParcelList, type ParcelFilters} from '../../services/parcelsApi';
 import {parseParcelCode} from '../../utils/parcelCode';
@@ -35,6 +34,5 @@ export function useFilteredParcels({status, search}: ParcelFilters) {
     parcels,
     statusCounts: pages?.[0]?.statusCounts ?? unfilteredPages?.[0]?.statusCounts,
     hasNoParcels: unfilteredPages?.[0]?.items.length === 0,
-    isOffline: query.isError && toApiError(query.error).code === 'network_error',
   };
 }

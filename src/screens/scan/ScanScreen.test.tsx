@@ -35,8 +35,8 @@ test('a sticker opens its parcel', async () => {
 });
 
 test('the sticker of a cached parcel opens it without a search', async () => {
-  const {controls, api} = await renderScan({cachedParcels: [PARCEL]});
-  api.setResponse('GET /parcels', failWithNetworkError);
+  const {controls, setResponse} = await renderScan({cachedParcels: [PARCEL]});
+  setResponse('GET /parcels', failWithNetworkError);
 
   await scanText(controls, STICKER_URL);
 
@@ -60,11 +60,11 @@ test("another seller's code has its own message", async () => {
 });
 
 test('a failed lookup can be retried without scanning again', async () => {
-  const {controls, api} = await renderScan();
-  api.setResponse('GET /parcels', failWithNetworkError);
+  const {controls, setResponse} = await renderScan();
+  setResponse('GET /parcels', failWithNetworkError);
   await scanText(controls, STICKER_URL);
   await screen.findByText("Couldn't look it up");
-  api.setResponse('GET /parcels', createParcelPage([PARCEL]));
+  setResponse('GET /parcels', createParcelPage([PARCEL]));
 
   await userEvent.press(screen.getByRole('button', {name: 'Try again'}));
 

@@ -1,8 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
-import {Photo} from '../../photos/Photo';
-import {PhotoViewer} from '../../photos/PhotoViewer';
+import {Photo, PhotoViewer} from '../../photos';
 
 /** Thumbnails that open the full-screen viewer. */
 export function PhotoStrip({photoKeys, sizeClass}: {photoKeys: string[]; sizeClass: string}) {
@@ -16,8 +15,8 @@ export function PhotoStrip({photoKeys, sizeClass}: {photoKeys: string[]; sizeCla
           role="button"
           aria-label={t('openPhoto', {position: index + 1, total: photoKeys.length})}
           onPress={() => setOpenIndex(index)}
-          className={`overflow-hidden rounded-input bg-muted active:opacity-70 ${sizeClass}`}>
-          <Photo photoKey={photoKey} variant="thumbnail" className="h-full w-full" />
+          className="active:opacity-70">
+          <Photo photoKey={photoKey} className={`rounded-input ${sizeClass}`} />
         </Pressable>
       ))}
       {openIndex !== undefined && <PhotoViewer photoKeys={photoKeys} initialIndex={openIndex} onClose={() => setOpenIndex(undefined)} />}

@@ -4,10 +4,11 @@ import {Icon, Text} from '../../../components';
 import type {ParcelDetail} from '../../../services/generatedApi';
 import {formatAmount} from '../../../utils/amount';
 import {keepPhonesUnbroken} from '../../../utils/phone';
-import {ParcelThumbnail} from '../../parcels/components/ParcelThumbnail';
+import {Photo} from '../../photos';
 
 export function SummaryRow({parcel, onPress}: {parcel: ParcelDetail; onPress: () => void}) {
   const {t} = useTranslation('detail');
+  const [photoKey] = parcel.photoKeys;
   const summary = t('summary.line', {amount: formatAmount(parcel.declaredValueTzs), phone: parcel.buyerPhoneMasked});
   return (
     <Pressable
@@ -15,7 +16,7 @@ export function SummaryRow({parcel, onPress}: {parcel: ParcelDetail; onPress: ()
       aria-label={`${t('summary.title')}, ${parcel.description}, ${summary}`}
       onPress={onPress}
       className="flex-row items-center gap-3 rounded-card border border-border bg-card p-3 active:bg-muted">
-      <ParcelThumbnail photoKeys={parcel.photoKeys} className="h-12 w-12" />
+      {photoKey && <Photo photoKey={photoKey} className="h-12 w-12 rounded-input" />}
       <View className="flex-1">
         <Text weight="bold" numberOfLines={2}>{parcel.description}</Text>
         <Text variant="caption">{keepPhonesUnbroken(summary)}</Text>

@@ -4,8 +4,8 @@ import {Pressable, View} from 'react-native';
 import {CustodyBar, Icon, Text} from '../../../components';
 import type {ParcelSummary} from '../../../services/generatedApi';
 import {keepPhonesUnbroken} from '../../../utils/phone';
+import {Photo} from '../../photos';
 import {describeProgress, getCustodyBarProps} from '../parcelProgress';
-import {ParcelThumbnail} from './ParcelThumbnail';
 import {getDisplayStatus, StatusBadge} from './StatusBadge';
 
 type ParcelCardProps = {
@@ -17,6 +17,7 @@ type ParcelCardProps = {
 
 export const ParcelCard = memo(function ParcelCardContent({parcel, lastEventTime, onOpen}: ParcelCardProps) {
   const {t} = useTranslation('parcels');
+  const [photoKey] = parcel.photoKeys;
   const progress = describeProgress(parcel);
   const needsAttention = parcel.attentionReason !== null;
   const status = t(`status.${getDisplayStatus(parcel)}`);
@@ -27,7 +28,7 @@ export const ParcelCard = memo(function ParcelCardContent({parcel, lastEventTime
       onPress={() => onOpen(parcel.id)}
       className="mb-3 gap-2.5 rounded-card border border-border bg-card p-3.5 active:bg-muted">
       <View className="flex-row items-center gap-3">
-        <ParcelThumbnail photoKeys={parcel.photoKeys} className="h-14 w-14" />
+        {photoKey && <Photo photoKey={photoKey} className="h-14 w-14 rounded-input" />}
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <Text variant="control" weight="extrabold">{parcel.code}</Text>
