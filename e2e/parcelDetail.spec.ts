@@ -1,7 +1,10 @@
 import {expect, test} from './support/fixtures';
 import {storeSession} from './support/servePreview';
 
-test('acceptance check 8: a self-carry parcel has Buyer collecting and no pickup action', async ({app, api}) => {
+test('acceptance check 8: a self-carry parcel has Buyer collecting and no pickup action', async ({
+  app,
+  api,
+}) => {
   const parcel = await api.registerParcel({mode: 'self'});
 
   await app.goto(`/parcels/${parcel.id}`);

@@ -3,7 +3,10 @@ import {expect, test} from './support/fixtures';
 
 const CARD_NAME = /^[A-Z]{3}-\w{4},/;
 
-test('acceptance check 9: the list is still at item 30 after a visit to a detail', async ({app, api}) => {
+test('acceptance check 9: the list is still at item 30 after a visit to a detail', async ({
+  app,
+  api,
+}) => {
   for (let position = 40; position >= 1; position--) {
     await api.registerParcel({description: `Order ${position}.`});
   }
@@ -58,9 +61,16 @@ test('a status filter shows only the parcels with that status', async ({app, api
 });
 
 test('with 2,000 parcels loaded, at most 50 cards are mounted', async ({app, server}) => {
-  const parcels = Array.from({length: 2000}, (_value, index) => createParcel({id: `parcel-${index}`, description: `Order ${index}.`}));
-  await app.route(url => url.href.startsWith(server.url) && url.pathname === '/parcels', route =>
-    route.fulfill({json: createParcelPage(parcels), headers: {'access-control-allow-origin': '*'}}),
+  const parcels = Array.from({length: 2000}, (_value, index) =>
+    createParcel({id: `parcel-${index}`, description: `Order ${index}.`}),
+  );
+  await app.route(
+    url => url.href.startsWith(server.url) && url.pathname === '/parcels',
+    route =>
+      route.fulfill({
+        json: createParcelPage(parcels),
+        headers: {'access-control-allow-origin': '*'},
+      }),
   );
   await app.goto('/');
   await expect(app.getByText('Order 0.')).toBeVisible();

@@ -7,14 +7,18 @@ import type {PermissionStatus} from '../device/types';
 export function useCameraPermission() {
   const {permissions} = useDevice();
   const [status, setStatus] = useState<PermissionStatus>();
-  const request = useCallback(async () => setStatus(await permissions.request('camera')), [permissions]);
+  const request = useCallback(
+    async () => setStatus(await permissions.request('camera')),
+    [permissions],
+  );
 
   useEffect(() => {
     void request();
     // Detects a grant made in the system settings. Android's `check` never reports `blocked`, so
     // any other answer keeps the current status.
     const subscription = AppState.addEventListener('change', async appState => {
-      if (appState === 'active' && (await permissions.check('camera')) === 'granted') setStatus('granted');
+      if (appState === 'active' && (await permissions.check('camera')) === 'granted')
+        setStatus('granted');
     });
     return () => subscription.remove();
   }, [permissions, request]);

@@ -17,6 +17,12 @@ export function usePullToRefresh(refresh: () => PromiseLike<unknown>) {
   }
 
   return (
-    <RefreshControl refreshing={isRefreshing} onRefresh={runRefresh} colors={[colors.accent]} tintColor={colors.accent} progressBackgroundColor={colors.card} />
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={runRefresh}
+      colors={[colors.accent]}
+      tintColor={colors.accent}
+      progressBackgroundColor={colors.card}
+    />
   );
 }

@@ -1,6 +1,8 @@
 import {AccountScreen} from '../screens/account/AccountScreen';
+import {ParcelDetailScreen} from '../screens/parcelDetail/ParcelDetailScreen';
 import {EditProfileScreen} from '../screens/profile/EditProfileScreen';
 import {RegisterScreen} from '../screens/register/RegisterScreen';
+import {ScanScreen} from '../screens/scan/ScanScreen';
 import {StickerScreen} from '../screens/sticker/StickerScreen';
 import {Stack} from './Stack';
 import {TabNavigator} from './TabNavigator';
@@ -14,6 +16,8 @@ export function SellerNavigator() {
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Register" component={RegisterScreen} />
       <Stack.Screen name="Sticker" component={StickerScreen} />
+      <Stack.Screen name="ParcelDetail" component={ParcelDetailScreen} />
+      <Stack.Screen name="Scan" component={ScanScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,4 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {ParcelsScreen} from '../screens/parcels/ParcelsScreen';
 import {TabBar} from './TabBar';
 import type {TabParamList} from './types';
 
@@ -7,7 +8,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={{headerShown: false}} tabBar={props => <TabBar {...props} />}>
-      <Tab.Screen name="Parcels">{() => null}</Tab.Screen>
+      <Tab.Screen name="Parcels" component={ParcelsScreen} />
 
       <Tab.Screen name="Inbox">{() => null}</Tab.Screen>
 

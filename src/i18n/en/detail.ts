@@ -3,7 +3,11 @@ export const detail = {
   shareLink: 'Share public link',
   shareMessage: 'Follow parcel {{code}} on Kabidhi: {{url}}',
   shareFailed: "The link couldn't be shared. Try again.",
-  notFound: {title: 'Parcel not found', message: 'It was deleted, or it belongs to another account.', action: 'Back to parcels'},
+  notFound: {
+    title: 'Parcel not found',
+    message: 'It was deleted, or it belongs to another account.',
+    action: 'Back to parcels',
+  },
   headline: {
     ready: 'Ready for the carrier',
     selfCarry: 'You are taking it to {{city}}',
@@ -77,7 +81,11 @@ export const detail = {
     dispute_closed: 'Dispute closed',
   },
   collected: {intact: 'Buyer collected it intact', damaged: 'Buyer collected it damaged'},
-  noShow: {buyer_absent: "The buyer didn't come", carrier_absent: "The carrier didn't come", parcel_lost: 'The parcel was lost'},
+  noShow: {
+    buyer_absent: "The buyer didn't come",
+    carrier_absent: "The carrier didn't come",
+    parcel_lost: 'The parcel was lost',
+  },
   purpose: {pickup: 'Pickup', collection: 'Collection', carrier_change: 'New carrier'},
   openedBy: {seller: 'By you', buyer: 'By the buyer', carrier: 'By the carrier'},
   outcome: {

@@ -11,7 +11,14 @@ export const parcels = {
   filters: 'Filter by status',
   all: 'All',
   needsAttention: 'Needs attention',
-  status: {registered: 'Registered', in_transit: 'In transit', delivered: 'Delivered', damaged: 'Damaged', cancelled: 'Cancelled', failed: 'Failed'},
+  status: {
+    registered: 'Registered',
+    in_transit: 'In transit',
+    delivered: 'Delivered',
+    damaged: 'Damaged',
+    cancelled: 'Cancelled',
+    failed: 'Failed',
+  },
   attention: {
     sms_failed: 'An SMS was not sent',
     cancel_pending: "Waiting for the buyer's answer",

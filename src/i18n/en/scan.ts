@@ -18,9 +18,19 @@ export const scan = {
     message: 'Allow the camera to scan stickers, or type the code.',
     allow: 'Allow camera',
   },
-  foreign: {title: 'Not a Kabidhi sticker', message: 'This QR code is for something else. Look for the sticker with a code like MWZ-7K4Q.'},
-  unknown: {title: 'Not one of your parcels', message: "This code is not in your account. It may be another seller's parcel, so check the name on the sticker."},
+  foreign: {
+    title: 'Not a Kabidhi sticker',
+    message: 'This QR code is for something else. Look for the sticker with a code like MWZ-7K4Q.',
+  },
+  unknown: {
+    title: 'Not one of your parcels',
+    message:
+      "This code is not in your account. It may be another seller's parcel, so check the name on the sticker.",
+  },
   match: {title: 'The sticker matches', message: 'This is the right parcel.'},
-  mismatch: {title: "The sticker doesn't match", message: "You are looking for {{expectedCode}}. This sticker belongs to a different parcel."},
+  mismatch: {
+    title: "The sticker doesn't match",
+    message: 'You are looking for {{expectedCode}}. This sticker belongs to a different parcel.',
+  },
   failure: {title: "Couldn't look it up"},
 };

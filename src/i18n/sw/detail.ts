@@ -5,7 +5,11 @@ export const detail: typeof english = {
   shareLink: 'Tuma kiungo cha umma',
   shareMessage: 'Fuatilia mzigo {{code}} kwenye Kabidhi: {{url}}',
   shareFailed: 'Kiungo hakikutumwa. Jaribu tena.',
-  notFound: {title: 'Mzigo haukupatikana', message: 'Umefutwa, au ni wa akaunti nyingine.', action: 'Rudi kwenye mizigo'},
+  notFound: {
+    title: 'Mzigo haukupatikana',
+    message: 'Umefutwa, au ni wa akaunti nyingine.',
+    action: 'Rudi kwenye mizigo',
+  },
   headline: {
     ready: 'Uko tayari kwa msafirishaji',
     selfCarry: 'Unaupeleka {{city}} mwenyewe',
@@ -79,7 +83,11 @@ export const detail: typeof english = {
     dispute_closed: 'Mgogoro umefungwa',
   },
   collected: {intact: 'Mnunuzi amepokea, uko salama', damaged: 'Mnunuzi amepokea, umeharibika'},
-  noShow: {buyer_absent: 'Mnunuzi hakufika', carrier_absent: 'Msafirishaji hakufika', parcel_lost: 'Mzigo umepotea'},
+  noShow: {
+    buyer_absent: 'Mnunuzi hakufika',
+    carrier_absent: 'Msafirishaji hakufika',
+    parcel_lost: 'Mzigo umepotea',
+  },
   purpose: {pickup: 'Msafirishaji', collection: 'Mnunuzi', carrier_change: 'Msafirishaji mpya'},
   openedBy: {seller: 'Na wewe', buyer: 'Na mnunuzi', carrier: 'Na msafirishaji'},
   outcome: {

@@ -13,7 +13,14 @@ export const parcels: typeof english = {
   filters: 'Chuja kwa hali',
   all: 'Yote',
   needsAttention: 'Ya kufuatilia',
-  status: {registered: 'Umesajiliwa', in_transit: 'Uko njiani', delivered: 'Umepokelewa', damaged: 'Umeharibika', cancelled: 'Umesitishwa', failed: 'Haujafikishwa'},
+  status: {
+    registered: 'Umesajiliwa',
+    in_transit: 'Uko njiani',
+    delivered: 'Umepokelewa',
+    damaged: 'Umeharibika',
+    cancelled: 'Umesitishwa',
+    failed: 'Haujafikishwa',
+  },
   attention: {
     sms_failed: 'SMS haikutumwa',
     cancel_pending: 'Unasubiri jibu la mnunuzi',

@@ -20,9 +20,19 @@ export const scan: typeof english = {
     message: 'Ruhusu kamera ili kuskani stika, au andika namba ya mzigo.',
     allow: 'Ruhusu kamera',
   },
-  foreign: {title: 'Si stika ya Kabidhi', message: 'QR hii ni ya kitu kingine. Tafuta stika yenye namba kama MWZ-7K4Q.'},
-  unknown: {title: 'Si mzigo wako', message: 'Namba hii haimo kwenye akaunti yako. Huenda ni mzigo wa muuzaji mwingine, hivyo angalia jina kwenye stika.'},
+  foreign: {
+    title: 'Si stika ya Kabidhi',
+    message: 'QR hii ni ya kitu kingine. Tafuta stika yenye namba kama MWZ-7K4Q.',
+  },
+  unknown: {
+    title: 'Si mzigo wako',
+    message:
+      'Namba hii haimo kwenye akaunti yako. Huenda ni mzigo wa muuzaji mwingine, hivyo angalia jina kwenye stika.',
+  },
   match: {title: 'Stika inalingana', message: 'Huu ndio mzigo sahihi.'},
-  mismatch: {title: 'Stika hailingani', message: 'Unatafuta {{expectedCode}}. Stika hii ni ya mzigo mwingine.'},
+  mismatch: {
+    title: 'Stika hailingani',
+    message: 'Unatafuta {{expectedCode}}. Stika hii ni ya mzigo mwingine.',
+  },
   failure: {title: 'Imeshindwa kutafuta'},
 };

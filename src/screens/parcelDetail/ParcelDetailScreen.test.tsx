@@ -3,7 +3,11 @@ import {createEvent, createParcel, PARCEL_ID} from '../../../test/fixtures';
 import {failWithNetworkError, renderApp, respondWithError} from '../../../test/renderApp';
 
 function renderDetail(respondWithParcel, options = {}) {
-  return renderApp({initialUrl: `/parcels/${PARCEL_ID}`, responses: {'GET /parcels/:id': respondWithParcel}, ...options});
+  return renderApp({
+    initialUrl: `/parcels/${PARCEL_ID}`,
+    responses: {'GET /parcels/:id': respondWithParcel},
+    ...options,
+  });
 }
 
 async function pressButton(name) {
@@ -38,7 +42,9 @@ test('a change shows how many changes are used', async () => {
 });
 
 test('a blocked action is disabled and says why', async () => {
-  await renderDetail(createParcel({blockedActions: [{action: 'change_office', reason: 'change_limit_reached'}]}));
+  await renderDetail(
+    createParcel({blockedActions: [{action: 'change_office', reason: 'change_limit_reached'}]}),
+  );
 
   await pressButton('More');
 
@@ -46,7 +52,9 @@ test('a blocked action is disabled and says why', async () => {
 });
 
 test('folded wrong PINs open to show each attempt', async () => {
-  const events = [1, 2].map(id => createEvent({id, type: 'pin_wrong', data: {purpose: 'pickup', attemptNumber: id}}));
+  const events = [1, 2].map(id =>
+    createEvent({id, type: 'pin_wrong', data: {purpose: 'pickup', attemptNumber: id}}),
+  );
   await renderDetail(createParcel({events}));
   await screen.findByText('2 wrong PINs');
 
@@ -60,7 +68,9 @@ test('the share button shares the public link', async () => {
 
   await pressButton('Share public link');
 
-  expect(controls.log.sharedTexts).toEqual(['Follow parcel MWZ-7K4Q on Kabidhi: https://kabidhi.test/p/MWZ-7K4Q']);
+  expect(controls.log.sharedTexts).toEqual([
+    'Follow parcel MWZ-7K4Q on Kabidhi: https://kabidhi.test/p/MWZ-7K4Q',
+  ]);
 });
 
 test('the summary calls the buyer', async () => {

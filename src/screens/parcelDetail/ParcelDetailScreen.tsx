@@ -15,13 +15,24 @@ export function ParcelDetailScreen({navigation, route}: StackScreenProps<'Parcel
   const isNotFound = toApiError(query.error).code === 'not_found';
 
   if (query.currentData && !isNotFound) {
-    return <LoadedParcel parcel={query.currentData} onRefresh={query.refetch} onBack={navigation.goBack} />;
+    return (
+      <LoadedParcel
+        parcel={query.currentData}
+        onRefresh={query.refetch}
+        onBack={navigation.goBack}
+      />
+    );
   }
 
   function renderPlaceholder() {
-    if (isNotFound) return <ParcelNotFound onShowList={() => navigation.popTo('Tabs', {screen: 'Parcels'})} />;
+    if (isNotFound)
+      return <ParcelNotFound onShowList={() => navigation.popTo('Tabs', {screen: 'Parcels'})} />;
     return query.error ? <QueryErrorState query={query} /> : <ParcelDetailSkeleton />;
   }
 
-  return <Screen header={<BarHeader title={t('title')} onBack={navigation.goBack} />}>{renderPlaceholder()}</Screen>;
+  return (
+    <Screen header={<BarHeader title={t('title')} onBack={navigation.goBack} />}>
+      {renderPlaceholder()}
+    </Screen>
+  );
 }

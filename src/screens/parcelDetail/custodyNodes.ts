@@ -1,7 +1,13 @@
 import type {CustodyNode} from '../../components';
 import {i18n} from '../../i18n';
 import type {ParcelDetail} from '../../services/generatedApi';
-import {formatRelativeDay, formatShortDate, formatTime, formatWeekdayDate, getDayOffset} from '../../utils/dates';
+import {
+  formatRelativeDay,
+  formatShortDate,
+  formatTime,
+  formatWeekdayDate,
+  getDayOffset,
+} from '../../utils/dates';
 import {keepPhonesUnbroken} from '../../utils/phone';
 
 type ApiNode = ParcelDetail['custodyChain'][number];
@@ -9,10 +15,15 @@ type ApiNode = ParcelDetail['custodyChain'][number];
 const t = i18n.getFixedT(null, 'detail');
 
 function getCaption({role, state, at}: ApiNode, parcel: ParcelDetail): string {
-  if (at) return getDayOffset(at) === 0 ? `${formatRelativeDay(at)} ${formatTime(at)}` : formatShortDate(at);
+  if (at)
+    return getDayOffset(at) === 0
+      ? `${formatRelativeDay(at)} ${formatTime(at)}`
+      : formatShortDate(at);
   if (state === 'broken') return t(`chain.${parcel.noShowReason ?? 'cancelled'}`);
   if (parcel.status !== 'registered' && parcel.status !== 'in_transit') return t('chain.skipped');
-  return role === 'buyer' && parcel.etaDate ? formatWeekdayDate(parcel.etaDate) : t('chain.pending');
+  return role === 'buyer' && parcel.etaDate
+    ? formatWeekdayDate(parcel.etaDate)
+    : t('chain.pending');
 }
 
 /** Labels the server's custody chain for display. */
@@ -21,9 +32,10 @@ export function getCustodyNodes(parcel: ParcelDetail): CustodyNode[] {
   return parcel.custodyChain.map(node => ({
     party: node.role,
     state: node.state,
-    label: hasSeveralCarriers && node.role === 'carrier' && node.phoneMasked
-      ? keepPhonesUnbroken(t('chain.carrierWithPhone', {phone: node.phoneMasked}))
-      : t(`chain.${node.role}`),
+    label:
+      hasSeveralCarriers && node.role === 'carrier' && node.phoneMasked
+        ? keepPhonesUnbroken(t('chain.carrierWithPhone', {phone: node.phoneMasked}))
+        : t(`chain.${node.role}`),
     caption: getCaption(node, parcel),
     isDamaged: node.role === 'buyer' && parcel.condition === 'damaged',
   }));

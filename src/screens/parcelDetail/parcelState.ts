@@ -6,7 +6,9 @@ const t = i18n.getFixedT(null, 'detail');
 
 /** `tomorrow` or `Mon 11 Jan`, for use inside a sentence. */
 function formatEtaDay(etaDate: string): string {
-  return Math.abs(getDayOffset(etaDate)) <= 1 ? formatRelativeDay(etaDate).toLowerCase() : formatWeekdayDate(etaDate);
+  return Math.abs(getDayOffset(etaDate)) <= 1
+    ? formatRelativeDay(etaDate).toLowerCase()
+    : formatWeekdayDate(etaDate);
 }
 
 function describeArrival({etaDate, office}: ParcelDetail): string | undefined {
@@ -19,20 +21,34 @@ function describeArrival({etaDate, office}: ParcelDetail): string | undefined {
 /** Returns the sentence that states where `parcel` is, and one supporting line. */
 export function describeParcelState(parcel: ParcelDetail): {headline: string; subline: string} {
   const city = parcel.destinationCity;
-  const lastHolder = t(parcel.custodyState === 'with_carrier' ? 'subline.with_carrier' : 'subline.with_seller');
+  const lastHolder = t(
+    parcel.custodyState === 'with_carrier' ? 'subline.with_carrier' : 'subline.with_seller',
+  );
 
   switch (parcel.status) {
     case 'registered':
       return parcel.mode === 'self'
-        ? {headline: t('headline.selfCarry', {city}), subline: describeArrival(parcel) ?? t('subline.selfCarry')}
+        ? {
+            headline: t('headline.selfCarry', {city}),
+            subline: describeArrival(parcel) ?? t('subline.selfCarry'),
+          }
         : {headline: t('headline.ready'), subline: t('subline.destination', {city})};
     case 'in_transit':
-      return {headline: t('headline.inTransit', {city}), subline: describeArrival(parcel) ?? t('subline.noEta')};
+      return {
+        headline: t('headline.inTransit', {city}),
+        subline: describeArrival(parcel) ?? t('subline.noEta'),
+      };
     case 'delivered':
-      return {headline: t(`headline.${parcel.condition ?? 'intact'}`), subline: t('subline.delivered')};
+      return {
+        headline: t(`headline.${parcel.condition ?? 'intact'}`),
+        subline: t('subline.delivered'),
+      };
     case 'cancelled':
       return {headline: t('headline.cancelled'), subline: lastHolder};
     case 'failed':
-      return {headline: parcel.noShowReason ? t(`noShow.${parcel.noShowReason}`) : t('event.no_show'), subline: lastHolder};
+      return {
+        headline: parcel.noShowReason ? t(`noShow.${parcel.noShowReason}`) : t('event.no_show'),
+        subline: lastHolder,
+      };
   }
 }

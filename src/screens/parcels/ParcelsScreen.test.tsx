@@ -3,7 +3,14 @@ import {createParcel, createParcelPage, createSeller} from '../../../test/fixtur
 import {failWithNetworkError, renderApp, respondWithError} from '../../../test/renderApp';
 
 const SHOES = createParcel({id: 'shoes', code: 'MWZ-7K4Q'});
-const DRESSES = createParcel({id: 'dresses', code: 'ARU-H3XD', status: 'delivered', condition: 'intact', custodyState: 'with_buyer', lastEventType: 'collection_confirmed'});
+const DRESSES = createParcel({
+  id: 'dresses',
+  code: 'ARU-H3XD',
+  status: 'delivered',
+  condition: 'intact',
+  custodyState: 'with_buyer',
+  lastEventType: 'collection_confirmed',
+});
 
 function renderParcels(respondWithPage, responses = {}) {
   return renderApp({responses: {'GET /parcels': respondWithPage, ...responses}});
@@ -12,7 +19,9 @@ function renderParcels(respondWithPage, responses = {}) {
 test('a card shows the code, status, masked buyer phone and last event', async () => {
   await renderParcels(createParcelPage([DRESSES]));
 
-  expect(await screen.findByRole('button', {name: /^ARU-H3XD, Delivered/})).toHaveTextContent(/Mwanza · 0754 ••• 218.*Buyer collected it intact/);
+  expect(await screen.findByRole('button', {name: /^ARU-H3XD, Delivered/})).toHaveTextContent(
+    /Mwanza · 0754 ••• 218.*Buyer collected it intact/,
+  );
 });
 
 test('a card that needs attention names the reason', async () => {
@@ -22,7 +31,9 @@ test('a card that needs attention names the reason', async () => {
 });
 
 test('the header shows the plan, the quota left and the unread count', async () => {
-  await renderParcels(createParcelPage([SHOES]), {'GET /me': createSeller({unreadNotificationCount: 2})});
+  await renderParcels(createParcelPage([SHOES]), {
+    'GET /me': createSeller({unreadNotificationCount: 2}),
+  });
 
   expect(await screen.findByText('Pro · 14 of 20 left this month')).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Notifications, 2 unread'})).toBeOnTheScreen();
@@ -37,7 +48,7 @@ test('a seller without parcels is offered registration', async () => {
 
 test('a failed load can be retried', async () => {
   const {setResponse} = await renderParcels(respondWithError(500, 'internal_error'));
-  await screen.findByText("Something went wrong");
+  await screen.findByText('Something went wrong');
   setResponse('GET /parcels', createParcelPage([SHOES]));
 
   await userEvent.press(screen.getByRole('button', {name: 'Try again'}));
@@ -46,7 +57,9 @@ test('a failed load can be retried', async () => {
 });
 
 test('the end of the list loads the page at nextCursor', async () => {
-  await renderParcels(({query}) => (query.cursor === '41' ? createParcelPage([DRESSES]) : createParcelPage([SHOES], '41')));
+  await renderParcels(({query}) =>
+    query.cursor === '41' ? createParcelPage([DRESSES]) : createParcelPage([SHOES], '41'),
+  );
   await screen.findByText('MWZ-7K4Q');
 
   fireEvent(screen.getByTestId('parcel-list'), 'endReached');
@@ -55,7 +68,9 @@ test('the end of the list loads the page at nextCursor', async () => {
 });
 
 test('a failed next page keeps the loaded parcels and offers a retry', async () => {
-  await renderParcels(({query}) => (query.cursor ? failWithNetworkError() : createParcelPage([SHOES], '41')));
+  await renderParcels(({query}) =>
+    query.cursor ? failWithNetworkError() : createParcelPage([SHOES], '41'),
+  );
   await screen.findByText('MWZ-7K4Q');
 
   fireEvent(screen.getByTestId('parcel-list'), 'endReached');

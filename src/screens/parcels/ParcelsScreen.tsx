@@ -27,7 +27,10 @@ export function ParcelsScreen({navigation}: TabScreenProps<'Parcels'>) {
   const search = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
   const {query, parcels, statusCounts, hasNoParcels} = useFilteredParcels({status, search});
   const refreshControl = usePullToRefresh(() => Promise.all([query.refetch(), seller.refetch()]));
-  const openParcel = useCallback((parcelId: string) => navigation.navigate('ParcelDetail', {parcelId}), [navigation]);
+  const openParcel = useCallback(
+    (parcelId: string) => navigation.navigate('ParcelDetail', {parcelId}),
+    [navigation],
+  );
   const isLoaded = query.currentData !== undefined;
 
   function openRegister() {
@@ -57,7 +60,9 @@ export function ParcelsScreen({navigation}: TabScreenProps<'Parcels'>) {
 
   function renderFooter() {
     if (parcels.length === 0 || (isLoaded && !query.hasNextPage)) return null;
-    return <ListFooter hasFailed={query.isError} onRetry={isLoaded ? loadNextPage : query.refetch} />;
+    return (
+      <ListFooter hasFailed={query.isError} onRetry={isLoaded ? loadNextPage : query.refetch} />
+    );
   }
 
   return (
@@ -65,8 +70,20 @@ export function ParcelsScreen({navigation}: TabScreenProps<'Parcels'>) {
       {!hasNoParcels && (
         <>
           <View className="flex-row items-center gap-2 px-4 pt-1">
-            <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} autoCapitalize="characters" maxLength={MAX_SEARCH_LENGTH} className="flex-1" />
-            <IconButton icon="qr-code-outline" isLarge label={t('scan')} onPress={() => navigation.navigate('Scan')} />
+            <SearchField
+              label={t('search')}
+              value={searchText}
+              onChangeText={setSearchText}
+              autoCapitalize="characters"
+              maxLength={MAX_SEARCH_LENGTH}
+              className="flex-1"
+            />
+            <IconButton
+              icon="qr-code-outline"
+              isLarge
+              label={t('scan')}
+              onPress={() => navigation.navigate('Scan')}
+            />
           </View>
           <StatusFilters selectedStatus={status} counts={statusCounts} onSelect={setStatus} />
         </>

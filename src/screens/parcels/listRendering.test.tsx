@@ -5,7 +5,11 @@ import * as parcelProgress from './parcelProgress';
 
 function createParcels(parcelCount) {
   return Array.from({length: parcelCount}, (_value, index) =>
-    createParcel({id: `parcel-${index}`, description: `Order ${index}`, lastEventAt: '2020-01-10T04:55:00.000Z'}),
+    createParcel({
+      id: `parcel-${index}`,
+      description: `Order ${index}`,
+      lastEventAt: '2020-01-10T04:55:00.000Z',
+    }),
   );
 }
 
@@ -21,7 +25,9 @@ function spyOnCardRenders() {
 afterEach(() => jest.restoreAllMocks());
 
 test('a refetch with no change re-renders no card', async () => {
-  const {getRequests} = await renderApp({responses: {'GET /parcels': createParcelPage(createParcels(5))}});
+  const {getRequests} = await renderApp({
+    responses: {'GET /parcels': createParcelPage(createParcels(5))},
+  });
   await screen.findByText('Order 4');
   const cardRenders = spyOnCardRenders();
 
@@ -33,10 +39,15 @@ test('a refetch with no change re-renders no card', async () => {
 
 test('a refetch with one changed parcel re-renders only its card', async () => {
   const [firstParcel, ...otherParcels] = createParcels(5);
-  const {setResponse} = await renderApp({responses: {'GET /parcels': createParcelPage([firstParcel, ...otherParcels])}});
+  const {setResponse} = await renderApp({
+    responses: {'GET /parcels': createParcelPage([firstParcel, ...otherParcels])},
+  });
   await screen.findByText('Order 4');
   const cardRenders = spyOnCardRenders();
-  setResponse('GET /parcels', createParcelPage([{...firstParcel, attentionReason: 'past_eta'}, ...otherParcels]));
+  setResponse(
+    'GET /parcels',
+    createParcelPage([{...firstParcel, attentionReason: 'past_eta'}, ...otherParcels]),
+  );
 
   await refreshList();
 

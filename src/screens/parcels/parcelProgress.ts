@@ -5,8 +5,14 @@ import type {Tone} from '../../theme';
 import {getEventTitle} from '../parcelDetail/timeline/eventTitle';
 
 /** Returns the `CustodyBar` props of a list card: one segment per party. */
-export function getCustodyBarProps(parcel: ParcelSummary): {states: CustodyLinkState[]; tone: Tone} {
-  const holders = parcel.mode === 'self' ? ['with_seller', 'with_buyer'] : ['with_seller', 'with_carrier', 'with_buyer'];
+export function getCustodyBarProps(parcel: ParcelSummary): {
+  states: CustodyLinkState[];
+  tone: Tone;
+} {
+  const holders =
+    parcel.mode === 'self'
+      ? ['with_seller', 'with_buyer']
+      : ['with_seller', 'with_carrier', 'with_buyer'];
   const holderIndex = holders.indexOf(parcel.custodyState);
   const brokenIndex = parcel.noShowReason === 'buyer_absent' ? holders.length - 1 : holderIndex + 1;
   const states = holders.map((_holder, index) => {

@@ -10,8 +10,14 @@ function compactCode(text: string): string {
 }
 
 function matchesFilters(parcel: ParcelSummary, {status, search = ''}: ParcelFilters): boolean {
-  const matchesStatus = status === 'needs_attention' ? parcel.attentionReason !== null : !status || parcel.status === status;
-  return matchesStatus && compactCode(parcel.code).includes(compactCode(parseParcelCode(search) ?? search));
+  const matchesStatus =
+    status === 'needs_attention'
+      ? parcel.attentionReason !== null
+      : !status || parcel.status === status;
+  return (
+    matchesStatus &&
+    compactCode(parcel.code).includes(compactCode(parseParcelCode(search) ?? search))
+  );
 }
 
 /**

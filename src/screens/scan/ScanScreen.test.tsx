@@ -95,7 +95,9 @@ test('an incomplete code is refused beside its field', async () => {
 
   await typeCode('MWZ-7K');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent('A code has 3 letters and then 4 characters, like MWZ-7K4Q.');
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'A code has 3 letters and then 4 characters, like MWZ-7K4Q.',
+  );
 });
 
 test('a blocked camera offers the system settings and manual entry', async () => {

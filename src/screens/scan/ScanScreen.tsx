@@ -17,7 +17,10 @@ export function ScanScreen({navigation, route}: StackScreenProps<'Scan'>) {
   const permission = useCameraPermission();
   const [isTyping, setIsTyping] = useState(false);
   const [typedText, setTypedText] = useState('');
-  const {result, pendingCode, resolveText, clearResult} = useScanResult({expectedCode, onFound: openParcel});
+  const {result, pendingCode, resolveText, clearResult} = useScanResult({
+    expectedCode,
+    onFound: openParcel,
+  });
   const isCameraRefused = permission.status === 'denied' || permission.status === 'blocked';
 
   function openParcel(parcelId: string) {
@@ -44,8 +47,10 @@ export function ScanScreen({navigation, route}: StackScreenProps<'Scan'>) {
   }
 
   function renderResultActions(scanResult: ScanResult) {
-    if (scanResult.kind === 'match') return <Button label={t('common:done')} onPress={navigation.goBack} />;
-    if (scanResult.kind === 'failure') return <Button label={t('common:retry')} onPress={() => resolveText(scanResult.code)} />;
+    if (scanResult.kind === 'match')
+      return <Button label={t('common:done')} onPress={navigation.goBack} />;
+    if (scanResult.kind === 'failure')
+      return <Button label={t('common:retry')} onPress={() => resolveText(scanResult.code)} />;
     return (
       <>
         {!isCameraRefused && <Button label={t('scanAgain')} onPress={clearResult} />}
@@ -58,18 +63,52 @@ export function ScanScreen({navigation, route}: StackScreenProps<'Scan'>) {
     <Screen
       isScrollable={isCameraRefused}
       header={<BarHeader title={t('title')} onClose={navigation.goBack} />}
-      footer={<Button variant={isCameraRefused ? 'primary' : 'secondary'} icon="keypad-outline" label={t('typeCode')} isLoading={pendingCode !== undefined} onPress={startTyping} />}>
+      footer={
+        <Button
+          variant={isCameraRefused ? 'primary' : 'secondary'}
+          icon="keypad-outline"
+          label={t('typeCode')}
+          isLoading={pendingCode !== undefined}
+          onPress={startTyping}
+        />
+      }>
       {permission.status === 'granted' && (
-        <Viewfinder instruction={keepCodesUnbroken(getInstruction())} isBusy={pendingCode !== undefined} onScan={text => !isTyping && !result && resolveText(text)} />
+        <Viewfinder
+          instruction={keepCodesUnbroken(getInstruction())}
+          isBusy={pendingCode !== undefined}
+          onScan={text => !isTyping && !result && resolveText(text)}
+        />
       )}
       {isCameraRefused && (
         <EmptyState illustration="camera" title={t('denied.title')} message={t('denied.message')}>
-          {permission.status === 'denied' && <Button variant="secondary" label={t('denied.allow')} onPress={permission.request} />}
-          {permission.status === 'blocked' && <Button variant="secondary" label={t('common:openSettings')} onPress={() => device.permissions.openSettings()} />}
+          {permission.status === 'denied' && (
+            <Button variant="secondary" label={t('denied.allow')} onPress={permission.request} />
+          )}
+          {permission.status === 'blocked' && (
+            <Button
+              variant="secondary"
+              label={t('common:openSettings')}
+              onPress={() => device.permissions.openSettings()}
+            />
+          )}
         </EmptyState>
       )}
-      {isTyping && <CodeEntrySheet initialText={typedText} submitLabel={t(expectedCode ? 'check' : 'find')} onSubmit={submitTypedText} onClose={() => setIsTyping(false)} />}
-      {result && <ScanResultSheet result={result} expectedCode={expectedCode} footer={renderResultActions(result)} onClose={clearResult} />}
+      {isTyping && (
+        <CodeEntrySheet
+          initialText={typedText}
+          submitLabel={t(expectedCode ? 'check' : 'find')}
+          onSubmit={submitTypedText}
+          onClose={() => setIsTyping(false)}
+        />
+      )}
+      {result && (
+        <ScanResultSheet
+          result={result}
+          expectedCode={expectedCode}
+          footer={renderResultActions(result)}
+          onClose={clearResult}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
 import {useRef, useState} from 'react';
 import {useDevice} from '../../context/DeviceProvider';
-import {useAppDispatch} from '../../hooks/useAppStore';
-import {findParcelIdByCode} from '../../services/findParcelIdByCode';
 import {parseParcelCode} from '../../utils/parcelCode';
+import {useFindParcelId} from './useFindParcelId';
 
 export type ScanResult =
   | {kind: 'foreign'}
@@ -17,7 +16,7 @@ type ScanOptions = {
 
 /** Resolves a scanned or typed code to a call of `onFound`, or to a `result` to display. */
 export function useScanResult({expectedCode, onFound}: ScanOptions) {
-  const dispatch = useAppDispatch();
+  const findParcelId = useFindParcelId();
   const device = useDevice();
   const [result, setResult] = useState<ScanResult>();
   const [pendingCode, setPendingCode] = useState<string>();
@@ -32,7 +31,7 @@ export function useScanResult({expectedCode, onFound}: ScanOptions) {
     isLookupRunning.current = true;
     setPendingCode(code);
     try {
-      const parcelId = await dispatch(findParcelIdByCode(code));
+      const parcelId = await findParcelId(code);
       if (parcelId) onFound(parcelId);
       else showResult({kind: 'unknown', code});
     } catch (error) {

@@ -19,7 +19,8 @@ export function MoreSheet({parcel, onSelect, onClose}: MoreSheetProps) {
     const usesChangeCounter = action === 'change_carrier' || action === 'change_office';
     const facts = [
       blockedReason && describeError({code: blockedReason}).message,
-      usesChangeCounter && t('fact.changesUsed', {used: parcel.changeCount, limit: parcel.changeLimit}),
+      usesChangeCounter &&
+        t('fact.changesUsed', {used: parcel.changeCount, limit: parcel.changeLimit}),
     ];
     return facts.filter(Boolean).join(' · ') || undefined;
   }

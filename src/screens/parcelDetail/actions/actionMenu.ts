@@ -3,11 +3,25 @@ import type {Tone} from '../../../theme';
 import {LOCAL_ACTIONS, type DetailAction} from './actionTable';
 
 /** In order of priority. */
-const PRIMARY_ACTIONS = ['confirm_carrier_change', 'confirm_pickup', 'confirm_collection', 'share_proof'] as const;
+const PRIMARY_ACTIONS = [
+  'confirm_carrier_change',
+  'confirm_pickup',
+  'confirm_collection',
+  'share_proof',
+] as const;
 
 const MENU_SECTIONS: {tone: Tone; actions: DetailAction[]}[] = [
   {tone: 'accent', actions: [...PRIMARY_ACTIONS, ...LOCAL_ACTIONS]},
-  {tone: 'accent', actions: ['abandon_carrier_change', 'change_carrier', 'change_office', 'change_eta', 'change_buyer_phone']},
+  {
+    tone: 'accent',
+    actions: [
+      'abandon_carrier_change',
+      'change_carrier',
+      'change_office',
+      'change_eta',
+      'change_buyer_phone',
+    ],
+  },
   {tone: 'danger', actions: ['request_cancel', 'mark_no_show', 'open_dispute', 'delete']},
 ];
 
@@ -24,7 +38,11 @@ export function getMenuSections(parcel: ParcelDetail): MenuItem[][] {
   return MENU_SECTIONS.map(({tone, actions}) =>
     actions
       .filter(action => action !== primaryAction)
-      .map(action => ({action, tone, blockedReason: parcel.blockedActions.find(blocked => blocked.action === action)?.reason}))
+      .map(action => ({
+        action,
+        tone,
+        blockedReason: parcel.blockedActions.find(blocked => blocked.action === action)?.reason,
+      }))
       .filter(({action, blockedReason}) => blockedReason || availableActions.includes(action)),
   ).filter(section => section.length > 0);
 }

@@ -20,7 +20,9 @@ type ActionDefinition = {
   openScreen?: (navigation: ActionNavigation, parcel: ParcelDetail) => void;
 };
 
-function openHandover(purpose: RootStackParamList['Handover']['purpose']): ActionDefinition['openScreen'] {
+function openHandover(
+  purpose: RootStackParamList['Handover']['purpose'],
+): ActionDefinition['openScreen'] {
   return (navigation, {id: parcelId}) => navigation.navigate('Handover', {parcelId, purpose});
 }
 
@@ -41,7 +43,17 @@ export const ACTIONS: Record<DetailAction, ActionDefinition> = {
   share_proof: {icon: 'document-text'},
   open_dispute: {icon: 'flag'},
 
-  show_sticker: {icon: 'pricetag', openScreen: (navigation, {id: parcelId}) => navigation.navigate('Sticker', {parcelId})},
-  scan_sticker: {icon: 'qr-code', openScreen: (navigation, {code}) => navigation.navigate('Scan', {expectedCode: code})},
-  send_another: {icon: 'copy', openScreen: (navigation, {id: parcelId}) => navigation.navigate('Register', {copyFromParcelId: parcelId})},
+  show_sticker: {
+    icon: 'pricetag',
+    openScreen: (navigation, {id: parcelId}) => navigation.navigate('Sticker', {parcelId}),
+  },
+  scan_sticker: {
+    icon: 'qr-code',
+    openScreen: (navigation, {code}) => navigation.navigate('Scan', {expectedCode: code}),
+  },
+  send_another: {
+    icon: 'copy',
+    openScreen: (navigation, {id: parcelId}) =>
+      navigation.navigate('Register', {copyFromParcelId: parcelId}),
+  },
 };

@@ -14,7 +14,11 @@ import {StateCard} from './StateCard';
 import {SummaryRow} from './SummaryRow';
 import {SummarySheet} from './SummarySheet';
 
-type LoadedParcelProps = {parcel: ParcelDetail; onRefresh: () => PromiseLike<unknown>; onBack: () => void};
+type LoadedParcelProps = {
+  parcel: ParcelDetail;
+  onRefresh: () => PromiseLike<unknown>;
+  onBack: () => void;
+};
 
 export function LoadedParcel({parcel, onRefresh, onBack}: LoadedParcelProps) {
   const {t} = useTranslation('detail');
@@ -23,7 +27,8 @@ export function LoadedParcel({parcel, onRefresh, onBack}: LoadedParcelProps) {
   const {showToast} = useToast();
   const refreshControl = usePullToRefresh(onRefresh);
   const [openSheet, setOpenSheet] = useState<DetailAction | 'more' | 'summary'>();
-  const ActionSheet = openSheet && openSheet !== 'more' && openSheet !== 'summary' && ACTIONS[openSheet].Sheet;
+  const ActionSheet =
+    openSheet && openSheet !== 'more' && openSheet !== 'summary' && ACTIONS[openSheet].Sheet;
 
   function closeSheet() {
     setOpenSheet(undefined);
@@ -36,19 +41,43 @@ export function LoadedParcel({parcel, onRefresh, onBack}: LoadedParcelProps) {
   }
 
   function sharePublicLink() {
-    shareSheet.shareText(t('shareMessage', {code: parcel.code, url: parcel.publicUrl})).catch(() => showToast({tone: 'danger', message: t('shareFailed')}));
+    shareSheet
+      .shareText(t('shareMessage', {code: parcel.code, url: parcel.publicUrl}))
+      .catch(() => showToast({tone: 'danger', message: t('shareFailed')}));
   }
 
   return (
     <Screen
-      header={<BarHeader title={parcel.code} onBack={onBack} trailing={<IconButton icon="share-social-outline" label={t('shareLink')} onPress={sharePublicLink} />} />}
-      footer={<ActionBar parcel={parcel} onSelect={startAction} onShowMore={() => setOpenSheet('more')} />}
+      header={
+        <BarHeader
+          title={parcel.code}
+          onBack={onBack}
+          trailing={
+            <IconButton
+              icon="share-social-outline"
+              label={t('shareLink')}
+              onPress={sharePublicLink}
+            />
+          }
+        />
+      }
+      footer={
+        <ActionBar parcel={parcel} onSelect={startAction} onShowMore={() => setOpenSheet('more')} />
+      }
       refreshControl={refreshControl}>
       <StateCard parcel={parcel} />
       <SummaryRow parcel={parcel} onPress={() => setOpenSheet('summary')} />
       <Timeline parcel={parcel} />
-      {openSheet === 'summary' && <SummarySheet parcel={parcel} onShowSticker={() => startAction('show_sticker')} onClose={closeSheet} />}
-      {openSheet === 'more' && <MoreSheet parcel={parcel} onSelect={startAction} onClose={closeSheet} />}
+      {openSheet === 'summary' && (
+        <SummarySheet
+          parcel={parcel}
+          onShowSticker={() => startAction('show_sticker')}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'more' && (
+        <MoreSheet parcel={parcel} onSelect={startAction} onClose={closeSheet} />
+      )}
       {ActionSheet && <ActionSheet parcel={parcel} onClose={closeSheet} />}
     </Screen>
   );

@@ -19,7 +19,13 @@ export function PhotoStrip({photoKeys, sizeClass}: {photoKeys: string[]; sizeCla
           <Photo photoKey={photoKey} className={`rounded-input ${sizeClass}`} />
         </Pressable>
       ))}
-      {openIndex !== undefined && <PhotoViewer photoKeys={photoKeys} initialIndex={openIndex} onClose={() => setOpenIndex(undefined)} />}
+      {openIndex !== undefined && (
+        <PhotoViewer
+          photoKeys={photoKeys}
+          initialIndex={openIndex}
+          onClose={() => setOpenIndex(undefined)}
+        />
+      )}
     </View>
   );
 }

@@ -11,8 +11,12 @@ export function StateCard({parcel}: {parcel: ParcelDetail}) {
     <Card>
       <StatusBadge parcel={parcel} />
       <View className="mb-4 mt-2">
-        <Text role="heading" variant="heading">{headline}</Text>
-        <Text color={parcel.attentionReason === 'past_eta' ? 'warning' : 'secondary'}>{subline}</Text>
+        <Text role="heading" variant="heading">
+          {headline}
+        </Text>
+        <Text color={parcel.attentionReason === 'past_eta' ? 'warning' : 'secondary'}>
+          {subline}
+        </Text>
       </View>
       <CustodyChain nodes={getCustodyNodes(parcel)} />
     </Card>

@@ -1,6 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BottomSheet, Button, KeyValueRow, ListRow, Notice, RowGroup, Text} from '../../../components';
+import {
+  BottomSheet,
+  Button,
+  KeyValueRow,
+  ListRow,
+  Notice,
+  RowGroup,
+  Text,
+} from '../../../components';
 import {useDevice} from '../../../context/DeviceProvider';
 import type {ParcelDetail} from '../../../services/generatedApi';
 import {formatAmount} from '../../../utils/amount';
@@ -51,7 +59,12 @@ export function SummarySheet({parcel, onShowSticker, onClose}: SummarySheetProps
         {renderValueRow(t('summary.waybill'), parcel.waybillNumber)}
         {renderValueRow(t('summary.registered'), formatDateTime(parcel.createdAt))}
       </RowGroup>
-      <Button variant="secondary" icon="qr-code-outline" label={t('action.show_sticker')} onPress={onShowSticker} />
+      <Button
+        variant="secondary"
+        icon="qr-code-outline"
+        label={t('action.show_sticker')}
+        onPress={onShowSticker}
+      />
     </BottomSheet>
   );
 }

@@ -18,7 +18,9 @@ function EventBody({event, parcel}: {event: ParcelEvent; parcel: ParcelDetail}) 
       {facts !== '' && <Text variant="caption">{keepPhonesUnbroken(facts)}</Text>}
       {event.data.note ? (
         <View className="mt-2 rounded-input bg-muted px-3 py-2.5">
-          <Text variant="caption" color="foreground">{event.data.note}</Text>
+          <Text variant="caption" color="foreground">
+            {event.data.note}
+          </Text>
         </View>
       ) : null}
       {event.photoKeys.length > 0 && (
@@ -44,10 +46,16 @@ export function Timeline({parcel}: {parcel: ParcelDetail}) {
             <TimelineRow
               key={event.id}
               {...getEventAppearance(event)}
-              title={isFolded ? t('wrongPins', {total: group.length}) : getEventTitle(event.type, parcel)}
+              title={
+                isFolded ? t('wrongPins', {total: group.length}) : getEventTitle(event.type, parcel)
+              }
               at={event.at}
               isLast={index === groups.length - 1}>
-              {isFolded ? <WrongPinAttempts attempts={group} parcel={parcel} /> : <EventBody event={event} parcel={parcel} />}
+              {isFolded ? (
+                <WrongPinAttempts attempts={group} parcel={parcel} />
+              ) : (
+                <EventBody event={event} parcel={parcel} />
+              )}
             </TimelineRow>
           );
         })}

@@ -4,7 +4,12 @@ import {IconBox, Text} from '../../../components';
 import {formatShortDate, formatTime, getDayOffset} from '../../../utils/dates';
 import type {EventAppearance} from './eventAppearance';
 
-type TimelineRowProps = EventAppearance & {title: string; at: string; isLast: boolean; children: ReactNode};
+type TimelineRowProps = EventAppearance & {
+  title: string;
+  at: string;
+  isLast: boolean;
+  children: ReactNode;
+};
 
 export function formatEventTime(at: string): string {
   return getDayOffset(at) === 0 ? formatTime(at) : `${formatShortDate(at)}, ${formatTime(at)}`;
@@ -19,7 +24,9 @@ export function TimelineRow({icon, tone, title, at, isLast, children}: TimelineR
       </View>
       <View className={`flex-1 ${isLast ? '' : 'pb-4'}`}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text weight="bold" className="shrink">{title}</Text>
+          <Text weight="bold" className="shrink">
+            {title}
+          </Text>
           <Text variant="caption">{formatEventTime(at)}</Text>
         </View>
         {children}

@@ -19,14 +19,18 @@ export function WrongPinAttempts({attempts, parcel}: {attempts: EventGroup; parc
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         className="-my-3 min-h-11 flex-row items-center gap-1 active:opacity-70">
-        <Text variant="caption" weight="semibold" color="accent" className="shrink">{label}</Text>
+        <Text variant="caption" weight="semibold" color="accent" className="shrink">
+          {label}
+        </Text>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={14} color="accent" />
       </Pressable>
       {isExpanded && (
         <View className="mt-3 gap-2 rounded-input bg-muted p-3">
           {attempts.map(attempt => (
             <View key={attempt.id} className="flex-row flex-wrap justify-between gap-x-2">
-              <Text variant="caption" color="foreground" className="shrink">{describeEventFacts(attempt, parcel)}</Text>
+              <Text variant="caption" color="foreground" className="shrink">
+                {describeEventFacts(attempt, parcel)}
+              </Text>
               <Text variant="caption">{formatEventTime(attempt.at)}</Text>
             </View>
           ))}

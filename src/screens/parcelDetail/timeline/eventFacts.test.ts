@@ -8,11 +8,20 @@ afterAll(() => jest.useRealTimers());
 
 test.each([
   [{type: 'registered', photoKeys: ['a', 'b']}, '2 photos'],
-  [{type: 'pickup_confirmed', actorPhoneMasked: PHONE, data: {waybillNumber: 'A17'}}, 'PIN from 0713 ••• 560 · Waybill A17'],
+  [
+    {type: 'pickup_confirmed', actorPhoneMasked: PHONE, data: {waybillNumber: 'A17'}},
+    'PIN from 0713 ••• 560 · Waybill A17',
+  ],
   [{type: 'pin_wrong', data: {purpose: 'pickup', attemptNumber: 2}}, 'Pickup · Attempt 2 of 5'],
-  [{type: 'pin_resent', data: {purpose: 'collection', resendNumber: 1}}, 'Collection · Resend 1 of 3'],
+  [
+    {type: 'pin_resent', data: {purpose: 'collection', resendNumber: 1}},
+    'Collection · Resend 1 of 3',
+  ],
   [{type: 'sms_failed', actorPhoneMasked: PHONE}, 'To 0713 ••• 560'],
-  [{type: 'office_changed', data: {oldValue: 'Buzuruga', newValue: 'Nyegezi', changeCount: 1}}, 'Buzuruga to Nyegezi · 1 of 3 used'],
+  [
+    {type: 'office_changed', data: {oldValue: 'Buzuruga', newValue: 'Nyegezi', changeCount: 1}},
+    'Buzuruga to Nyegezi · 1 of 3 used',
+  ],
   [{type: 'office_changed', data: {newValue: 'Nyegezi'}}, 'Set to Nyegezi'],
   [{type: 'eta_changed', data: {oldValue: '2027-01-03', newValue: '2027-01-04'}}, '3 Jan to 4 Jan'],
   [{type: 'cancel_denied', actorPhoneMasked: PHONE}, 'Reply from 0713 ••• 560'],

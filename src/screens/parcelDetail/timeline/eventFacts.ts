@@ -9,14 +9,18 @@ const t = i18n.getFixedT(null, 'detail');
 function describeChange({data}: ParcelEvent, formatValue = (value: string) => value): Fact {
   if (!data.newValue) return undefined;
   const newValue = formatValue(data.newValue);
-  return data.oldValue ? t('fact.changed', {oldValue: formatValue(data.oldValue), newValue}) : t('fact.set', {newValue});
+  return data.oldValue
+    ? t('fact.changed', {oldValue: formatValue(data.oldValue), newValue})
+    : t('fact.set', {newValue});
 }
 
 function listFacts(event: ParcelEvent, parcel: ParcelDetail): Fact[] {
   const {actorPhoneMasked: phone, data} = event;
   const purpose = data.purpose && t(`purpose.${data.purpose}`);
   const waybill = data.waybillNumber && t('fact.waybill', {waybillNumber: data.waybillNumber});
-  const changesUsed = data.changeCount !== undefined && t('fact.changesUsed', {used: data.changeCount, limit: parcel.changeLimit});
+  const changesUsed =
+    data.changeCount !== undefined &&
+    t('fact.changesUsed', {used: data.changeCount, limit: parcel.changeLimit});
 
   switch (event.type) {
     case 'registered':

@@ -9,13 +9,22 @@ function getGroupedIds(events) {
 const WRONG_PICKUP_PIN = {type: 'pin_wrong', data: {purpose: 'pickup'}};
 
 test('consecutive wrong PINs form one group, newest first', () => {
-  expect(getGroupedIds([{type: 'registered'}, WRONG_PICKUP_PIN, WRONG_PICKUP_PIN])).toEqual([[3, 2], [1]]);
+  expect(getGroupedIds([{type: 'registered'}, WRONG_PICKUP_PIN, WRONG_PICKUP_PIN])).toEqual([
+    [3, 2],
+    [1],
+  ]);
 });
 
 test('a resend separates two groups of wrong PINs', () => {
-  expect(getGroupedIds([WRONG_PICKUP_PIN, {type: 'pin_resent'}, WRONG_PICKUP_PIN])).toEqual([[3], [2], [1]]);
+  expect(getGroupedIds([WRONG_PICKUP_PIN, {type: 'pin_resent'}, WRONG_PICKUP_PIN])).toEqual([
+    [3],
+    [2],
+    [1],
+  ]);
 });
 
 test('wrong PINs of different handovers are not grouped', () => {
-  expect(getGroupedIds([WRONG_PICKUP_PIN, {type: 'pin_wrong', data: {purpose: 'collection'}}])).toEqual([[2], [1]]);
+  expect(
+    getGroupedIds([WRONG_PICKUP_PIN, {type: 'pin_wrong', data: {purpose: 'collection'}}]),
+  ).toEqual([[2], [1]]);
 });

@@ -7,7 +7,10 @@ export function groupEvents(events: ParcelEvent[]): EventGroup[] {
   const groups: EventGroup[] = [];
   for (const event of [...events].reverse()) {
     const lastGroup = groups[groups.length - 1];
-    const continuesGroup = event.type === 'pin_wrong' && lastGroup?.[0].type === 'pin_wrong' && lastGroup[0].data.purpose === event.data.purpose;
+    const continuesGroup =
+      event.type === 'pin_wrong' &&
+      lastGroup?.[0].type === 'pin_wrong' &&
+      lastGroup[0].data.purpose === event.data.purpose;
     if (continuesGroup) lastGroup.push(event);
     else groups.push([event]);
   }

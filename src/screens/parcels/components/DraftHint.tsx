@@ -11,7 +11,12 @@ export function DraftHint({onPress}: {onPress: () => void}) {
   if (!hasDraft) return null;
   return (
     <View className="mb-3 overflow-hidden rounded-card border border-dashed border-accent bg-card">
-      <ListRow icon="create" title={t('draft.title')} subtitle={description || t('draft.untitled')} onPress={onPress} />
+      <ListRow
+        icon="create"
+        title={t('draft.title')}
+        subtitle={description || t('draft.untitled')}
+        onPress={onPress}
+      />
     </View>
   );
 }

@@ -11,7 +11,10 @@ export function NoResults({filters, onClear}: {filters: ParcelFilters; onClear: 
   const {t} = useTranslation('parcels');
   const variant = getVariant(filters);
   return (
-    <EmptyState illustration={variant === 'attention' ? 'parcel' : 'search'} title={t(`noResults.${variant}Title`)} message={t(`noResults.${variant}Message`)}>
+    <EmptyState
+      illustration={variant === 'attention' ? 'parcel' : 'search'}
+      title={t(`noResults.${variant}Title`)}
+      message={t(`noResults.${variant}Message`)}>
       <Button variant="secondary" label={t('noResults.action')} onPress={onClear} />
     </EmptyState>
   );

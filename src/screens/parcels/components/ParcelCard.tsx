@@ -15,7 +15,11 @@ type ParcelCardProps = {
   onOpen: (parcelId: string) => void;
 };
 
-export const ParcelCard = memo(function ParcelCardContent({parcel, lastEventTime, onOpen}: ParcelCardProps) {
+export const ParcelCard = memo(function ParcelCardContent({
+  parcel,
+  lastEventTime,
+  onOpen,
+}: ParcelCardProps) {
   const {t} = useTranslation('parcels');
   const [photoKey] = parcel.photoKeys;
   const progress = describeProgress(parcel);
@@ -24,27 +28,44 @@ export const ParcelCard = memo(function ParcelCardContent({parcel, lastEventTime
   return (
     <Pressable
       role="button"
-      aria-label={[parcel.code, status, parcel.description, parcel.destinationCity, progress, lastEventTime].join(', ')}
+      aria-label={[
+        parcel.code,
+        status,
+        parcel.description,
+        parcel.destinationCity,
+        progress,
+        lastEventTime,
+      ].join(', ')}
       onPress={() => onOpen(parcel.id)}
       className="mb-3 gap-2.5 rounded-card border border-border bg-card p-3.5 active:bg-muted">
       <View className="flex-row items-center gap-3">
         {photoKey && <Photo photoKey={photoKey} className="h-14 w-14 rounded-input" />}
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <Text variant="control" weight="extrabold">{parcel.code}</Text>
+            <Text variant="control" weight="extrabold">
+              {parcel.code}
+            </Text>
             <StatusBadge parcel={parcel} />
           </View>
           <Text numberOfLines={1}>{parcel.description}</Text>
-          <Text variant="caption">{keepPhonesUnbroken(`${parcel.destinationCity} · ${parcel.buyerPhoneMasked}`)}</Text>
+          <Text variant="caption">
+            {keepPhonesUnbroken(`${parcel.destinationCity} · ${parcel.buyerPhoneMasked}`)}
+          </Text>
         </View>
       </View>
       <CustodyBar {...getCustodyBarProps(parcel)} />
       <View className="flex-row items-center gap-1.5">
         {needsAttention && <Icon name="warning" size={15} color="warning" />}
-        <Text variant="caption" weight={needsAttention ? 'semibold' : 'medium'} color={needsAttention ? 'warning' : 'secondary'} className="flex-1">
+        <Text
+          variant="caption"
+          weight={needsAttention ? 'semibold' : 'medium'}
+          color={needsAttention ? 'warning' : 'secondary'}
+          className="flex-1">
           {progress}
         </Text>
-        <Text variant="caption" className="max-w-[45%] text-right">{lastEventTime}</Text>
+        <Text variant="caption" className="max-w-[45%] text-right">
+          {lastEventTime}
+        </Text>
       </View>
     </Pressable>
   );

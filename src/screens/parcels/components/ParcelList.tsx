@@ -5,7 +5,14 @@ import type {ParcelSummary} from '../../../services/generatedApi';
 import {formatRelativeTime} from '../../../utils/dates';
 import {ParcelCard} from './ParcelCard';
 
-type ParcelListProps = Pick<FlatListProps<ParcelSummary>, 'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent' | 'onEndReached' | 'refreshControl'> & {
+type ParcelListProps = Pick<
+  FlatListProps<ParcelSummary>,
+  | 'ListHeaderComponent'
+  | 'ListEmptyComponent'
+  | 'ListFooterComponent'
+  | 'onEndReached'
+  | 'refreshControl'
+> & {
   parcels: ParcelSummary[];
   /** Must be referentially stable, or every card re-renders. */
   onOpen: (parcelId: string) => void;
@@ -20,7 +27,13 @@ export function ParcelList({parcels, onOpen, ...listProps}: ParcelListProps) {
       testID="parcel-list"
       data={parcels}
       keyExtractor={parcel => parcel.id}
-      renderItem={({item}) => <ParcelCard parcel={item} lastEventTime={formatRelativeTime(item.lastEventAt, now)} onOpen={onOpen} />}
+      renderItem={({item}) => (
+        <ParcelCard
+          parcel={item}
+          lastEventTime={formatRelativeTime(item.lastEventAt, now)}
+          onOpen={onOpen}
+        />
+      )}
       initialNumToRender={8}
       // Five screens of cards stay mounted, which also bounds the thumbnails that download at once.
       windowSize={5}

@@ -9,7 +9,9 @@ function PlanSummary({seller: {plan, quota}}: {seller: Seller}) {
   const {remaining, limit, resetDate} = quota;
   return (
     <>
-      <Text variant="caption" weight="bold" color="accent">{t(`common:planName.${plan}`)}</Text>
+      <Text variant="caption" weight="bold" color="accent">
+        {t(`common:planName.${plan}`)}
+      </Text>
       {' · '}
       <Text variant="caption" color={remaining === 0 ? 'warning' : 'secondary'}>
         {t(resetDate ? 'quotaMonthly' : 'quotaLifetime', {remaining, limit})}
@@ -30,11 +32,17 @@ export function ParcelsHeader({seller}: {seller: Seller | undefined}) {
         <>
           <IconButton
             icon="notifications-outline"
-            label={unreadCount > 0 ? t('notificationsUnread', {count: unreadCount}) : t('notifications')}
+            label={
+              unreadCount > 0 ? t('notificationsUnread', {count: unreadCount}) : t('notifications')
+            }
             badgeCount={unreadCount}
             onPress={() => navigation.navigate('Tabs', {screen: 'Inbox'})}
           />
-          <Pressable role="button" aria-label={t('account')} onPress={() => navigation.navigate('Account')} className="active:opacity-70">
+          <Pressable
+            role="button"
+            aria-label={t('account')}
+            onPress={() => navigation.navigate('Account')}
+            className="active:opacity-70">
             <Avatar name={seller?.displayName ?? ''} />
           </Pressable>
         </>

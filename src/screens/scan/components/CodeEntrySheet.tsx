@@ -17,12 +17,18 @@ export function CodeEntrySheet({initialText, submitLabel, onSubmit, onClose}: Co
   const form = useFormik({
     initialValues: {code: initialText},
     validationSchema: object({
-      code: string().trim().required(t('codeRequired')).test('parcelCode', t('codeInvalid'), text => !text || parseParcelCode(text) !== undefined),
+      code: string()
+        .trim()
+        .required(t('codeRequired'))
+        .test('parcelCode', t('codeInvalid'), text => !text || parseParcelCode(text) !== undefined),
     }),
     onSubmit: ({code}) => onSubmit(code),
   });
   return (
-    <BottomSheet title={t('typeCode')} onClose={onClose} footer={<Button label={submitLabel} onPress={form.submitForm} />}>
+    <BottomSheet
+      title={t('typeCode')}
+      onClose={onClose}
+      footer={<Button label={submitLabel} onPress={form.submitForm} />}>
       <TextField
         label={t('codeLabel')}
         hint={t('codeHint')}

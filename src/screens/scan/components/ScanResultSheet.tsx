@@ -15,22 +15,36 @@ const APPEARANCES = {
   failure: {icon: 'cloud-offline', tone: 'warning'},
 } as const;
 
-type ScanResultSheetProps = {result: ScanResult; expectedCode: string | undefined; footer: ReactNode; onClose: () => void};
+type ScanResultSheetProps = {
+  result: ScanResult;
+  expectedCode: string | undefined;
+  footer: ReactNode;
+  onClose: () => void;
+};
 
 export function ScanResultSheet({result, expectedCode, footer, onClose}: ScanResultSheetProps) {
   const {t} = useTranslation('scan');
   const describeError = useDescribeError();
   const code = result.kind === 'foreign' ? undefined : result.code;
   const title = t(`${result.kind}.title`);
-  const message = result.kind === 'failure' ? describeError(result.error).message : t(`${result.kind}.message`, {expectedCode});
+  const message =
+    result.kind === 'failure'
+      ? describeError(result.error).message
+      : t(`${result.kind}.message`, {expectedCode});
   useAnnouncement(title);
   return (
     <BottomSheet title={title} onClose={onClose} footer={footer}>
       <Card className="items-center gap-3 py-6">
         <IconBox {...APPEARANCES[result.kind]} size={72} isRound />
         <View className="gap-1">
-          {code && <Text variant="title" className="text-center">{code}</Text>}
-          <Text color="secondary" className="text-center">{keepCodesUnbroken(message)}</Text>
+          {code && (
+            <Text variant="title" className="text-center">
+              {code}
+            </Text>
+          )}
+          <Text color="secondary" className="text-center">
+            {keepCodesUnbroken(message)}
+          </Text>
         </View>
       </Card>
     </BottomSheet>
