@@ -36,6 +36,25 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_previousTokenHash_unique" UNIQUE("previous_token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "disputes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"parcel_id" uuid NOT NULL,
+	"opened_by" "dispute_party" NOT NULL,
+	"opener_phone" text,
+	"opened_at" timestamp (3) with time zone NOT NULL,
+	"outcome" "dispute_outcome",
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "disputes_outcome" CHECK (("disputes"."closed_at" is null) = ("disputes"."outcome" is null)),
+	CONSTRAINT "disputes_opener_phone" CHECK (("disputes"."closed_at" is null) = ("disputes"."opener_phone" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "released_photos" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"parcel_id" uuid NOT NULL,
+	"released_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "pin_attempts" (
 	"challenge_id" uuid NOT NULL,
 	"attempt_id" uuid NOT NULL,
@@ -193,8 +212,27 @@ CREATE TABLE "sellers" (
 	CONSTRAINT "sellers_damaged_count" CHECK ("sellers"."damaged_deliveries" <= "sellers"."confirmed_deliveries")
 );
 --> statement-breakpoint
+CREATE TABLE "verifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"encrypted_id_number" text NOT NULL,
+	"selfie_key" uuid,
+	"licence_key" uuid,
+	"state" "verification_state" NOT NULL,
+	"reason" text,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	"reviewed_at" timestamp (3) with time zone,
+	CONSTRAINT "verifications_sellerId_unique" UNIQUE("seller_id"),
+	CONSTRAINT "verifications_review" CHECK (("verifications"."state" = 'pending') = ("verifications"."reviewed_at" is null)),
+	CONSTRAINT "verifications_reason" CHECK (("verifications"."state" = 'rejected') = ("verifications"."reason" is not null))
+);
+--> statement-breakpoint
 ALTER TABLE "one_time_codes" ADD CONSTRAINT "one_time_codes_subject_hash_code_subjects_subject_hash_fk" FOREIGN KEY ("subject_hash") REFERENCES "public"."code_subjects"("subject_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disputes" ADD CONSTRAINT "disputes_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "disputes" ADD CONSTRAINT "disputes_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "released_photos" ADD CONSTRAINT "released_photos_key_media_key_fk" FOREIGN KEY ("key") REFERENCES "public"."media"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "released_photos" ADD CONSTRAINT "released_photos_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pin_attempts" ADD CONSTRAINT "pin_attempts_challenge_id_pin_challenges_id_fk" FOREIGN KEY ("challenge_id") REFERENCES "public"."pin_challenges"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pin_challenges" ADD CONSTRAINT "pin_challenges_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pin_sends" ADD CONSTRAINT "pin_sends_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -207,10 +245,14 @@ ALTER TABLE "events" ADD CONSTRAINT "events_parcel_id_parcels_id_fk" FOREIGN KEY
 ALTER TABLE "parcels" ADD CONSTRAINT "parcels_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handle_reservations" ADD CONSTRAINT "handle_reservations_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verifications" ADD CONSTRAINT "verifications_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "code_subjects_updated_at_index" ON "code_subjects" USING btree ("updated_at");--> statement-breakpoint
 CREATE INDEX "one_time_codes_subject_hash_sent_at_index" ON "one_time_codes" USING btree ("subject_hash","sent_at");--> statement-breakpoint
 CREATE INDEX "sessions_seller_id_index" ON "sessions" USING btree ("seller_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "disputes_open_parcel_index" ON "disputes" USING btree ("parcel_id") WHERE "disputes"."closed_at" is null;--> statement-breakpoint
+CREATE INDEX "disputes_queue_index" ON "disputes" USING btree ("opened_at") WHERE "disputes"."closed_at" is null;--> statement-breakpoint
+CREATE INDEX "released_photos_parcel_id_index" ON "released_photos" USING btree ("parcel_id");--> statement-breakpoint
 CREATE INDEX "pin_challenges_parcel_id_index" ON "pin_challenges" USING btree ("parcel_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "pin_challenges_open_index" ON "pin_challenges" USING btree ("parcel_id","purpose","recipient_phone") WHERE "pin_challenges"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "pin_challenges_active_index" ON "pin_challenges" USING btree ("sent_at") WHERE "pin_challenges"."state" in ('sending', 'sent');--> statement-breakpoint
@@ -226,4 +268,6 @@ CREATE INDEX "parcels_seller_id_sequence_index" ON "parcels" USING btree ("selle
 CREATE INDEX "parcels_seller_id_status_sequence_index" ON "parcels" USING btree ("seller_id","status","sequence");--> statement-breakpoint
 CREATE INDEX "parcels_buyer_phone_seller_id_index" ON "parcels" USING btree ("buyer_phone","seller_id");--> statement-breakpoint
 CREATE INDEX "contacts_seller_id_last_used_at_index" ON "contacts" USING btree ("seller_id","last_used_at");--> statement-breakpoint
-CREATE INDEX "sellers_plan_expires_at_index" ON "sellers" USING btree ("plan_expires_at") WHERE "sellers"."plan" <> 'free';
+CREATE INDEX "sellers_plan_expires_at_index" ON "sellers" USING btree ("plan_expires_at") WHERE "sellers"."plan" <> 'free';--> statement-breakpoint
+CREATE INDEX "verifications_queue_index" ON "verifications" USING btree ("submitted_at") WHERE "verifications"."reviewed_at" is null;--> statement-breakpoint
+CREATE INDEX "verifications_retention_index" ON "verifications" USING btree ("reviewed_at") WHERE "verifications"."selfie_key" is not null;

@@ -2,10 +2,12 @@ import type {RoutePlugin} from './dependencies.ts';
 import {authRoutes} from './modules/auth/authRoutes.ts';
 import {cityRoutes} from './modules/cities/cityRoutes.ts';
 import {contactRoutes} from './modules/contacts/contactRoutes.ts';
+import {disputeRoutes} from './modules/disputes/disputeRoutes.ts';
 import {handoverRoutes} from './modules/handover/handoverRoutes.ts';
 import {mediaRoutes} from './modules/media/mediaRoutes.ts';
 import {parcelRoutes} from './modules/parcels/parcelRoutes.ts';
 import {sellerRoutes} from './modules/sellers/sellerRoutes.ts';
+import {verificationRoutes} from './modules/verification/verificationRoutes.ts';
 
 export const routePlugins: RoutePlugin[] = [
   authRoutes,
@@ -15,4 +17,6 @@ export const routePlugins: RoutePlugin[] = [
   mediaRoutes,
   parcelRoutes,
   handoverRoutes,
+  disputeRoutes,
+  verificationRoutes,
 ];

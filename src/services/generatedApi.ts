@@ -112,6 +112,29 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.pinConfirmation,
       }),
     }),
+    openDispute: build.mutation<OpenDisputeApiResponse, OpenDisputeApiArg>({
+      query: (queryArg) => ({
+        url: `/parcels/${encodeURIComponent(String(queryArg.id))}/disputes`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    getVerification: build.query<
+      GetVerificationApiResponse,
+      GetVerificationApiArg
+    >({
+      query: () => ({ url: `/verification` }),
+    }),
+    submitVerification: build.mutation<
+      SubmitVerificationApiResponse,
+      SubmitVerificationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/verification`,
+        method: "POST",
+        body: queryArg.newVerification,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -223,6 +246,22 @@ export type ConfirmPinApiResponse =
 export type ConfirmPinApiArg = {
   id: string;
   pinConfirmation: PinConfirmation;
+};
+export type OpenDisputeApiResponse =
+  /** status 200 Default Response */ ParcelDetail;
+export type OpenDisputeApiArg = {
+  id: string;
+  body: {
+    reason: string;
+  };
+};
+export type GetVerificationApiResponse =
+  /** status 200 Default Response */ Verification;
+export type GetVerificationApiArg = void;
+export type SubmitVerificationApiResponse =
+  /** status 200 Default Response */ Verification;
+export type SubmitVerificationApiArg = {
+  newVerification: NewVerification;
 };
 export type ErrorCode =
   | "validation_failed"
@@ -572,6 +611,22 @@ export type PinConfirmation = {
   condition?: Condition;
   note?: string;
 };
+export type Verification = {
+  state: VerificationState;
+  /** The reviewer's reason for a rejection. */
+  reason: string | null;
+  submittedAt: string | null;
+  reviewedAt: string | null;
+  /** Counted from reviewedAt. */
+  imageRetentionDays: number;
+};
+export type NewVerification = {
+  hasConsented: true;
+  /** A NIDA number, as typed. */
+  idNumber: string;
+  selfieKey: string;
+  licenceKey: string;
+};
 export const {
   useSendSignInCodeMutation,
   useVerifySignInCodeMutation,
@@ -595,4 +650,8 @@ export const {
   useSendPinMutation,
   useResendPinMutation,
   useConfirmPinMutation,
+  useOpenDisputeMutation,
+  useGetVerificationQuery,
+  useLazyGetVerificationQuery,
+  useSubmitVerificationMutation,
 } = injectedRtkApi;

@@ -5,6 +5,7 @@ import {recordPinTimeouts} from '../modules/handover/challengeOutcomes.ts';
 import {deleteStalePinSends} from '../modules/handover/hourlyLimit.ts';
 import {deleteQueuedMediaFiles, deleteUnattachedUploads} from '../modules/media/deleteMedia.ts';
 import {requeueStalledSms} from '../modules/sms/smsQueue.ts';
+import {deleteExpiredVerificationImages} from '../modules/verification/retention.ts';
 
 /** Each runs every minute, and must be safe to repeat and to run in two processes at once. */
 export const periodicOperations: ((dependencies: Dependencies) => Promise<void>)[] = [
@@ -14,6 +15,7 @@ export const periodicOperations: ((dependencies: Dependencies) => Promise<void>)
   recordPinTimeouts,
   deleteStalePinSends,
   deleteUnattachedUploads,
+  deleteExpiredVerificationImages,
   // After every operation that deletes media rows, so that one run also deletes their files.
   deleteQueuedMediaFiles,
 ];
