@@ -1,5 +1,5 @@
 import type {Plan, Seller} from '../../db/schema/sellers.ts';
-import {getNextMonthStart, toMonthKey} from '../../lib/time.ts';
+import {addSeconds, getNextMonthStart, toMonthKey} from '../../lib/time.ts';
 
 /** `parcelCount` is per lifetime on the free plan and per calendar month on paid plans. */
 export const planLimits: Record<Plan, {parcelCount: number; pinsPerHour: number}> = {
@@ -8,8 +8,22 @@ export const planLimits: Record<Plan, {parcelCount: number; pinsPerHour: number}
   business: {parcelCount: 150, pinsPerHour: 100},
 };
 
-export function getActivePlan(seller: Pick<Seller, 'plan' | 'planExpiresAt'>, now: Date): Plan {
-  return seller.planExpiresAt && seller.planExpiresAt > now ? seller.plan : 'free';
+export const PLAN_PERIOD_DAYS = 30;
+
+/** The seller columns that say which plan applies until when. */
+export type PlanTerm = Pick<Seller, 'plan' | 'planExpiresAt' | 'deferredProSeconds'>;
+
+/** Applies to the stored `term` every expiry up to `now`. */
+export function getActiveTerm(term: PlanTerm, now: Date): PlanTerm {
+  const {plan, planExpiresAt, deferredProSeconds} = term;
+  if (!planExpiresAt) return {plan: 'free', planExpiresAt: null, deferredProSeconds: 0};
+  if (planExpiresAt > now) return {plan, planExpiresAt, deferredProSeconds};
+  const proExpiresAt = deferredProSeconds ? addSeconds(planExpiresAt, deferredProSeconds) : null;
+  return getActiveTerm({plan: 'pro', planExpiresAt: proExpiresAt, deferredProSeconds: 0}, now);
+}
+
+export function getActivePlan(term: PlanTerm, now: Date): Plan {
+  return getActiveTerm(term, now).plan;
 }
 
 export function getMonthParcelCount(seller: Seller, now: Date): number {
