@@ -8,6 +8,7 @@ export const devEnvironment = {
   HASH_SECRET: 'development-only-hash-secret-0123456789',
   ENCRYPTION_KEY: '0123456789abcdef'.repeat(4),
   SMS_WEBHOOK_SECRET: 'development-only-sms-webhook-secret',
+  PAYMENT_WEBHOOK_SECRET: 'development-only-payment-webhook-secret',
   SMS_REPLY_NUMBER: '15055',
   SIGN_INS_PER_IP_PER_HOUR: '100000',
 };

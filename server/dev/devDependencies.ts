@@ -7,6 +7,7 @@ import {generateRandomOtp} from '../src/lib/secrets.ts';
 import type {Clock} from '../src/lib/time.ts';
 import {createLogger} from '../src/logger.ts';
 import {createAdjustableClock} from './adjustableClock.ts';
+import {createFakePaymentGateway} from './fakePaymentGateway.ts';
 import {createMemorySmsSender} from './memorySmsSender.ts';
 
 interface Options {
@@ -27,13 +28,15 @@ export function createDevDependencies(options: Options) {
     logDestination,
   } = options;
   const logger = createLogger(config.LOG_LEVEL, logDestination);
+  const clock = createAdjustableClock(baseClock);
   return {
     config,
     logger,
     database: createDatabase(config.DATABASE_URL, logger),
     smsSender: createMemorySmsSender(),
     mediaStorage: createDiskMediaStorage(mediaDirectory),
-    clock: createAdjustableClock(baseClock),
+    paymentGateway: createFakePaymentGateway(clock),
+    clock,
     generateOtp,
   } satisfies Dependencies;
 }

@@ -9,6 +9,9 @@ CREATE TYPE "public"."no_show_reason" AS ENUM('buyer_absent', 'carrier_absent', 
 CREATE TYPE "public"."parcel_mode" AS ENUM('carrier', 'self');--> statement-breakpoint
 CREATE TYPE "public"."parcel_status" AS ENUM('registered', 'in_transit', 'delivered', 'cancelled', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."pin_purpose" AS ENUM('pickup', 'collection', 'carrier_change');--> statement-breakpoint
+CREATE TYPE "public"."paid_plan" AS ENUM('pro', 'business');--> statement-breakpoint
+CREATE TYPE "public"."payment_failure" AS ENUM('rejected', 'declined', 'wrong_amount', 'unconfirmed');--> statement-breakpoint
+CREATE TYPE "public"."payment_state" AS ENUM('pending', 'paid', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."language" AS ENUM('en', 'sw');--> statement-breakpoint
 CREATE TYPE "public"."plan" AS ENUM('free', 'pro', 'business');--> statement-breakpoint
 CREATE TYPE "public"."verification_state" AS ENUM('none', 'pending', 'verified', 'rejected');--> statement-breakpoint
@@ -168,6 +171,40 @@ CREATE TABLE "parcels" (
 	CONSTRAINT "parcels_distinct_phones" CHECK ("parcels"."carrier_phone" <> "parcels"."buyer_phone")
 );
 --> statement-breakpoint
+CREATE TABLE "api_keys" (
+	"seller_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"secret_hash" text NOT NULL,
+	"secret_suffix" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone,
+	"minute_request_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "api_keys_seller_id_id_pk" PRIMARY KEY("seller_id","id"),
+	CONSTRAINT "api_keys_secretHash_unique" UNIQUE("secret_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "subscriptions_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"seller_id" uuid NOT NULL,
+	"plan" "paid_plan" NOT NULL,
+	"payer_phone" text,
+	"amount_tzs" integer NOT NULL,
+	"state" "payment_state" DEFAULT 'pending' NOT NULL,
+	"failure_reason" "payment_failure",
+	"reference" text NOT NULL,
+	"provider_ref" text,
+	"forfeited_until" timestamp (3) with time zone,
+	"period_start" timestamp (3) with time zone,
+	"period_end" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"checked_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "subscriptions_reference_unique" UNIQUE("reference"),
+	CONSTRAINT "subscriptions_period" CHECK (("subscriptions"."state" = 'paid') = ("subscriptions"."period_end" is not null)),
+	CONSTRAINT "subscriptions_failure_reason" CHECK (("subscriptions"."state" = 'failed') = ("subscriptions"."failure_reason" is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "contacts" (
 	"seller_id" uuid NOT NULL,
 	"phone" text NOT NULL,
@@ -195,6 +232,8 @@ CREATE TABLE "sellers" (
 	"sms_language" "language" DEFAULT 'sw' NOT NULL,
 	"plan" "plan" DEFAULT 'free' NOT NULL,
 	"plan_expires_at" timestamp (3) with time zone,
+	"deferred_pro_seconds" integer DEFAULT 0 NOT NULL,
+	"warned_expires_at" timestamp (3) with time zone,
 	"lifetime_parcels" integer DEFAULT 0 NOT NULL,
 	"month_parcels" integer DEFAULT 0 NOT NULL,
 	"month_key" text NOT NULL,
@@ -243,6 +282,8 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_target_parcel_id_parce
 ALTER TABLE "queued_sms" ADD CONSTRAINT "queued_sms_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "parcels" ADD CONSTRAINT "parcels_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handle_reservations" ADD CONSTRAINT "handle_reservations_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verifications" ADD CONSTRAINT "verifications_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -267,6 +308,8 @@ CREATE INDEX "events_parcel_id_id_index" ON "events" USING btree ("parcel_id","i
 CREATE INDEX "parcels_seller_id_sequence_index" ON "parcels" USING btree ("seller_id","sequence");--> statement-breakpoint
 CREATE INDEX "parcels_seller_id_status_sequence_index" ON "parcels" USING btree ("seller_id","status","sequence");--> statement-breakpoint
 CREATE INDEX "parcels_buyer_phone_seller_id_index" ON "parcels" USING btree ("buyer_phone","seller_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_seller_id_sequence_index" ON "subscriptions" USING btree ("seller_id","sequence");--> statement-breakpoint
+CREATE INDEX "subscriptions_pending_index" ON "subscriptions" USING btree ("checked_at") WHERE "subscriptions"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "contacts_seller_id_last_used_at_index" ON "contacts" USING btree ("seller_id","last_used_at");--> statement-breakpoint
 CREATE INDEX "sellers_plan_expires_at_index" ON "sellers" USING btree ("plan_expires_at") WHERE "sellers"."plan" <> 'free';--> statement-breakpoint
 CREATE INDEX "verifications_queue_index" ON "verifications" USING btree ("submitted_at") WHERE "verifications"."reviewed_at" is null;--> statement-breakpoint

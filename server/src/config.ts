@@ -15,6 +15,7 @@ const configSchema = Type.Object({
   HASH_SECRET: secretSetting,
   ENCRYPTION_KEY: Type.String({pattern: '^[0-9a-fA-F]{64}$'}),
   SMS_WEBHOOK_SECRET: secretSetting,
+  PAYMENT_WEBHOOK_SECRET: secretSetting,
   SMS_REPLY_NUMBER: Type.String({pattern: '^\\+?\\d{3,12}$'}),
   CODE_RESEND_SECONDS: Type.Integer({minimum: 0, default: 60}),
   CODES_PER_PHONE_PER_HOUR: Type.Integer({minimum: 1, default: 5}),

@@ -7,7 +7,7 @@ export const errorDefinitions = {
   not_found: [404, 'The resource does not exist.'],
   rate_limited: [429, 'The request rate limit is exceeded.'],
   internal_error: [500, 'The server failed to process the request.'],
-  service_unavailable: [503, 'The database is unavailable.'],
+  service_unavailable: [503, 'The database or the payment provider is unavailable.'],
 
   // Field values
   text_required: [422, 'The field is empty.'],

@@ -3,9 +3,13 @@ import {authRoutes} from './modules/auth/authRoutes.ts';
 import {cityRoutes} from './modules/cities/cityRoutes.ts';
 import {contactRoutes} from './modules/contacts/contactRoutes.ts';
 import {disputeRoutes} from './modules/disputes/disputeRoutes.ts';
+import {exportRoutes} from './modules/export/exportRoutes.ts';
 import {handoverRoutes} from './modules/handover/handoverRoutes.ts';
 import {mediaRoutes} from './modules/media/mediaRoutes.ts';
 import {parcelRoutes} from './modules/parcels/parcelRoutes.ts';
+import {paymentWebhookRoutes} from './modules/plans/paymentWebhookRoutes.ts';
+import {planRoutes} from './modules/plans/planRoutes.ts';
+import {reputationRoutes} from './modules/reputation/reputationRoutes.ts';
 import {sellerRoutes} from './modules/sellers/sellerRoutes.ts';
 import {verificationRoutes} from './modules/verification/verificationRoutes.ts';
 
@@ -17,6 +21,10 @@ export const routePlugins: RoutePlugin[] = [
   mediaRoutes,
   parcelRoutes,
   handoverRoutes,
+  planRoutes,
+  paymentWebhookRoutes,
+  reputationRoutes,
+  exportRoutes,
   disputeRoutes,
   verificationRoutes,
 ];

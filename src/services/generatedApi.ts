@@ -112,6 +112,78 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.pinConfirmation,
       }),
     }),
+    getPlanOverview: build.query<
+      GetPlanOverviewApiResponse,
+      GetPlanOverviewApiArg
+    >({
+      query: () => ({ url: `/plans` }),
+    }),
+    startPayment: build.mutation<StartPaymentApiResponse, StartPaymentApiArg>({
+      query: (queryArg) => ({
+        url: `/plans/pay`,
+        method: "POST",
+        body: queryArg.paymentRequest,
+      }),
+    }),
+    getLatestPayment: build.query<
+      GetLatestPaymentApiResponse,
+      GetLatestPaymentApiArg
+    >({
+      query: () => ({ url: `/plans/status` }),
+    }),
+    receivePaymentCallback: build.mutation<
+      ReceivePaymentCallbackApiResponse,
+      ReceivePaymentCallbackApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/webhooks/payments`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    listApiKeys: build.query<ListApiKeysApiResponse, ListApiKeysApiArg>({
+      query: () => ({ url: `/api-keys` }),
+    }),
+    createApiKey: build.mutation<CreateApiKeyApiResponse, CreateApiKeyApiArg>({
+      query: (queryArg) => ({
+        url: `/api-keys`,
+        method: "POST",
+        body: queryArg.newApiKey,
+      }),
+    }),
+    revokeApiKey: build.mutation<RevokeApiKeyApiResponse, RevokeApiKeyApiArg>({
+      query: (queryArg) => ({
+        url: `/api-keys/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
+    getReputation: build.query<GetReputationApiResponse, GetReputationApiArg>({
+      query: (queryArg) => ({
+        url: `/reputation/${encodeURIComponent(String(queryArg.handle))}`,
+      }),
+    }),
+    getExportPage: build.query<GetExportPageApiResponse, GetExportPageApiArg>({
+      query: (queryArg) => ({
+        url: `/export`,
+        params: {
+          fromDate: queryArg.fromDate,
+          toDate: queryArg.toDate,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    countExportRows: build.query<
+      CountExportRowsApiResponse,
+      CountExportRowsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/export/count`,
+        params: {
+          fromDate: queryArg.fromDate,
+          toDate: queryArg.toDate,
+        },
+      }),
+    }),
     openDispute: build.mutation<OpenDisputeApiResponse, OpenDisputeApiArg>({
       query: (queryArg) => ({
         url: `/parcels/${encodeURIComponent(String(queryArg.id))}/disputes`,
@@ -246,6 +318,53 @@ export type ConfirmPinApiResponse =
 export type ConfirmPinApiArg = {
   id: string;
   pinConfirmation: PinConfirmation;
+};
+export type GetPlanOverviewApiResponse =
+  /** status 200 Default Response */ PlanOverview;
+export type GetPlanOverviewApiArg = void;
+export type StartPaymentApiResponse =
+  /** status 200 Default Response */ Payment;
+export type StartPaymentApiArg = {
+  paymentRequest: PaymentRequest;
+};
+export type GetLatestPaymentApiResponse =
+  /** status 200 Default Response */ Payment;
+export type GetLatestPaymentApiArg = void;
+export type ReceivePaymentCallbackApiResponse = unknown;
+export type ReceivePaymentCallbackApiArg = {
+  body: {
+    reference: string;
+  };
+};
+export type ListApiKeysApiResponse =
+  /** status 200 Default Response */ ApiKeyList;
+export type ListApiKeysApiArg = void;
+export type CreateApiKeyApiResponse =
+  /** status 200 Default Response */ CreatedApiKey;
+export type CreateApiKeyApiArg = {
+  newApiKey: NewApiKey;
+};
+export type RevokeApiKeyApiResponse = unknown;
+export type RevokeApiKeyApiArg = {
+  id: string;
+};
+export type GetReputationApiResponse =
+  /** status 200 Default Response */ Reputation;
+export type GetReputationApiArg = {
+  handle: string;
+};
+export type GetExportPageApiResponse =
+  /** status 200 Default Response */ ExportPage;
+export type GetExportPageApiArg = {
+  fromDate?: string;
+  toDate?: string;
+  cursor?: string;
+};
+export type CountExportRowsApiResponse =
+  /** status 200 Default Response */ ExportCount;
+export type CountExportRowsApiArg = {
+  fromDate?: string;
+  toDate?: string;
 };
 export type OpenDisputeApiResponse =
   /** status 200 Default Response */ ParcelDetail;
@@ -611,6 +730,131 @@ export type PinConfirmation = {
   condition?: Condition;
   note?: string;
 };
+export type PaidPlan = "pro" | "business";
+export type PlanOffer = {
+  plan: PaidPlan;
+  kind: "new" | "renewal" | "upgrade" | "after_expiry";
+  priceTzs: number;
+  periodDays: number;
+  parcelsPerMonth: number;
+  pinsPerHour: number;
+  hasReputationApi: boolean;
+  /** The days of the current plan that are lost. */
+  forfeitedDays: number;
+  /** The expiry after payment. */
+  expiresAt: string;
+  /** This month's quota left after payment. */
+  remainingParcels: number;
+};
+export type Payment = {
+  id: string;
+  plan: PaidPlan;
+  payerPhone: string;
+  amountTzs: number;
+  reference: string;
+  state: "pending" | "paid" | "failed";
+  failureReason:
+    ("rejected" | "declined" | "wrong_amount" | "unconfirmed" | null) | null;
+  /** Until another payment can start; 0 when it can. */
+  retryInSeconds: number;
+  periodStart: string | null;
+  periodEnd: string | null;
+  createdAt: string;
+};
+export type PlanOverview = {
+  plan: Plan;
+  expiresAt: string | null;
+  daysLeft: number | null;
+  isExpiring: boolean;
+  /** Paid Pro days that start after expiresAt. */
+  deferredProDays: number;
+  quota: Quota;
+  isQuotaLow: boolean;
+  offers: PlanOffer[];
+  suggestedPlan: PaidPlan;
+  /** The latest 50, newest first. */
+  payments: Payment[];
+};
+export type PaymentRequest = {
+  plan: PaidPlan;
+  /** A mobile number, as typed. */
+  payerPhone: string;
+};
+export type ApiKey = {
+  id: string;
+  name: string;
+  /** The last 4 characters of the secret. */
+  secretSuffix: string;
+  createdAt: string;
+  lastUsedAt: string | null;
+};
+export type ApiKeyList = {
+  items: ApiKey[];
+  /** False without an active Business plan. */
+  isEnabled: boolean;
+  keyLimit: number;
+  requestsPerMinute: number;
+  /** The URL of the seller's own reputation. */
+  endpointUrl: string;
+};
+export type CreatedApiKey = {
+  id: string;
+  name: string;
+  /** Returned only here; the server stores a hash. */
+  secret: string;
+};
+export type NewApiKey = {
+  id: string;
+  name: string;
+};
+export type Reputation = {
+  /** The current handle, also when a former one was requested. */
+  handle: string;
+  city: string;
+  /** At least 20 deliveries, at most 10% of them damaged. */
+  trusted: boolean;
+  /** A reviewer approved the seller's identity. */
+  verified: boolean;
+  /** Parcels confirmed by the buyer's PIN. */
+  confirmedDeliveries: number;
+  /** Buyer phone numbers among those deliveries. */
+  distinctBuyers: number;
+  memberSince: string;
+  publicUrl: string;
+};
+export type ExportRow = {
+  code: string;
+  status: ParcelStatus;
+  condition: ("intact" | "damaged" | null) | null;
+  description: string;
+  buyerName: string | null;
+  buyerPhone: string;
+  declaredValueTzs: number;
+  destinationCity: string;
+  mode: ParcelMode;
+  carrierPhone: string | null;
+  office: string | null;
+  waybillNumber: string | null;
+  etaDate: string | null;
+  noShowReason:
+    ("buyer_absent" | "carrier_absent" | "parcel_lost" | null) | null;
+  damageNote: string | null;
+  changeCount: number;
+  publicUrl: string;
+  /** Oldest first. */
+  events: {
+    type: EventType;
+    at: string;
+  }[];
+};
+export type ExportPage = {
+  /** In registration order. */
+  items: ExportRow[];
+  nextCursor: string | null;
+};
+export type ExportCount = {
+  rowCount: number;
+};
 export type Verification = {
   state: VerificationState;
   /** The reviewer's reason for a rejection. */
@@ -650,6 +894,22 @@ export const {
   useSendPinMutation,
   useResendPinMutation,
   useConfirmPinMutation,
+  useGetPlanOverviewQuery,
+  useLazyGetPlanOverviewQuery,
+  useStartPaymentMutation,
+  useGetLatestPaymentQuery,
+  useLazyGetLatestPaymentQuery,
+  useReceivePaymentCallbackMutation,
+  useListApiKeysQuery,
+  useLazyListApiKeysQuery,
+  useCreateApiKeyMutation,
+  useRevokeApiKeyMutation,
+  useGetReputationQuery,
+  useLazyGetReputationQuery,
+  useGetExportPageQuery,
+  useLazyGetExportPageQuery,
+  useCountExportRowsQuery,
+  useLazyCountExportRowsQuery,
   useOpenDisputeMutation,
   useGetVerificationQuery,
   useLazyGetVerificationQuery,

@@ -5,9 +5,7 @@ export interface PushRequest {
 }
 
 export type PaymentStatus =
-  | {state: 'pending'}
-  | {state: 'failed'}
-  | {state: 'paid'; amountTzs: number; providerRef: string};
+  {state: 'pending'} | {state: 'failed'} | {state: 'paid'; amountTzs: number; providerRef: string};
 
 /** A mobile money provider. A method rejects when its result is unknown, as after a timeout. */
 export interface PaymentGateway {

@@ -4,6 +4,8 @@ import {deleteExpiredSessions} from '../modules/auth/sessions.ts';
 import {recordPinTimeouts} from '../modules/handover/challengeOutcomes.ts';
 import {deleteStalePinSends} from '../modules/handover/hourlyLimit.ts';
 import {deleteQueuedMediaFiles, deleteUnattachedUploads} from '../modules/media/deleteMedia.ts';
+import {expirePlans} from '../modules/plans/planExpiry.ts';
+import {reconcilePendingPayments} from '../modules/plans/reconcilePayments.ts';
 import {requeueStalledSms} from '../modules/sms/smsQueue.ts';
 import {deleteExpiredVerificationImages} from '../modules/verification/retention.ts';
 
@@ -14,6 +16,8 @@ export const periodicOperations: ((dependencies: Dependencies) => Promise<void>)
   deleteExpiredSessions,
   recordPinTimeouts,
   deleteStalePinSends,
+  reconcilePendingPayments,
+  expirePlans,
   deleteUnattachedUploads,
   deleteExpiredVerificationImages,
   // After every operation that deletes media rows, so that one run also deletes their files.

@@ -54,7 +54,7 @@ export async function createTestServer({settings = {}, generateOtp = undefined} 
     baseClock: {now: () => START_TIME},
     logDestination: {write: line => logLines.push(line)},
   });
-  const {database, smsSender, clock} = dependencies;
+  const {database, smsSender, paymentGateway, clock} = dependencies;
   const app = await buildApp(dependencies);
 
   beforeEach(async () => {
@@ -62,6 +62,7 @@ export async function createTestServer({settings = {}, generateOtp = undefined} 
     clock.set(START_TIME);
     smsSender.messages.length = 0;
     smsSender.failingPhones.clear();
+    paymentGateway.pushes.length = 0;
     logLines.length = 0;
   });
 

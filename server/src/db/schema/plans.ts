@@ -53,7 +53,10 @@ export const subscriptions = pgTable(
     index('subscriptions_pending_index')
       .on(table.checkedAt)
       .where(sql`${table.state} = 'pending'`),
-    check('subscriptions_period', sql`(${table.state} = 'paid') = (${table.periodEnd} is not null)`),
+    check(
+      'subscriptions_period',
+      sql`(${table.state} = 'paid') = (${table.periodEnd} is not null)`,
+    ),
     check(
       'subscriptions_failure_reason',
       sql`(${table.state} = 'failed') = (${table.failureReason} is not null)`,

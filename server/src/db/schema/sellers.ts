@@ -44,6 +44,10 @@ export const sellers = pgTable(
     /** The last purchased plan; getActivePlan applies its expiry. */
     plan: planEnum().notNull().default('free'),
     planExpiresAt: instant(),
+    /** Paid Pro time that starts when the Business plan expires. */
+    deferredProSeconds: integer().notNull().default(0),
+    /** The expiry for which the seller has had the warning. */
+    warnedExpiresAt: instant(),
     lifetimeParcels: integer().notNull().default(0),
     monthParcels: integer().notNull().default(0),
     monthKey: text().notNull(),

@@ -9,6 +9,7 @@ import {resolveCity} from '../cities/cities.ts';
 import {recordContact} from '../contacts/contacts.ts';
 import {attachMedia} from '../media/attachMedia.ts';
 import {getMonthParcelCount, getQuota} from '../plans/planRules.ts';
+import {notifyQuotaUsage} from '../plans/quotaWarnings.ts';
 import {
   lockSeller,
   requireProfile,
@@ -99,7 +100,8 @@ export function registerParcel(
     const parcel = await insertParcel(transaction, seller, input, now);
     const {id: parcelId, photoKeys, buyerPhone, buyerName, carrierPhone} = parcel;
     await attachMedia(transaction, {sellerId, parcelId, keys: photoKeys, now});
-    await consumeQuota(transaction, seller, now);
+    const updatedSeller = await consumeQuota(transaction, seller, now);
+    await notifyQuotaUsage(transaction, updatedSeller, now);
     await recordContact(transaction, {
       sellerId,
       phone: buyerPhone,

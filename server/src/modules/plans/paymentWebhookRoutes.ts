@@ -43,7 +43,13 @@ export const paymentWebhookRoutes: RoutePlugin = async (app, dependencies) => {
     '/webhooks/payments',
     {
       config: {skipSellerAuth: true},
-      schema: {body: CallbackBody, response: {204: NoContent}},
+      schema: {
+        operationId: 'receivePaymentCallback',
+        description:
+          'Requires the X-Signature header: the HMAC-SHA256 of the body, in hexadecimal.',
+        body: CallbackBody,
+        response: {204: NoContent},
+      },
       async preValidation(request) {
         if (!signedRequests.has(request)) throw new ApiError('unauthorized');
       },

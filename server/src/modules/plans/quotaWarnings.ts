@@ -21,7 +21,11 @@ export async function notifyQuotaUsage(
   await createNotification(transaction, {
     sellerId: seller.id,
     kind: remaining === 0 ? 'quota_reached' : 'quota_warning',
-    data: {plan: getActivePlan(seller, now), remainingCount: remaining, date: resetDate ?? undefined},
+    data: {
+      plan: getActivePlan(seller, now),
+      remainingCount: remaining,
+      date: resetDate ?? undefined,
+    },
     createdAt: now,
   });
 }

@@ -69,7 +69,8 @@ export async function reconcilePendingPayments(dependencies: Dependencies): Prom
     .from(subscriptions)
     .where(eq(subscriptions.state, 'pending'))
     .orderBy(subscriptions.checkedAt);
-  await pLimit(QUERY_CONCURRENCY).map(pendingPayments, payment =>
-    reconcilePayment(dependencies, payment),
+  const limitConcurrency = pLimit(QUERY_CONCURRENCY);
+  await Promise.all(
+    pendingPayments.map(payment => limitConcurrency(reconcilePayment, dependencies, payment)),
   );
 }

@@ -5,7 +5,7 @@ import {ApiError} from '../../errors.ts';
 import {getSellerUrl} from '../../lib/publicUrls.ts';
 import {cleanRequiredText} from '../../lib/text.ts';
 import {resolveCity} from '../cities/cities.ts';
-import {getActivePlan, getQuota} from '../plans/planRules.ts';
+import {getActiveTerm, getQuota} from '../plans/planRules.ts';
 import {reserveHandle} from './handles.ts';
 import {countDeliveriesToTrusted} from './reputation.ts';
 import {getSeller, lockSeller, updateSeller} from './sellerQueries.ts';
@@ -23,12 +23,12 @@ export async function getProfile(
       and(eq(notifications.sellerId, sellerId), not(notifications.read)),
     ),
   ]);
-  const plan = getActivePlan(seller, now);
+  const {plan, planExpiresAt} = getActiveTerm(seller, now);
   return {
     ...seller,
     publicUrl: seller.handle && getSellerUrl(config, seller.handle),
     plan,
-    planExpiresAt: plan === 'free' ? null : (seller.planExpiresAt?.toISOString() ?? null),
+    planExpiresAt: planExpiresAt?.toISOString() ?? null,
     quota: getQuota(seller, now),
     deliveriesToTrusted: countDeliveriesToTrusted(seller),
     unreadNotificationCount,
