@@ -1,7 +1,7 @@
 import {eq} from 'drizzle-orm';
 import {cancelRequests, type CancelRequest} from '../../db/schema/cancellation.ts';
 import type {Dependencies} from '../../dependencies.ts';
-import {voidChallenges} from '../handover/voidChallenges.ts';
+import {voidChallenges} from '../handover/challengeStore.ts';
 import type {InboundSmsHandler} from '../sms/inboundSms.ts';
 import {closeRequestIfStale, recordOutcome} from './closeRequest.ts';
 import {
