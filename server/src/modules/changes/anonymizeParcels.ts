@@ -1,4 +1,4 @@
-import {inArray, sql} from 'drizzle-orm';
+import {inArray, sql, type SQL} from 'drizzle-orm';
 import type {Transaction} from '../../db/client.ts';
 import {cancelRequests} from '../../db/schema/cancellation.ts';
 import {media} from '../../db/schema/media.ts';
@@ -9,11 +9,16 @@ import {deleteMedia} from '../media/deleteMedia.ts';
 
 const PERSONAL_EVENT_KEYS: (keyof EventData)[] = ['note', 'oldValue', 'newValue', 'waybillNumber'];
 
+function selectParcelIds(transaction: Transaction, condition: SQL) {
+  return transaction.select({id: parcels.id}).from(parcels).where(condition);
+}
+
 /**
- * Erases the parcels' phones, text, PIN challenges, cancellation requests and notifications. Code,
- * status, event types and times stay. The caller holds the seller's lock.
+ * Erases the phones, text, PIN challenges, cancellation requests and notifications of the parcels
+ * that match `condition`. Code, status, event types and times stay. Requires the seller's lock.
  */
-export async function anonymizeParcels(transaction: Transaction, parcelIds: string[], now: Date) {
+export async function anonymizeParcels(transaction: Transaction, condition: SQL, now: Date) {
+  const parcelIds = selectParcelIds(transaction, condition);
   await deleteChallenges(transaction, parcelIds);
   await transaction.delete(cancelRequests).where(inArray(cancelRequests.parcelId, parcelIds));
   await transaction.delete(notifications).where(inArray(notifications.targetParcelId, parcelIds));
@@ -40,12 +45,13 @@ export async function anonymizeParcels(transaction: Transaction, parcelIds: stri
       anonymizedAt: now,
       updatedAt: now,
     })
-    .where(inArray(parcels.id, parcelIds));
+    .where(condition);
 }
 
 /** Separate from anonymizeParcels, because an open dispute keeps the photos until it closes. */
-export async function deleteParcelPhotos(transaction: Transaction, parcelIds: string[]) {
+export async function deleteParcelPhotos(transaction: Transaction, condition: SQL) {
+  const parcelIds = selectParcelIds(transaction, condition);
   await deleteMedia(transaction, inArray(media.parcelId, parcelIds));
   await transaction.update(events).set({photoKeys: []}).where(inArray(events.parcelId, parcelIds));
-  await transaction.update(parcels).set({photoKeys: []}).where(inArray(parcels.id, parcelIds));
+  await transaction.update(parcels).set({photoKeys: []}).where(condition);
 }

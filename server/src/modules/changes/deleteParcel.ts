@@ -20,7 +20,7 @@ export function deleteParcel(dependencies: Dependencies, reference: ParcelRefere
     const locked = await lockParcel(transaction, dependencies, reference);
     assertActionAllowed('delete', locked);
     await updateParcel(locked, {deletedAt: locked.now});
-    await anonymizeParcels(transaction, [parcelId], locked.now);
-    await deleteParcelPhotos(transaction, [parcelId]);
+    await anonymizeParcels(transaction, eq(parcels.id, parcelId), locked.now);
+    await deleteParcelPhotos(transaction, eq(parcels.id, parcelId));
   });
 }
