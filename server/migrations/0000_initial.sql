@@ -1,3 +1,4 @@
+CREATE TYPE "public"."cancel_request_state" AS ENUM('awaiting_buyer', 'confirmed', 'denied', 'expired', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."challenge_state" AS ENUM('sending', 'sent', 'failed', 'locked', 'expired', 'verified');--> statement-breakpoint
 CREATE TYPE "public"."photo_source" AS ENUM('camera', 'gallery');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('cancel_confirmed', 'cancel_denied', 'cancel_expired', 'pin_expired', 'sms_failed', 'quota_warning', 'quota_reached', 'plan_activated', 'plan_expiring', 'plan_expired', 'payment_failed', 'trusted_earned', 'dispute_opened', 'dispute_closed', 'verification_approved', 'verification_rejected');--> statement-breakpoint
@@ -37,6 +38,19 @@ CREATE TABLE "sessions" (
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash"),
 	CONSTRAINT "sessions_previousTokenHash_unique" UNIQUE("previous_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "cancel_requests" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "cancel_requests_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"seller_id" uuid NOT NULL,
+	"parcel_id" uuid NOT NULL,
+	"buyer_phone" text NOT NULL,
+	"reply_code" text NOT NULL,
+	"state" "cancel_request_state" DEFAULT 'awaiting_buyer' NOT NULL,
+	"is_help_sent" boolean DEFAULT false NOT NULL,
+	"is_late_reply_answered" boolean DEFAULT false NOT NULL,
+	"requested_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "disputes" (
@@ -86,6 +100,11 @@ CREATE TABLE "pin_sends" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "pin_sends_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"seller_id" uuid NOT NULL,
 	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "inbound_sms_receipts" (
+	"message_hash" text PRIMARY KEY NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "media" (
@@ -268,6 +287,8 @@ CREATE TABLE "verifications" (
 --> statement-breakpoint
 ALTER TABLE "one_time_codes" ADD CONSTRAINT "one_time_codes_subject_hash_code_subjects_subject_hash_fk" FOREIGN KEY ("subject_hash") REFERENCES "public"."code_subjects"("subject_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cancel_requests" ADD CONSTRAINT "cancel_requests_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cancel_requests" ADD CONSTRAINT "cancel_requests_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "disputes" ADD CONSTRAINT "disputes_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "disputes" ADD CONSTRAINT "disputes_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "released_photos" ADD CONSTRAINT "released_photos_key_media_key_fk" FOREIGN KEY ("key") REFERENCES "public"."media"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -291,6 +312,10 @@ CREATE INDEX "code_subjects_updated_at_index" ON "code_subjects" USING btree ("u
 CREATE INDEX "one_time_codes_subject_hash_sent_at_index" ON "one_time_codes" USING btree ("subject_hash","sent_at");--> statement-breakpoint
 CREATE INDEX "sessions_seller_id_index" ON "sessions" USING btree ("seller_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "cancel_requests_buyer_phone_reply_code_index" ON "cancel_requests" USING btree ("buyer_phone","reply_code");--> statement-breakpoint
+CREATE UNIQUE INDEX "cancel_requests_open_index" ON "cancel_requests" USING btree ("parcel_id") WHERE "cancel_requests"."state" = 'awaiting_buyer';--> statement-breakpoint
+CREATE INDEX "cancel_requests_parcel_id_index" ON "cancel_requests" USING btree ("parcel_id");--> statement-breakpoint
+CREATE INDEX "cancel_requests_expires_at_index" ON "cancel_requests" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "disputes_open_parcel_index" ON "disputes" USING btree ("parcel_id") WHERE "disputes"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "disputes_queue_index" ON "disputes" USING btree ("opened_at") WHERE "disputes"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "released_photos_parcel_id_index" ON "released_photos" USING btree ("parcel_id");--> statement-breakpoint
@@ -298,6 +323,7 @@ CREATE INDEX "pin_challenges_parcel_id_index" ON "pin_challenges" USING btree ("
 CREATE UNIQUE INDEX "pin_challenges_open_index" ON "pin_challenges" USING btree ("parcel_id","purpose","recipient_phone") WHERE "pin_challenges"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "pin_challenges_active_index" ON "pin_challenges" USING btree ("sent_at") WHERE "pin_challenges"."state" in ('sending', 'sent');--> statement-breakpoint
 CREATE INDEX "pin_sends_seller_id_sent_at_index" ON "pin_sends" USING btree ("seller_id","sent_at");--> statement-breakpoint
+CREATE INDEX "inbound_sms_receipts_received_at_index" ON "inbound_sms_receipts" USING btree ("received_at");--> statement-breakpoint
 CREATE INDEX "media_seller_id_attached_at_index" ON "media" USING btree ("seller_id","attached_at");--> statement-breakpoint
 CREATE INDEX "media_parcel_id_index" ON "media" USING btree ("parcel_id");--> statement-breakpoint
 CREATE INDEX "media_created_at_index" ON "media" USING btree ("created_at") WHERE "media"."attached_at" is null;--> statement-breakpoint

@@ -91,6 +91,12 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/parcels/${encodeURIComponent(String(queryArg.id))}`,
       }),
     }),
+    deleteParcel: build.mutation<DeleteParcelApiResponse, DeleteParcelApiArg>({
+      query: (queryArg) => ({
+        url: `/parcels/${encodeURIComponent(String(queryArg.id))}`,
+        method: "DELETE",
+      }),
+    }),
     sendPin: build.mutation<SendPinApiResponse, SendPinApiArg>({
       query: (queryArg) => ({
         url: `/parcels/${encodeURIComponent(String(queryArg.id))}/pin/send`,
@@ -110,6 +116,116 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/parcels/${encodeURIComponent(String(queryArg.id))}/pin/confirm`,
         method: "POST",
         body: queryArg.pinConfirmation,
+      }),
+    }),
+    changeCarrier: build.mutation<
+      ChangeCarrierApiResponse,
+      ChangeCarrierApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/parcels/${encodeURIComponent(String(queryArg.id))}/carrier`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    abandonCarrierChange: build.mutation<
+      AbandonCarrierChangeApiResponse,
+      AbandonCarrierChangeApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/parcels/${encodeURIComponent(String(queryArg.id))}/carrier/abandon`,
+        method: "POST",
+      }),
+    }),
+    changeOffice: build.mutation<ChangeOfficeApiResponse, ChangeOfficeApiArg>({
+      query: (queryArg) => ({
+        url: `/parcels/${encodeURIComponent(String(queryArg.id))}/office`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    changeEta: build.mutation<ChangeEtaApiResponse, ChangeEtaApiArg>({
+      query: (queryArg) => ({
+        url: `/parcels/${encodeURIComponent(String(queryArg.id))}/eta`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    changeBuyerPhone: build.mutation<
+      ChangeBuyerPhoneApiResponse,
+      ChangeBuyerPhoneApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/parcels/${encodeURIComponent(String(queryArg.id))}/buyer-phone`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    markNoShow: build.mutation<MarkNoShowApiResponse, MarkNoShowApiArg>({
+      query: (queryArg) => ({
+        url: `/parcels/${encodeURIComponent(String(queryArg.id))}/no-show`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    requestCancellation: build.mutation<
+      RequestCancellationApiResponse,
+      RequestCancellationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/parcels/${encodeURIComponent(String(queryArg.id))}/cancel-request`,
+        method: "POST",
+      }),
+    }),
+    receiveSms: build.mutation<ReceiveSmsApiResponse, ReceiveSmsApiArg>({
+      query: (queryArg) => ({
+        url: `/webhooks/sms`,
+        method: "POST",
+        body: queryArg.body,
+        params: {
+          secret: queryArg.secret,
+        },
+      }),
+    }),
+    listNotifications: build.query<
+      ListNotificationsApiResponse,
+      ListNotificationsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/notifications`,
+        params: {
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    listNotificationUpdates: build.query<
+      ListNotificationUpdatesApiResponse,
+      ListNotificationUpdatesApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/notifications/updates`,
+        params: {
+          afterId: queryArg.afterId,
+        },
+      }),
+    }),
+    markNotificationRead: build.mutation<
+      MarkNotificationReadApiResponse,
+      MarkNotificationReadApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/notifications/${encodeURIComponent(String(queryArg.id))}/read`,
+        method: "POST",
+      }),
+    }),
+    markAllNotificationsRead: build.mutation<
+      MarkAllNotificationsReadApiResponse,
+      MarkAllNotificationsReadApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/notifications/read-all`,
+        method: "POST",
+        body: queryArg.body,
       }),
     }),
     getPlanOverview: build.query<
@@ -301,6 +417,10 @@ export type GetParcelApiResponse =
 export type GetParcelApiArg = {
   id: string;
 };
+export type DeleteParcelApiResponse = unknown;
+export type DeleteParcelApiArg = {
+  id: string;
+};
 export type SendPinApiResponse =
   /** status 200 Default Response */ PinChallenge;
 export type SendPinApiArg = {
@@ -318,6 +438,92 @@ export type ConfirmPinApiResponse =
 export type ConfirmPinApiArg = {
   id: string;
   pinConfirmation: PinConfirmation;
+};
+export type ChangeCarrierApiResponse =
+  /** status 200 Default Response */ ParcelDetail;
+export type ChangeCarrierApiArg = {
+  id: string;
+  body: {
+    /** A mobile number, as typed. */
+    carrierPhone: string;
+    carrierName?: string;
+  };
+};
+export type AbandonCarrierChangeApiResponse =
+  /** status 200 Default Response */ ParcelDetail;
+export type AbandonCarrierChangeApiArg = {
+  id: string;
+};
+export type ChangeOfficeApiResponse =
+  /** status 200 Default Response */ ParcelDetail;
+export type ChangeOfficeApiArg = {
+  id: string;
+  body: {
+    office: string;
+  };
+};
+export type ChangeEtaApiResponse =
+  /** status 200 Default Response */ ParcelDetail;
+export type ChangeEtaApiArg = {
+  id: string;
+  body: {
+    etaDate: string;
+  };
+};
+export type ChangeBuyerPhoneApiResponse =
+  /** status 200 Default Response */ ParcelDetail;
+export type ChangeBuyerPhoneApiArg = {
+  id: string;
+  body: {
+    /** A mobile number, as typed. */
+    buyerPhone: string;
+  };
+};
+export type MarkNoShowApiResponse =
+  /** status 200 Default Response */ ParcelDetail;
+export type MarkNoShowApiArg = {
+  id: string;
+  body: {
+    reason: NoShowReason;
+  };
+};
+export type RequestCancellationApiResponse =
+  /** status 200 Default Response */ ParcelDetail;
+export type RequestCancellationApiArg = {
+  id: string;
+};
+export type ReceiveSmsApiResponse = /** status 200 Default Response */ {
+  received: boolean;
+};
+export type ReceiveSmsApiArg = {
+  secret?: string;
+  body: {
+    id: string | number;
+    from: string | number;
+    text: string;
+  };
+};
+export type ListNotificationsApiResponse =
+  /** status 200 Default Response */ InboxPage;
+export type ListNotificationsApiArg = {
+  cursor?: string;
+};
+export type ListNotificationUpdatesApiResponse =
+  /** status 200 Default Response */ InboxUpdates;
+export type ListNotificationUpdatesApiArg = {
+  afterId?: number;
+};
+export type MarkNotificationReadApiResponse =
+  /** status 200 Default Response */ UnreadCount;
+export type MarkNotificationReadApiArg = {
+  id: number;
+};
+export type MarkAllNotificationsReadApiResponse =
+  /** status 200 Default Response */ UnreadCount;
+export type MarkAllNotificationsReadApiArg = {
+  body: {
+    throughId: number;
+  };
 };
 export type GetPlanOverviewApiResponse =
   /** status 200 Default Response */ PlanOverview;
@@ -730,6 +936,55 @@ export type PinConfirmation = {
   condition?: Condition;
   note?: string;
 };
+export type NotificationKind =
+  | "cancel_confirmed"
+  | "cancel_denied"
+  | "cancel_expired"
+  | "pin_expired"
+  | "sms_failed"
+  | "quota_warning"
+  | "quota_reached"
+  | "plan_activated"
+  | "plan_expiring"
+  | "plan_expired"
+  | "payment_failed"
+  | "trusted_earned"
+  | "dispute_opened"
+  | "dispute_closed"
+  | "verification_approved"
+  | "verification_rejected";
+export type InboxItem = {
+  id: number;
+  kind: NotificationKind;
+  data: {
+    parcelCode?: string;
+    purpose?: PinPurpose;
+    plan?: Plan;
+    remainingCount?: number;
+    date?: string;
+    openedBy?: DisputeParty;
+    outcome?: DisputeOutcome;
+  };
+  targetParcelId: string | null;
+  read: boolean;
+  createdAt: string;
+};
+export type InboxPage = {
+  /** Newest first. */
+  items: InboxItem[];
+  nextCursor: string | null;
+  unreadCount: number;
+};
+export type InboxUpdates = {
+  /** Up to 20 after afterId, newest first. */
+  items: InboxItem[];
+  /** The afterId of the next request. */
+  latestId: number;
+  unreadCount: number;
+};
+export type UnreadCount = {
+  unreadCount: number;
+};
 export type PaidPlan = "pro" | "business";
 export type PlanOffer = {
   plan: PaidPlan;
@@ -891,9 +1146,24 @@ export const {
   useLazyListParcelsQuery,
   useGetParcelQuery,
   useLazyGetParcelQuery,
+  useDeleteParcelMutation,
   useSendPinMutation,
   useResendPinMutation,
   useConfirmPinMutation,
+  useChangeCarrierMutation,
+  useAbandonCarrierChangeMutation,
+  useChangeOfficeMutation,
+  useChangeEtaMutation,
+  useChangeBuyerPhoneMutation,
+  useMarkNoShowMutation,
+  useRequestCancellationMutation,
+  useReceiveSmsMutation,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+  useListNotificationUpdatesQuery,
+  useLazyListNotificationUpdatesQuery,
+  useMarkNotificationReadMutation,
+  useMarkAllNotificationsReadMutation,
   useGetPlanOverviewQuery,
   useLazyGetPlanOverviewQuery,
   useStartPaymentMutation,

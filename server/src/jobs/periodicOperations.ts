@@ -1,11 +1,16 @@
 import type {Dependencies} from '../dependencies.ts';
 import {deleteStaleCodes} from '../modules/auth/oneTimeCodes.ts';
 import {deleteExpiredSessions} from '../modules/auth/sessions.ts';
+import {
+  closeStaleCancelRequests,
+  deleteOldCancelRequests,
+} from '../modules/cancellation/closeRequest.ts';
 import {recordPinTimeouts} from '../modules/handover/challengeOutcomes.ts';
 import {deleteStalePinSends} from '../modules/handover/hourlyLimit.ts';
 import {deleteQueuedMediaFiles, deleteUnattachedUploads} from '../modules/media/deleteMedia.ts';
 import {expirePlans} from '../modules/plans/planExpiry.ts';
 import {reconcilePendingPayments} from '../modules/plans/reconcilePayments.ts';
+import {deleteOldSmsReceipts} from '../modules/sms/receiveSms.ts';
 import {requeueStalledSms} from '../modules/sms/smsQueue.ts';
 import {deleteExpiredVerificationImages} from '../modules/verification/retention.ts';
 
@@ -16,6 +21,9 @@ export const periodicOperations: ((dependencies: Dependencies) => Promise<void>)
   deleteExpiredSessions,
   recordPinTimeouts,
   deleteStalePinSends,
+  closeStaleCancelRequests,
+  deleteOldCancelRequests,
+  deleteOldSmsReceipts,
   reconcilePendingPayments,
   expirePlans,
   deleteUnattachedUploads,

@@ -1,4 +1,4 @@
-import {and, eq, inArray, isNull} from 'drizzle-orm';
+import {and, eq, inArray, isNull, type SQLWrapper} from 'drizzle-orm';
 import {getOnlyRow, type Transaction} from '../../db/client.ts';
 import {pinChallenges, type PinChallenge} from '../../db/schema/handover.ts';
 import type {PinPurpose} from '../../db/schema/parcels.ts';
@@ -69,6 +69,6 @@ export async function voidChallenges<Owner extends Seller>(
 }
 
 /** Erases the recipients' phones when parcels are deleted or anonymised. */
-export async function deleteChallenges(transaction: Transaction, parcelIds: string[]) {
+export async function deleteChallenges(transaction: Transaction, parcelIds: SQLWrapper) {
   await transaction.delete(pinChallenges).where(inArray(pinChallenges.parcelId, parcelIds));
 }

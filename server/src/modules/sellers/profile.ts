@@ -1,10 +1,9 @@
-import {and, eq, not} from 'drizzle-orm';
-import {notifications} from '../../db/schema/messages.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../errors.ts';
 import {getSellerUrl} from '../../lib/publicUrls.ts';
 import {cleanRequiredText} from '../../lib/text.ts';
 import {resolveCity} from '../cities/cities.ts';
+import {countUnread} from '../inbox/inbox.ts';
 import {getActiveTerm, getQuota} from '../plans/planRules.ts';
 import {reserveHandle} from './handles.ts';
 import {countDeliveriesToTrusted} from './reputation.ts';
@@ -18,10 +17,7 @@ export async function getProfile(
   const now = clock.now();
   const [seller, unreadNotificationCount] = await Promise.all([
     getSeller(database, sellerId),
-    database.$count(
-      notifications,
-      and(eq(notifications.sellerId, sellerId), not(notifications.read)),
-    ),
+    countUnread(database, sellerId),
   ]);
   const {plan, planExpiresAt} = getActiveTerm(seller, now);
   return {
