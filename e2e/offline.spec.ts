@@ -1,16 +1,51 @@
 import {expect, test} from './support/fixtures';
 
-test('the account opens from the cache after a restart without a connection', async ({
+const OFFLINE_BANNER = "Offline — PINs can't be sent";
+
+function waitForCachedText(page, text) {
+  return expect
+    .poll(() => page.evaluate(() => localStorage.getItem('persist:cache') ?? ''))
+    .toContain(text);
+}
+
+test('the list and a visited detail open after a restart without a connection', async ({
   app,
+  api,
   context,
 }) => {
-  await app.goto('/account');
-  await expect(app.getByText('Neema Fashion')).toBeVisible();
-  await app.waitForFunction(() => localStorage.getItem('persist:cache')?.includes('Neema Fashion'));
+  const parcel = await api.registerParcel({declaredValueTzs: 85_000});
+  await app.goto('/');
+  await app.getByText(parcel.code).click();
+  await waitForCachedText(app, '85000');
 
   await context.setOffline(true);
+  await app.goto('/');
+
+  await expect(app.getByText(OFFLINE_BANNER)).toBeVisible();
+  await app.getByText(parcel.code).click();
+  await expect(app.getByText('TSh 85,000')).toBeVisible();
+});
+
+test('the list refreshes when the connection returns', async ({app, api, context}) => {
+  await app.goto('/');
+  await expect(app.getByText('No parcels yet')).toBeVisible();
+  await context.setOffline(true);
+  await expect(app.getByText(OFFLINE_BANNER)).toBeVisible();
+  const parcel = await api.registerParcel();
+
+  await context.setOffline(false);
+
+  await expect(app.getByText(parcel.code)).toBeVisible();
+  await expect(app.getByText(OFFLINE_BANNER)).toBeHidden();
+});
+
+test('the cached list appears while the server has not answered', async ({app, api, server}) => {
+  const parcel = await api.registerParcel();
+  await app.goto('/');
+  await waitForCachedText(app, parcel.code);
+
+  await app.route(`${server.url}/**`, () => {});
   await app.reload();
 
-  await expect(app.getByText('Neema Fashion')).toBeVisible();
-  await expect(app.getByText("Offline — PINs can't be sent")).toBeVisible();
+  await expect(app.getByText(parcel.code)).toBeVisible();
 });

@@ -11,18 +11,20 @@ import {ToastProvider} from './context/ToastProvider';
 import type {Device} from './device/types';
 import {usePhotoUploader} from './features/drafts/usePhotoUploader';
 import {toLanguage} from './features/settings/settingsSlice';
-import {useAppSelector} from './hooks/useAppStore';
+import {useAppDispatch, useAppSelector} from './hooks/useAppStore';
 import {useRefetchTriggers} from './hooks/useRefetchTriggers';
 import {i18n} from './i18n';
 import {linking} from './navigation/linking';
 import {RootNavigator} from './navigation/RootNavigator';
 import {ErrorBoundary} from './screens/errors/ErrorBoundary';
 import {OfflineBannerLayout} from './screens/errors/OfflineBannerLayout';
+import {api} from './services/api';
 import type {AppStore} from './store';
 import {useNavigationTheme} from './theme';
 
 function AppContent() {
   const device = useDevice();
+  const dispatch = useAppDispatch();
   const theme = useNavigationTheme();
   const chosenLanguage = useAppSelector(state => state.settings.language);
   useRefetchTriggers();
@@ -35,7 +37,10 @@ function AppContent() {
   return (
     <ToastProvider>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-      <ErrorBoundary onError={device.reportError}>
+      {/* A cached response that crashed a screen would crash it again. */}
+      <ErrorBoundary
+        onError={device.reportError}
+        onRestart={() => dispatch(api.util.resetApiState())}>
         <OfflineBannerLayout>
           <NavigationContainer theme={theme} linking={linking} documentTitle={{enabled: false}}>
             <RootNavigator />

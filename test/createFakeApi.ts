@@ -13,7 +13,7 @@ export interface RecordedRequest {
 export type Responder = object | null | ((request: RecordedRequest) => unknown);
 export type Responses = Record<string, Responder>;
 
-export function respondWithError(status: number, code: string, details: object = {}): Responder {
+export function respondWithError(status: number, code: string, details: object = {}) {
   return () => new Response(JSON.stringify({code, message: code, ...details}), {status});
 }
 
@@ -28,6 +28,12 @@ function matchRoute(route: string, requestLine: string): boolean {
 async function readBody(request: Request): Promise<unknown> {
   const isJson = request.headers.get('content-type')?.startsWith('application/json');
   return isJson ? request.json() : undefined;
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) =>
+    signal.addEventListener('abort', () => reject(new Error('The request was aborted'))),
+  );
 }
 
 /** A `fetch` that answers from `responses`, keyed like `GET /parcels/:id`. Others get a 404. */
@@ -53,7 +59,10 @@ export function createFakeApi(initialResponses: Responses) {
     requests.push(recordedRequest);
 
     const responder = route in responses ? responses[route] : respondWithError(404, 'not_found');
-    const result = typeof responder === 'function' ? await responder(recordedRequest) : responder;
+    const result = await Promise.race([
+      typeof responder === 'function' ? responder(recordedRequest) : responder,
+      rejectOnAbort(request.signal),
+    ]);
     return result instanceof Response ? result : new Response(JSON.stringify(result));
   };
 

@@ -50,7 +50,7 @@ test('profile setup', async ({page, server, capture}) => {
   await expect(page.getByText('Choose your city.')).toBeVisible();
   await capture('08-profile-errors');
 
-  await page.getByLabel('Shop or your name').fill('Zawadi Crafts');
+  await page.getByLabel('Name or shop name').fill('Zawadi Crafts');
   await page.getByRole('button', {name: 'Home city'}).click();
   await expect(page.getByRole('button', {name: 'Karatu'})).toBeVisible();
   await capture('09-city');

@@ -72,8 +72,25 @@ async function applyVariant(page: Page, session: CDPSession, variant: Variant) {
         .map(transition => transition.finished),
     );
     await document.fonts.ready;
-    await new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve)));
   }, variant);
+}
+
+/** React Native's `Animated` runs in JavaScript, where Playwright cannot fast-forward it. */
+function waitForStableDocument(page: Page) {
+  return page.evaluate(
+    async ({stableFrameCount, timeoutMs}) => {
+      let unchangedFrameCount = 0;
+      const observer = new MutationObserver(() => (unchangedFrameCount = 0));
+      observer.observe(document.body, {attributes: true, childList: true, subtree: true});
+      // A skeleton pulses without end.
+      const deadline = performance.now() + timeoutMs;
+      while (unchangedFrameCount++ < stableFrameCount && performance.now() < deadline) {
+        await new Promise(requestAnimationFrame);
+      }
+      observer.disconnect();
+    },
+    {stableFrameCount: 5, timeoutMs: 1500},
+  );
 }
 
 /** Returns a function that saves the current screen in every variant, without leaving it. */
@@ -84,6 +101,7 @@ export async function createCapture(page: Page, area: string) {
   return async (name: string, {target = 'app', prepare}: CaptureOptions = {}) => {
     for (const variant of target === 'desktopPage' ? DESKTOP_VARIANTS : PHONE_VARIANTS) {
       await applyVariant(page, session, variant);
+      await waitForStableDocument(page);
       await prepare?.();
       await page.screenshot({
         path: path.join(screenshotsDirectory, area, `${name}.${variant.name}.png`),

@@ -1,10 +1,11 @@
 import {useFormik} from 'formik';
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View, type ScrollView} from 'react-native';
+import {Keyboard, useWindowDimensions, View, type ScrollView} from 'react-native';
 import {object} from 'yup';
-import {Button, Card, CustodyChain, PhoneField, Screen, Text} from '../../components';
+import {Button, PhoneField, Screen, Text} from '../../components';
 import {useLanguage} from '../../hooks/useLanguage';
+import {useRevalidationOnLanguageChange} from '../../hooks/useRevalidationOnLanguageChange';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
 import type {StackScreenProps} from '../../navigation/types';
 import {useFormError} from '../../services/apiErrors';
@@ -12,7 +13,11 @@ import {useSendSignInCodeMutation} from '../../services/authApi';
 import {createPhoneSchema} from '../../utils/fieldSchemas';
 import {ErrorNotice} from '../errors/ErrorNotice';
 import {BrandHeader} from './components/BrandHeader';
+import {IntroChain} from './components/IntroChain';
 import {PrivacyLink} from './components/PrivacyLink';
+
+/** Below this window height, the chain would push the phone field out of view. */
+const MIN_HEIGHT_FOR_CHAIN = 640;
 
 const signInSchema = object({phone: createPhoneSchema()});
 
@@ -21,7 +26,15 @@ export function SignInScreen({navigation}: StackScreenProps<'SignIn'>) {
   const {language} = useLanguage();
   const [sendCode] = useSendSignInCodeMutation();
   const {formError, showError, clearError} = useFormError();
+  const {height, fontScale} = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   const form = useFormik({
     initialValues: {phone: ''},
@@ -35,6 +48,7 @@ export function SignInScreen({navigation}: StackScreenProps<'SignIn'>) {
       }
     },
   });
+  useRevalidationOnLanguageChange(form);
   const submit = useSingleFlight(form.submitForm);
   const phoneError = form.submitCount > 0 ? form.errors.phone : undefined;
 
@@ -48,25 +62,7 @@ export function SignInScreen({navigation}: StackScreenProps<'SignIn'>) {
           <PrivacyLink />
         </>
       }>
-      <Card className="mt-3 py-5">
-        <CustodyChain
-          nodes={[
-            {
-              party: 'seller',
-              label: t('chain.seller'),
-              caption: t('chain.photos'),
-              state: 'confirmed',
-            },
-            {
-              party: 'carrier',
-              label: t('chain.carrier'),
-              caption: t('chain.pin'),
-              state: 'confirmed',
-            },
-            {party: 'buyer', label: t('chain.buyer'), caption: t('chain.pin'), state: 'confirmed'},
-          ]}
-        />
-      </Card>
+      {height / fontScale >= MIN_HEIGHT_FOR_CHAIN && <IntroChain />}
       <View className="my-3 gap-2">
         <Text role="heading" variant="title">
           {t('title')}

@@ -13,7 +13,11 @@ function CrashScreen({onRestart}: {onRestart: () => void}) {
   );
 }
 
-type ErrorBoundaryProps = {onError: (error: Error) => void; children: ReactNode};
+type ErrorBoundaryProps = {
+  onError: (error: Error) => void;
+  onRestart: () => void;
+  children: ReactNode;
+};
 
 export class ErrorBoundary extends Component<ErrorBoundaryProps, {hasError: boolean}> {
   state = {hasError: false};
@@ -26,9 +30,14 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, {hasError: bool
     this.props.onError(error);
   }
 
+  restart() {
+    this.props.onRestart();
+    this.setState({hasError: false});
+  }
+
   render() {
     return this.state.hasError ? (
-      <CrashScreen onRestart={() => this.setState({hasError: false})} />
+      <CrashScreen onRestart={() => this.restart()} />
     ) : (
       this.props.children
     );

@@ -26,6 +26,7 @@ export function EditProfileScreen({navigation}: StackScreenProps<'EditProfile'>)
   }
   return (
     <Screen
+      scrollRef={profileForm.scrollRef}
       header={<BarHeader title={t('profile.editTitle')} onBack={navigation.goBack} />}
       footer={<ProfileFooter {...profileForm} />}>
       <ProfileFields form={form} />

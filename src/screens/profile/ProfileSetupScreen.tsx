@@ -21,7 +21,10 @@ export function ProfileSetupScreen({onFinish}: {onFinish: () => void}) {
     );
   }
   return (
-    <Screen header={<BrandHeader />} footer={<ProfileFooter {...profileForm} />}>
+    <Screen
+      scrollRef={profileForm.scrollRef}
+      header={<BrandHeader />}
+      footer={<ProfileFooter {...profileForm} />}>
       <View className="my-3 gap-2">
         <Text role="heading" variant="title">
           {t('profile.setupTitle')}

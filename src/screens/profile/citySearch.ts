@@ -16,9 +16,15 @@ function extractLetters(text: string): string {
     .replace(/[^a-z]/g, '');
 }
 
+/** A region's capital is the first of its cities in the list, and gets the most parcels. */
+function sortCapitalsFirst(cities: City[]): City[] {
+  const isCapital = (city: City) => cities.find(({region}) => region === city.region) === city;
+  return [...cities.filter(isCapital), ...cities.filter(city => !isCapital(city))];
+}
+
 /** Returns exact matches first, then matches by the name's start, its rest, an alias, the region. */
 export function searchCities(cities: City[], searchText: string): CityMatch[] {
-  if (searchText.trim() === '') return cities.map(city => ({city}));
+  if (searchText.trim() === '') return sortCapitalsFirst(cities).map(city => ({city}));
   const letters = extractLetters(searchText);
   if (letters === '') return [];
 

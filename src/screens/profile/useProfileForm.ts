@@ -1,4 +1,7 @@
 import {useFormik} from 'formik';
+import {useEffect, useEffectEvent, useRef} from 'react';
+import {Keyboard, type ScrollView} from 'react-native';
+import {useRevalidationOnLanguageChange} from '../../hooks/useRevalidationOnLanguageChange';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
 import {useFormError} from '../../services/apiErrors';
 import {useSeller, useUpdateSellerMutation} from '../../services/sellersApi';
@@ -31,7 +34,23 @@ export function useProfileForm() {
     },
   });
 
-  return {form, formError, savedSeller, submit: useSingleFlight(form.submitForm)};
+  useRevalidationOnLanguageChange(form);
+
+  const submit = useSingleFlight(async () => {
+    Keyboard.dismiss();
+    await form.submitForm();
+  });
+
+  // On a small phone, the fields after the name are below the visible area.
+  const scrollRef = useRef<ScrollView>(null);
+  const revealError = useEffectEvent(() => {
+    if (!form.isValid && !form.errors.displayName) scrollRef.current?.scrollToEnd();
+  });
+  useEffect(() => {
+    if (form.submitCount > 0 && !form.isSubmitting) revealError();
+  }, [form.submitCount, form.isSubmitting]);
+
+  return {form, formError, savedSeller, submit, scrollRef};
 }
 
 export type ProfileForm = ReturnType<typeof useProfileForm>;

@@ -51,7 +51,7 @@ export function CitySheet({
         icon={isSelected ? 'location' : 'location-outline'}
         tone={isSelected ? 'accent' : 'neutral'}
         title={city.name}
-        subtitle={alias ? `${alias} · ${city.region}` : city.region}
+        subtitle={alias ?? (city.region === city.name ? undefined : city.region)}
         trailing={isSelected && <Icon name="checkmark-circle" color="accent" />}
         onPress={() => onSelect(city.name)}
       />

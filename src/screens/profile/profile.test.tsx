@@ -1,0 +1,107 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {createSeller} from '../../../test/fixtures';
+import {failWithNetworkError, renderApp, respondWithError} from '../../../test/renderApp';
+
+async function press(name) {
+  const button = await screen.findByRole('button', {name});
+  await act(async () => fireEvent.press(button));
+}
+
+async function type(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+function renderSetup(responses = {}) {
+  const newSeller = createSeller({displayName: null, handle: null, city: null, publicUrl: null});
+  return renderApp({responses: {'GET /me': newSeller, 'PATCH /me': createSeller(), ...responses}});
+}
+
+function renderEdit(responses = {}) {
+  return renderApp({initialUrl: '/account/profile', responses});
+}
+
+describe('setup', () => {
+  it('saves the profile, shows the public link and leads to Parcels', async () => {
+    const app = await renderSetup();
+    await type('Name or shop name', ' Neema Fashion ');
+    await press('Home city, Choose');
+    await press('Mwanza');
+    await press('Save profile');
+
+    expect(await screen.findByText('kabidhi.test/s/neema-fashion')).toBeOnTheScreen();
+    expect(app.getRequests('PATCH /me')[0].body).toEqual({
+      displayName: 'Neema Fashion',
+      handle: 'neema-fashion',
+      city: 'Mwanza',
+    });
+    await press('Go to parcels');
+    expect(await screen.findByRole('tab', {name: 'Parcels'})).toBeSelected();
+  });
+
+  it('suggests a handle from the name', async () => {
+    await renderSetup();
+    await type('Name or shop name', "Zoë's Shoes & Bags!");
+
+    expect(screen.getByLabelText('Handle')).toHaveDisplayValue('zoes-shoes-bags');
+  });
+
+  it('keeps a handle that the seller typed', async () => {
+    await renderSetup();
+    await type('Handle', 'viatu');
+    await type('Name or shop name', 'Neema Fashion');
+
+    expect(screen.getByLabelText('Handle')).toHaveDisplayValue('viatu');
+  });
+
+  it('accepts a typed town when the city list does not load', async () => {
+    await renderSetup({'GET /cities': failWithNetworkError});
+    await press('Home city, Choose');
+    await type('Search or type a town', 'ifakara');
+    await press(/Use “Ifakara”/);
+
+    expect(screen.getByRole('button', {name: 'Home city, Ifakara'})).toBeOnTheScreen();
+  });
+});
+
+describe('edit', () => {
+  it.each([
+    ['ab', 'Use at least 3 characters.'],
+    ['neema fashion', 'Use only a–z, 0–9 and hyphens, with no spaces.'],
+    ['a'.repeat(31), 'Use at most 30 characters.'],
+  ])('refuses the handle "%s"', async (handle, expectedMessage) => {
+    await renderEdit();
+    await type('Handle', handle);
+    await press('Save profile');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+  });
+
+  it('shows a taken handle beside its field and keeps the text', async () => {
+    await renderEdit({'PATCH /me': respondWithError(409, 'handle_taken', {field: 'handle'})});
+    await type('Handle', '@Zawadi');
+    await press('Save profile');
+
+    expect(await screen.findByHintText('This handle is taken. Choose another.')).toHaveDisplayValue(
+      '@Zawadi',
+    );
+  });
+
+  it('asks before leaving with unsaved changes', async () => {
+    await renderEdit();
+    await type('Name or shop name', 'Neema Shoes');
+    await press('Back');
+    await press('Keep editing');
+
+    expect(screen.getByLabelText('Name or shop name')).toHaveDisplayValue('Neema Shoes');
+  });
+
+  it('leaves once the changes are discarded', async () => {
+    await renderEdit();
+    await type('Name or shop name', 'Neema Shoes');
+    await press('Back');
+    await press('Discard changes');
+
+    expect(screen.queryByLabelText('Name or shop name')).toBeNull();
+  });
+});
