@@ -16,6 +16,7 @@ import {reputationRoutes} from './modules/reputation/reputationRoutes.ts';
 import {sellerRoutes} from './modules/sellers/sellerRoutes.ts';
 import {smsWebhookRoutes} from './modules/sms/smsWebhookRoutes.ts';
 import {verificationRoutes} from './modules/verification/verificationRoutes.ts';
+import {publicRoutes} from './web/public/publicRoutes.tsx';
 
 export const routePlugins: RoutePlugin[] = [
   authRoutes,
@@ -35,4 +36,5 @@ export const routePlugins: RoutePlugin[] = [
   exportRoutes,
   disputeRoutes,
   verificationRoutes,
+  publicRoutes,
 ];

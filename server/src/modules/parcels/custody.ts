@@ -16,11 +16,23 @@ export interface CustodyNode {
   phoneMasked: string | null;
 }
 
-function isCarrierHandover({type, data}: Pick<ParcelEvent, 'type' | 'data'>): boolean {
+type CustodyParcel = Pick<
+  Parcel,
+  | 'mode'
+  | 'status'
+  | 'noShowReason'
+  | 'carrierPhone'
+  | 'pendingCarrierPhone'
+  | 'buyerPhone'
+  | 'createdAt'
+>;
+type CustodyEvent = Pick<ParcelEvent, 'type' | 'at' | 'actorPhoneMasked' | 'data'>;
+
+function isCarrierHandover({type, data}: CustodyEvent): boolean {
   return type === 'pickup_confirmed' || (type === 'carrier_changed' && data.isHandover === true);
 }
 
-function createConfirmedNode(role: CustodyNode['role'], event: ParcelEvent): CustodyNode {
+function createConfirmedNode(role: CustodyNode['role'], event: CustodyEvent): CustodyNode {
   return {
     role,
     state: 'confirmed',
@@ -43,7 +55,7 @@ export function getCustodyState({
 }
 
 /** The seller, each carrier in order, and the buyer. */
-export function buildCustodyChain(parcel: Parcel, events: ParcelEvent[]): CustodyNode[] {
+export function buildCustodyChain(parcel: CustodyParcel, events: CustodyEvent[]): CustodyNode[] {
   const seller: CustodyNode = {
     role: 'seller',
     state: 'confirmed',

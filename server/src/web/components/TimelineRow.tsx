@@ -1,0 +1,24 @@
+import type {ReactNode} from 'react';
+import {toLocalTime} from '../../lib/time.ts';
+import {eventAppearances, type DisplayEventType} from './appearance.ts';
+import {IconBox} from './tinted.tsx';
+
+interface Props {
+  type: DisplayEventType;
+  title: string;
+  at: Date;
+  children: ReactNode;
+}
+
+export function TimelineRow({type, title, at, children}: Props) {
+  return (
+    <li>
+      <IconBox {...eventAppearances[type]} />
+      <div className="grow">
+        <b>{title}</b>
+        {children}
+      </div>
+      <time className="caption">{toLocalTime(at)}</time>
+    </li>
+  );
+}

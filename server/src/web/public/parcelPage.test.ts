@@ -1,0 +1,106 @@
+import {gzipSync} from 'node:zlib';
+import {eq} from 'drizzle-orm';
+import {beforeEach, expect, test} from 'vitest';
+import {confirmCollection, confirmPickup, startHandover} from '../../../test/support/handover.ts';
+import {readText} from '../../../test/support/html.ts';
+import {registerParcel} from '../../../test/support/parcels.ts';
+import {createTestServer} from '../../../test/support/testServer.ts';
+import {parcels} from '../../db/schema/parcels.ts';
+
+const server = await createTestServer();
+let seller;
+let parcel;
+
+beforeEach(async () => {
+  seller = await server.createSeller({handle: 'neema-fashion'});
+  parcel = await registerParcel(seller, {buyerName: 'Asha', office: 'Nyegezi'});
+});
+
+async function getPage(query = '') {
+  return server.anonymous.get(`/p/${parcel.code}${query}`);
+}
+
+async function deliverDamaged() {
+  await confirmPickup(server, seller, parcel, {waybillNumber: 'WB-77120'});
+  server.clock.advance(26 * 3600);
+  return confirmCollection(server, seller, parcel, {condition: 'damaged', note: 'Torn sole'});
+}
+
+test('a registered parcel says that it has not been handed over', async () => {
+  expect(readText((await getPage()).body)).toContain(
+    `${parcel.code} To Mwanza Registered This parcel has not been handed over yet.`,
+  );
+});
+
+test('a damaged delivery shows its status, chain and events in local time, newest first', async () => {
+  await deliverDamaged();
+
+  const text = readText((await getPage()).body);
+
+  expect(text).toContain('Delivered – damaged Both handovers were confirmed by SMS PIN.');
+  expect(text).toContain('Seller 10 Jan Carrier 10 Jan Buyer 11 Jan');
+  expect(text).toContain(
+    'Buyer collected, damaged 11 Jan 2027 12:00 Carrier confirmed pickup 10 Jan 2027 10:00 Registered 10 Jan 2027 10:00',
+  );
+});
+
+test('the page holds no phone number, photo, description or event data', async () => {
+  const {events} = await deliverDamaged();
+
+  const {body} = await getPage();
+
+  expect(body).not.toMatch(/•••|<img|Asha|Nyegezi|Running shoes|145,000|WB-77120|Torn sole/);
+  expect(readText(body)).not.toMatch(/754|713|\+255/);
+  for (const key of events.flatMap(({photoKeys}) => photoKeys)) expect(body).not.toContain(key);
+});
+
+test('consecutive wrong PINs fold into one row', async () => {
+  const handover = await startHandover(server, seller, parcel);
+  await handover.confirmWrong();
+  await handover.confirmWrong();
+
+  expect(readText((await getPage()).body)).toContain('2 wrong PINs');
+});
+
+test('a failed delivery shows the broken link and the last holder', async () => {
+  await confirmPickup(server, seller, parcel);
+  await server.database
+    .update(parcels)
+    .set({status: 'failed', noShowReason: 'buyer_absent'})
+    .where(eq(parcels.id, parcel.id));
+
+  const {body} = await getPage();
+
+  expect(readText(body)).toContain('Not delivered It was last confirmed with the carrier.');
+  expect(body.match(/aria-label="Handover [^"]+"/g)).toEqual([
+    'aria-label="Handover confirmed"',
+    'aria-label="Handover did not happen"',
+  ]);
+});
+
+test('the page is in Swahili on request', async () => {
+  const {body} = await getPage('?lang=sw');
+
+  expect(body).toContain('<html lang="sw">');
+  expect(readText(body)).toContain('Mzigo huu bado haujakabidhiwa.');
+});
+
+test('the page is noindex, and its policy allows no script', async () => {
+  const {body, headers} = await getPage();
+
+  expect(body).toContain('<meta name="robots" content="noindex"/>');
+  expect(body).not.toContain('<script');
+  expect(headers['content-security-policy']).toMatch(/^default-src 'none'; style-src 'sha256-/);
+});
+
+test('the page is at most 14 kB compressed', async () => {
+  await deliverDamaged();
+
+  expect(gzipSync((await getPage('?lang=sw')).body).length).toBeLessThanOrEqual(14_000);
+});
+
+test('a photo that no reviewer released is not found', async () => {
+  const response = await server.anonymous.get(`/p/${parcel.code}/photos/${parcel.photoKeys[0]}`);
+
+  expect(response.status).toBe(404);
+});
