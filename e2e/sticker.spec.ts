@@ -64,3 +64,14 @@ test.describe('with the widest handle', () => {
     expect(misplacedTexts).toEqual([]);
   });
 });
+
+test('leaving a handover that began on the sticker returns to the parcel', async ({app, api}) => {
+  const parcel = await api.registerParcel();
+  await app.goto(`/parcels/${parcel.id}/sticker?isNew=true`);
+  await app.getByRole('button', {name: 'Hand to carrier'}).click();
+  await expect(app).toHaveURL(`/parcels/${parcel.id}/handover/pickup`);
+
+  await app.getByRole('button', {name: 'Close'}).click();
+
+  await expect(app).toHaveURL(`/parcels/${parcel.id}`);
+});

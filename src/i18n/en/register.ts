@@ -18,10 +18,10 @@ export const register = {
     etaDate: 'ETA (optional)',
   },
   placeholders: {
-    description: 'Like: Running shoes, 2 pairs',
+    description: 'e.g. Running shoes, 2 pairs',
     buyerPhone: '0712 345 678',
     carrierPhone: 'Or add it at the handover',
-    name: 'To find this number next time',
+    name: 'To find them next time',
     office: 'Where the buyer collects it',
     etaDate: 'Day it should arrive',
   },
@@ -48,8 +48,7 @@ export const register = {
   offline: 'Draft saved. Register it when you are online.',
   offlineWithPhotos_one: 'Draft saved. {{count}} photo is waiting for a connection.',
   offlineWithPhotos_other: 'Draft saved. {{count}} photos are waiting for a connection.',
-  networkError:
-    "Can't reach server. Your draft is saved, and trying again never registers it twice.",
+  networkError: "Can't reach server. Your draft is saved. Try again.",
   alreadyRegistered: 'Your parcel was registered as {{code}}.',
   registeredBeforeEdits:
     'This parcel was already registered before your last edits. Check its details.',
@@ -61,8 +60,7 @@ export const register = {
   },
   replace: {
     title: 'Replace your draft?',
-    message:
-      'You have an unfinished parcel. Starting one like {{code}} removes its details and photos.',
+    message: 'You have an unfinished parcel. Starting a new one removes its details and photos.',
     confirm: 'Replace draft',
   },
   quota: {

@@ -2,8 +2,8 @@ import type {register as english} from '../en/register';
 
 export const register: typeof english = {
   title: 'Sajili mzigo',
-  draftSaved: 'Imehifadhiwa',
-  resumed: 'Unaendelea na rasimu yako',
+  draftSaved: 'Rasimu ipo',
+  resumed: 'Endelea na rasimu',
   startOver: 'Anza upya',
   keepDraft: 'Baki na rasimu yangu',
   fields: {
@@ -23,8 +23,8 @@ export const register: typeof english = {
     description: 'Mfano: Viatu, jozi 2',
     buyerPhone: '0712 345 678',
     carrierPhone: 'Au iweke ukikabidhi',
-    name: 'Ili umpate kirahisi baadaye',
-    office: 'Mnunuzi atakapopokelea',
+    name: 'Ili umpate baadaye',
+    office: 'Pa kupokelea mzigo',
     etaDate: 'Siku unayotarajiwa',
   },
   modes: {
@@ -50,12 +50,11 @@ export const register: typeof english = {
   },
   submit: 'Sajili mzigo',
   submitting: 'Inasajili',
-  uploading: 'Inapakia picha {{current}} kati ya {{total}}',
+  uploading: 'Inapakia picha {{current}}/{{total}}',
   offline: 'Rasimu imehifadhiwa. Isajili mtandao ukirudi.',
   offlineWithPhotos_one: 'Rasimu imehifadhiwa. Picha {{count}} inasubiri mtandao.',
   offlineWithPhotos_other: 'Rasimu imehifadhiwa. Picha {{count}} zinasubiri mtandao.',
-  networkError:
-    'Seva haipatikani. Rasimu imehifadhiwa, na kujaribu tena hakusajili mzigo mara mbili.',
+  networkError: 'Seva haipatikani. Rasimu imehifadhiwa. Jaribu tena.',
   alreadyRegistered: 'Mzigo wako umesajiliwa kwa namba {{code}}.',
   registeredBeforeEdits:
     'Mzigo huu ulishasajiliwa kabla ya mabadiliko yako ya mwisho. Kagua maelezo yake.',
@@ -68,7 +67,7 @@ export const register: typeof english = {
   replace: {
     title: 'Ubadilishe rasimu yako?',
     message:
-      'Una mzigo ambao hujamaliza kuusajili. Kuanza mwingine kama {{code}} kutaondoa maelezo na picha zake.',
+      'Una mzigo ambao hujamaliza kuusajili. Kuanza mwingine kutaondoa maelezo na picha zake.',
     confirm: 'Badilisha rasimu',
   },
   quota: {

@@ -88,18 +88,18 @@ export function PhotoPicker({
             </SkeletonGroup>
           </TileCell>
         ))}
-        {photoCount < maxCount &&
-          (['camera', 'gallery'] as const).map(source => (
-            <TileCell key={source}>
+        {photoCount < maxCount && (
+          <View className="min-h-[74px] min-w-[9rem] flex-1 flex-row gap-2 p-1">
+            {(['camera', 'gallery'] as const).map(source => (
               <AddPhotoTile
-                icon={source === 'camera' ? 'camera-outline' : 'images-outline'}
-                label={t(`source.${source}`)}
-                isPrimary={source === 'camera'}
+                key={source}
+                source={source}
                 isDisabled={isDisabled}
                 onPress={() => void sources.openSource(source)}
               />
-            </TileCell>
-          ))}
+            ))}
+          </View>
+        )}
       </View>
       <FieldMessage error={getErrorMessage()} hint={hint} />
       {sources.overlay === 'camera' && (

@@ -3,9 +3,9 @@ import {View} from 'react-native';
 import {BarHeader, Button, IconBox, Screen, Text} from '../../components';
 import type {StackScreenProps} from '../../navigation/types';
 import {useParcel} from '../../services/parcelsApi';
-import {useSeller} from '../../services/sellersApi';
 import {QueryErrorState} from '../errors/QueryErrorState';
-import {StickerCard, StickerSkeleton} from './components/StickerCard';
+import {StickerCard} from './components/StickerCard';
+import {useStickerShare} from './useStickerShare';
 
 function StickerIntro({isNew}: {isNew: boolean}) {
   const {t} = useTranslation('sticker');
@@ -29,7 +29,7 @@ function StickerIntro({isNew}: {isNew: boolean}) {
 export function StickerScreen({navigation, route}: StackScreenProps<'Sticker'>) {
   const {t} = useTranslation('sticker');
   const {parcelId, isNew = false} = route.params;
-  const {data: seller} = useSeller();
+  const {svgRef, isSharing, shareSticker} = useStickerShare();
   const query = useParcel(parcelId);
   const parcel = query.data;
 
@@ -43,8 +43,18 @@ export function StickerScreen({navigation, route}: StackScreenProps<'Sticker'>) 
     navigation.navigate('Handover', {parcelId, purpose: 'pickup'});
   }
 
+  const shareButton = parcel && (
+    <Button
+      variant={isNew ? 'secondary' : 'primary'}
+      icon="share-social-outline"
+      label={t('share')}
+      isLoading={isSharing}
+      onPress={() => void shareSticker(parcel.code)}
+    />
+  );
+
   function renderFooter() {
-    if (!parcel || !isNew) return undefined;
+    if (!parcel || !isNew) return shareButton;
     return parcel.availableActions.includes('confirm_pickup') ? (
       <Button icon="bus" label={t('handToCarrier')} onPress={startPickup} />
     ) : (
@@ -61,11 +71,8 @@ export function StickerScreen({navigation, route}: StackScreenProps<'Sticker'>) 
       ) : (
         <>
           <StickerIntro isNew={isNew} />
-          {parcel && seller?.handle ? (
-            <StickerCard parcel={parcel} handle={seller.handle} />
-          ) : (
-            <StickerSkeleton />
-          )}
+          <StickerCard svgRef={svgRef} parcel={parcel} />
+          {isNew && shareButton}
         </>
       )}
     </Screen>

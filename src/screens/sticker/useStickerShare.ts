@@ -25,14 +25,14 @@ function exportPng(svg: Svg): Promise<string> {
   );
 }
 
-export function useStickerShare(code: string) {
+export function useStickerShare() {
   const {t} = useTranslation('sticker');
   const {files, shareSheet} = useDevice();
   const {showToast} = useToast();
   const svgRef = useRef<Svg>(null);
   const [isSharing, setIsSharing] = useState(false);
 
-  const shareSticker = useSingleFlight(async () => {
+  const shareSticker = useSingleFlight(async (code: string) => {
     if (!svgRef.current) return;
     setIsSharing(true);
     try {

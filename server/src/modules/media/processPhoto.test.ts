@@ -77,6 +77,15 @@ describe('processPhoto', () => {
     await expect(processPhoto(truncated)).rejects.toMatchObject({code: 'media_corrupt'});
   });
 
+  it('refuses a progressive image with four channels at 40 megapixels', async () => {
+    const jpeg = await createImage().toColourspace('cmyk').jpeg({progressive: true}).toBuffer();
+    const frameHeaderOffset = jpeg.indexOf(Buffer.from([0xff, 0xc2]));
+    jpeg.writeUInt16BE(4000, frameHeaderOffset + 5);
+    jpeg.writeUInt16BE(10_000, frameHeaderOffset + 7);
+
+    await expect(processPhoto(jpeg)).rejects.toMatchObject({code: 'media_too_many_pixels'});
+  });
+
   it('refuses more than 50 megapixels from the header alone', async () => {
     const jpeg = await createImage().jpeg().toBuffer();
     const frameHeaderOffset = jpeg.indexOf(Buffer.from([0xff, 0xc0]));

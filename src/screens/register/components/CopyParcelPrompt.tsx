@@ -32,7 +32,7 @@ export function CopyParcelPrompt({parcelId, onDone}: {parcelId: string; onDone()
     <ConfirmSheet
       isDestructive
       title={t('replace.title')}
-      message={t('replace.message', {code: parcel.code})}
+      message={t('replace.message')}
       confirmLabel={t('replace.confirm')}
       cancelLabel={t('keepDraft')}
       onConfirm={() => copyParcel(parcel)}

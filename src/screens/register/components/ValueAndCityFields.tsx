@@ -1,13 +1,20 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {TextField} from '../../../components';
 import {formatNumber, parseAmount} from '../../../utils/amount';
 import {CityField} from '../../profile/components/CityField';
 import type {RegistrationForm} from '../useRegistrationForm';
 
+/** Longer values are clipped in half of a row. */
+const MAX_HALF_ROW_CHARACTERS = 9;
+
 export function ValueAndCityFields({form}: {form: RegistrationForm}) {
   const {t} = useTranslation('register');
   const valueProps = form.getTextProps('declaredValueTzs');
+  const {fontScale} = useWindowDimensions();
+  const longestLength = Math.max(valueProps.value.length, form.values.destinationCity.length);
+  const fieldClass =
+    longestLength * fontScale > MAX_HALF_ROW_CHARACTERS ? 'w-full' : 'min-w-[9.5rem] flex-1';
 
   function formatValue() {
     const result = parseAmount(valueProps.value);
@@ -17,7 +24,7 @@ export function ValueAndCityFields({form}: {form: RegistrationForm}) {
 
   return (
     <View className="flex-row flex-wrap gap-x-3 gap-y-4">
-      <View className="min-w-[9.5rem] flex-1">
+      <View className={fieldClass}>
         <TextField
           {...valueProps}
           label={t('fields.declaredValueTzs')}
@@ -27,7 +34,7 @@ export function ValueAndCityFields({form}: {form: RegistrationForm}) {
           onBlur={formatValue}
         />
       </View>
-      <View className="min-w-[9.5rem] flex-1">
+      <View className={fieldClass}>
         <CityField
           label={t('fields.destinationCity')}
           value={form.values.destinationCity}

@@ -1,44 +1,41 @@
+import type {Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
-import {Button, SHADOWS, Skeleton, SkeletonGroup} from '../../../components';
+import type Svg from 'react-native-svg';
+import {SHADOWS, Skeleton, SkeletonGroup} from '../../../components';
 import type {ParcelDetail} from '../../../services/generatedApi';
-import {useStickerShare} from '../useStickerShare';
+import {useSeller} from '../../../services/sellersApi';
 import {STICKER_SIZE, StickerArtwork} from './StickerArtwork';
 
 /** The screen's gutters and the card's padding. */
 const HORIZONTAL_SPACE = 2 * (16 + 10);
 
-export function StickerCard({parcel, handle}: {parcel: ParcelDetail; handle: string}) {
-  const {t} = useTranslation('sticker');
-  const width = Math.min(useWindowDimensions().width - HORIZONTAL_SPACE, STICKER_SIZE.width);
-  const {svgRef, isSharing, shareSticker} = useStickerShare(parcel.code);
-
-  return (
-    <View className="gap-4">
-      <View
-        accessible
-        role="img"
-        aria-label={t('imageLabel', {code: parcel.code, city: parcel.destinationCity})}
-        className="self-center rounded-card bg-white p-2.5"
-        style={SHADOWS.raised}>
-        <StickerArtwork ref={svgRef} parcel={parcel} handle={handle} width={width} />
-      </View>
-      <Button
-        variant="secondary"
-        icon="share-social-outline"
-        label={t('share')}
-        isLoading={isSharing}
-        onPress={() => void shareSticker()}
-      />
-    </View>
-  );
+interface StickerCardProps {
+  svgRef: Ref<Svg>;
+  /** Undefined while it loads. */
+  parcel: ParcelDetail | undefined;
 }
 
-export function StickerSkeleton() {
+export function StickerCard({svgRef, parcel}: StickerCardProps) {
+  const {t} = useTranslation('sticker');
+  const handle = useSeller().data?.handle;
+  const width = Math.min(useWindowDimensions().width - HORIZONTAL_SPACE, STICKER_SIZE.width);
+
+  if (!parcel || !handle) {
+    return (
+      <SkeletonGroup>
+        <Skeleton className="aspect-[384/492] rounded-card" />
+      </SkeletonGroup>
+    );
+  }
   return (
-    <SkeletonGroup className="gap-4">
-      <Skeleton className="aspect-[384/492] rounded-card" />
-      <Skeleton className="h-14 rounded-button" />
-    </SkeletonGroup>
+    <View
+      accessible
+      role="img"
+      aria-label={t('imageLabel', {code: parcel.code, city: parcel.destinationCity})}
+      className="mb-1 self-center rounded-card bg-white p-2.5"
+      style={SHADOWS.raised}>
+      <StickerArtwork ref={svgRef} parcel={parcel} handle={handle} width={width} />
+    </View>
   );
 }
