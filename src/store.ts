@@ -4,6 +4,7 @@ import type {KeyValueStorage} from './device/types';
 import {authSlice} from './features/auth/authSlice';
 import {createSignOutMiddleware} from './features/auth/signOutMiddleware';
 import {connectivitySlice} from './features/connectivity/connectivitySlice';
+import {handoverDraftsSlice} from './features/drafts/handoverDraftsSlice';
 import {photoDraftsSlice} from './features/drafts/photoDraftsSlice';
 import {registrationDraftSlice} from './features/drafts/registrationDraftSlice';
 import {settingsSlice} from './features/settings/settingsSlice';
@@ -22,6 +23,7 @@ function createRootReducer(storage: KeyValueStorage) {
     ),
     auth: persistReducer({...createConfig('auth'), whitelist: ['isSignedIn']}, authSlice.reducer),
     connectivity: connectivitySlice.reducer,
+    handoverDrafts: persistReducer(createConfig('handoverDrafts'), handoverDraftsSlice.reducer),
     photoDrafts: persistReducer(
       {...createConfig('photoDrafts'), whitelist: ['photos']},
       photoDraftsSlice.reducer,

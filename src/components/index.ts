@@ -36,3 +36,4 @@ export {Text, type TextColor} from './Text';
 export {TextField, type TextFieldProps} from './TextField';
 export {TitleHeader} from './TitleHeader';
 export {Toast, type ToastProps} from './Toast';
+export {useAnnouncement} from './useAnnouncement';

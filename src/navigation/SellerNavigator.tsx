@@ -1,4 +1,6 @@
 import {AccountScreen} from '../screens/account/AccountScreen';
+import {HandoverScreen} from '../screens/handover/HandoverScreen';
+import {ReceiptScreen} from '../screens/handover/ReceiptScreen';
 import {ParcelDetailScreen} from '../screens/parcelDetail/ParcelDetailScreen';
 import {EditProfileScreen} from '../screens/profile/EditProfileScreen';
 import {RegisterScreen} from '../screens/register/RegisterScreen';
@@ -17,6 +19,8 @@ export function SellerNavigator() {
       <Stack.Screen name="Register" component={RegisterScreen} />
       <Stack.Screen name="Sticker" component={StickerScreen} />
       <Stack.Screen name="ParcelDetail" component={ParcelDetailScreen} />
+      <Stack.Screen name="Handover" component={HandoverScreen} />
+      <Stack.Screen name="Receipt" component={ReceiptScreen} options={{animation: 'fade'}} />
       <Stack.Screen name="Scan" component={ScanScreen} />
     </Stack.Navigator>
   );

@@ -910,6 +910,7 @@ export type PinChallenge = {
   purpose: PinPurpose;
   recipientPhone: string;
   state: ChallengeState;
+  attemptLimit: number;
   attemptsLeft: number;
   resendCount: number;
   resendsLeft: number;

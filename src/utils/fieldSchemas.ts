@@ -21,3 +21,7 @@ export function createAmountSchema() {
     );
   });
 }
+
+export function createTextSchema(max: number) {
+  return string().trim().max(max, i18n.t('validation:tooLong', {max}));
+}

@@ -2,17 +2,13 @@ import {object, string} from 'yup';
 import type {RegistrationValues} from '../../features/drafts/registrationDraftSlice';
 import {i18n} from '../../i18n';
 import {getToday} from '../../utils/dates';
-import {createAmountSchema, createPhoneSchema} from '../../utils/fieldSchemas';
+import {createAmountSchema, createPhoneSchema, createTextSchema} from '../../utils/fieldSchemas';
 import {normalizePhone} from '../../utils/phone';
 
 export const MAX_PHOTO_COUNT = 5;
 const MAX_DESCRIPTION_LENGTH = 120;
 const MAX_NAME_LENGTH = 40;
 const MAX_OFFICE_LENGTH = 60;
-
-function createTextSchema(max: number) {
-  return string().trim().max(max, i18n.t('validation:tooLong', {max}));
-}
 
 function createCarrierSchema(sellerPhone: string) {
   return createPhoneSchema({isOptional: true})

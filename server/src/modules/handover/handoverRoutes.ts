@@ -27,6 +27,7 @@ function toChallengeResponse(challenge: PinChallenge, now: Date): ChallengeRespo
     purpose: challenge.purpose,
     recipientPhone: challenge.recipientPhone,
     state,
+    attemptLimit: MAX_ATTEMPT_COUNT,
     attemptsLeft: MAX_ATTEMPT_COUNT - challenge.attempts,
     resendCount: challenge.resendCount,
     resendsLeft: MAX_RESEND_COUNT - challenge.resendCount,

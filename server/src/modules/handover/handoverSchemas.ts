@@ -11,6 +11,7 @@ export const ChallengeSchema = defineSchema(
     purpose: PinPurposeSchema,
     recipientPhone: Type.String(),
     state: defineSchema('ChallengeState', defineEnum(challengeStateEnum.enumValues)),
+    attemptLimit: Type.Integer(),
     attemptsLeft: Type.Integer(),
     resendCount: Type.Integer(),
     resendsLeft: Type.Integer(),

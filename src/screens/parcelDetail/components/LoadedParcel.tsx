@@ -6,6 +6,7 @@ import {useDevice} from '../../../context/DeviceProvider';
 import {useToast} from '../../../context/ToastProvider';
 import {usePullToRefresh} from '../../../hooks/usePullToRefresh';
 import type {ParcelDetail} from '../../../services/generatedApi';
+import {useHandoverRecovery} from '../../handover/useHandoverRecovery';
 import {ActionBar} from '../actions/ActionBar';
 import {ACTIONS, type DetailAction} from '../actions/actionTable';
 import {MoreSheet} from '../actions/MoreSheet';
@@ -26,6 +27,7 @@ export function LoadedParcel({parcel, onRefresh, onBack}: LoadedParcelProps) {
   const {shareSheet} = useDevice();
   const {showToast} = useToast();
   const refreshControl = usePullToRefresh(onRefresh);
+  useHandoverRecovery(parcel);
   const [openSheet, setOpenSheet] = useState<DetailAction | 'more' | 'summary'>();
   const ActionSheet =
     openSheet && openSheet !== 'more' && openSheet !== 'summary' && ACTIONS[openSheet].Sheet;

@@ -7,10 +7,10 @@ import {
   type RegistrationValues,
 } from '../../../features/drafts/registrationDraftSlice';
 import {useAppSelector} from '../../../hooks/useAppStore';
+import {useSectionScroll} from '../../../hooks/useSectionScroll';
 import {PhotoPicker} from '../../photos';
 import {MAX_PHOTO_COUNT} from '../registrationSchema';
 import {useRegistrationForm, type SectionName} from '../useRegistrationForm';
-import {useSectionScroll} from '../useSectionScroll';
 import {ContactFields} from './ContactFields';
 import {DiscardDraftButton, ResumedDraftNotice} from './DraftControls';
 import {ModeField} from './ModeField';

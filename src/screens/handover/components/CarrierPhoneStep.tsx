@@ -1,0 +1,85 @@
+import {useFormik} from 'formik';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {object} from 'yup';
+import {Button, Notice, Screen, Text} from '../../../components';
+import {
+  getHandoverDraftId,
+  handoverEdited,
+  selectHandoverDraft,
+} from '../../../features/drafts/handoverDraftsSlice';
+import {useAppStore} from '../../../hooks/useAppStore';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {useDescribeError} from '../../../services/apiErrors';
+import type {ParcelDetail} from '../../../services/generatedApi';
+import {createPhoneSchema} from '../../../utils/fieldSchemas';
+import {ContactPhoneField} from '../../contacts/ContactPhoneField';
+import {ErrorNotice} from '../../errors/ErrorNotice';
+import type {ChallengeControl} from '../useChallenge';
+
+type CarrierPhoneStepProps = {parcel: ParcelDetail; control: ChallengeControl; header: ReactNode};
+
+export function CarrierPhoneStep({parcel, control, header}: CarrierPhoneStepProps) {
+  const {t} = useTranslation('handover');
+  const store = useAppStore();
+  const isOnline = useIsOnline();
+  const describeError = useDescribeError();
+  const draftId = getHandoverDraftId(parcel.id, 'pickup');
+  const [submittedPhone, setSubmittedPhone] = useState<string>();
+
+  const formik = useFormik({
+    initialValues: selectHandoverDraft(store.getState(), draftId).values,
+    validationSchema: () => object({carrierPhone: createPhoneSchema()}),
+    onSubmit: ({carrierPhone}) => {
+      setSubmittedPhone(carrierPhone);
+      return control.requestPin(carrierPhone);
+    },
+  });
+
+  function changePhone(carrierPhone: string) {
+    void formik.setFieldValue('carrierPhone', carrierPhone);
+    store.dispatch(handoverEdited({draftId, changes: {carrierPhone}}));
+  }
+
+  const sendError = submittedPhone === formik.values.carrierPhone ? control.sendError : undefined;
+  const isFieldError = sendError?.field === 'carrierPhone';
+  const validationError = formik.submitCount > 0 ? formik.errors.carrierPhone : undefined;
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button
+          icon="chatbubble-ellipses"
+          label={t('sendPin')}
+          isLoading={control.isSending}
+          isDisabled={!isOnline}
+          onPress={formik.submitForm}
+        />
+      }>
+      <View className="gap-1 pb-2 pt-1">
+        <Text role="heading" variant="heading">
+          {t('carrierPhone.title')}
+        </Text>
+        <Text color="secondary">{t('carrierPhone.message')}</Text>
+      </View>
+      <ContactPhoneField
+        label={t('carrierPhone.label')}
+        placeholder="0712 345 678"
+        autoFocus
+        value={formik.values.carrierPhone}
+        excludedPhone={parcel.buyerPhone}
+        hint={t('carrierPhone.hint')}
+        error={isFieldError ? describeError(sendError).message : validationError}
+        onChangeText={changePhone}
+        onSubmitEditing={() => void formik.submitForm()}
+      />
+      {isOnline ? (
+        <ErrorNotice error={isFieldError ? undefined : sendError} />
+      ) : (
+        <Notice tone="neutral" icon="time-outline" message={t('carrierPhone.offline')} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import {useEffect, useState} from 'react';
+import {AccessibilityInfo, Animated, View} from 'react-native';
+import {Icon} from '../../../components';
+import {useDevice} from '../../../context/DeviceProvider';
+import {TONES} from '../../../theme';
+
+/** The shield that springs in, with a haptic, when a handover is recorded. */
+export function ReceiptSeal({tone}: {tone: 'success' | 'warning'}) {
+  const {triggerHaptic} = useDevice();
+  const [scale] = useState(() => new Animated.Value(0.4));
+
+  useEffect(() => {
+    triggerHaptic('success');
+    const spring = Animated.spring(scale, {toValue: 1, bounciness: 12, useNativeDriver: true});
+    void AccessibilityInfo.isReduceMotionEnabled().then(isReduced =>
+      isReduced ? scale.setValue(1) : spring.start(),
+    );
+    return () => spring.stop();
+  }, [scale, triggerHaptic]);
+
+  const {tintClass, fillClass} = TONES[tone];
+  return (
+    <Animated.View style={{transform: [{scale}]}}>
+      <View className={`h-32 w-32 rounded-full p-5 ${tintClass}`}>
+        <View className={`flex-1 items-center justify-center rounded-full ${fillClass}`}>
+          <Icon name="shield-checkmark" size={48} color="on-fill" />
+        </View>
+      </View>
+    </Animated.View>
+  );
+}
