@@ -1,8 +1,9 @@
 import {eq} from 'drizzle-orm';
 import type {Transaction} from '../../db/client.ts';
 import {disputes, releasedPhotos} from '../../db/schema/disputes.ts';
-import type {DisputeOutcome} from '../../db/schema/parcels.ts';
+import {parcels, type DisputeOutcome} from '../../db/schema/parcels.ts';
 import type {Dependencies} from '../../dependencies.ts';
+import {eraseParcels} from '../accountDeletion/eraseParcels.ts';
 import {createNotification} from '../inbox/createNotification.ts';
 import {appendEvent} from '../parcels/parcelStore.ts';
 import {queueSms} from '../sms/smsQueue.ts';
@@ -41,7 +42,10 @@ export async function closeDispute(
     });
   }
 
-  if (seller.deletedAt) return;
+  if (seller.deletedAt) {
+    await eraseParcels(transaction, eq(parcels.id, parcel.id), now);
+    return;
+  }
   await createNotification(transaction, {
     sellerId: seller.id,
     kind: 'dispute_closed',

@@ -2,10 +2,10 @@ import type {DisputeOutcome} from '../../db/schema/parcels.ts';
 import type {Language} from '../../lib/language.ts';
 
 interface DisputeSms {
-  opened(values: {code: string; url: string}): string;
-  alreadyOpen(values: {code: string; url: string}): string;
-  unknownCode(values: {replyNumber: string}): string;
-  closed(values: {code: string; outcome: DisputeOutcome}): string;
+  opened: (values: {code: string; url: string}) => string;
+  alreadyOpen: (values: {code: string; url: string}) => string;
+  unknownCode: (values: {replyNumber: string}) => string;
+  closed: (values: {code: string; outcome: DisputeOutcome}) => string;
 }
 
 const outcomeTexts: Record<Language, Record<DisputeOutcome, string>> = {
