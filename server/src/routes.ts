@@ -1,4 +1,5 @@
 import type {RoutePlugin} from './dependencies.ts';
+import {accountDeletionRoutes} from './modules/accountDeletion/accountDeletionRoutes.ts';
 import {authRoutes} from './modules/auth/authRoutes.ts';
 import {cancellationRoutes} from './modules/cancellation/cancellationRoutes.ts';
 import {changeRoutes} from './modules/changes/changeRoutes.ts';
@@ -37,4 +38,5 @@ export const routePlugins: RoutePlugin[] = [
   disputeRoutes,
   verificationRoutes,
   publicRoutes,
+  accountDeletionRoutes,
 ];

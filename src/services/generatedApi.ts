@@ -48,6 +48,16 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.sellerChanges,
       }),
     }),
+    deleteAccount: build.mutation<
+      DeleteAccountApiResponse,
+      DeleteAccountApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me`,
+        method: "DELETE",
+        body: queryArg.body,
+      }),
+    }),
     listCities: build.query<ListCitiesApiResponse, ListCitiesApiArg>({
       query: () => ({ url: `/cities` }),
     }),
@@ -323,6 +333,16 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.newVerification,
       }),
     }),
+    sendDeletionCode: build.mutation<
+      SendDeletionCodeApiResponse,
+      SendDeletionCodeApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/deletion-code`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -365,6 +385,12 @@ export type GetSellerApiArg = void;
 export type UpdateSellerApiResponse = /** status 200 Default Response */ Seller;
 export type UpdateSellerApiArg = {
   sellerChanges: SellerChanges;
+};
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = {
+  body: {
+    code: string;
+  };
 };
 export type ListCitiesApiResponse = /** status 200 Default Response */ {
   items: City[];
@@ -587,6 +613,14 @@ export type SubmitVerificationApiResponse =
   /** status 200 Default Response */ Verification;
 export type SubmitVerificationApiArg = {
   newVerification: NewVerification;
+};
+export type SendDeletionCodeApiResponse = /** status 200 Default Response */ {
+  resendInSeconds: number;
+};
+export type SendDeletionCodeApiArg = {
+  body: {
+    language?: Language;
+  };
 };
 export type ErrorCode =
   | "validation_failed"
@@ -1135,6 +1169,7 @@ export const {
   useGetSellerQuery,
   useLazyGetSellerQuery,
   useUpdateSellerMutation,
+  useDeleteAccountMutation,
   useListCitiesQuery,
   useLazyListCitiesQuery,
   useListContactsQuery,
@@ -1185,4 +1220,5 @@ export const {
   useGetVerificationQuery,
   useLazyGetVerificationQuery,
   useSubmitVerificationMutation,
+  useSendDeletionCodeMutation,
 } = injectedRtkApi;

@@ -5,13 +5,21 @@ import {parsePhone} from '../../lib/phone.ts';
 import {createKeyedHash} from '../../lib/secrets.ts';
 import {addSeconds, DAY_SECONDS} from '../../lib/time.ts';
 import {handleCancellationReply} from '../cancellation/handleCancellationReply.ts';
+import {
+  handleProblemReport,
+  handleUnmatchedProblemReport,
+} from '../disputes/handleProblemReport.ts';
 import type {InboundSmsHandler} from './inboundSms.ts';
 
 /** Gateways retry a webhook for up to two days. */
 const RECEIPT_RETENTION_SECONDS = 7 * DAY_SECONDS;
 
-/** handleCancellationReply is last, because it answers unrecognised text with a help SMS. */
-const handlers: InboundSmsHandler[] = [handleCancellationReply];
+/** The order matters, because the last two answer unrecognised text with a help SMS. */
+const handlers: InboundSmsHandler[] = [
+  handleProblemReport,
+  handleCancellationReply,
+  handleUnmatchedProblemReport,
+];
 
 /** Stores the receipt and the effect in one transaction, so a message applies exactly once. */
 export async function receiveSms(
