@@ -13,6 +13,7 @@ import {mediaRoutes} from './modules/media/mediaRoutes.ts';
 import {parcelRoutes} from './modules/parcels/parcelRoutes.ts';
 import {paymentWebhookRoutes} from './modules/plans/paymentWebhookRoutes.ts';
 import {planRoutes} from './modules/plans/planRoutes.ts';
+import {proofRoutes} from './modules/proof/proofRoutes.ts';
 import {reputationRoutes} from './modules/reputation/reputationRoutes.ts';
 import {sellerRoutes} from './modules/sellers/sellerRoutes.ts';
 import {smsWebhookRoutes} from './modules/sms/smsWebhookRoutes.ts';
@@ -39,4 +40,5 @@ export const routePlugins: RoutePlugin[] = [
   verificationRoutes,
   publicRoutes,
   accountDeletionRoutes,
+  proofRoutes,
 ];

@@ -343,6 +343,14 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.body,
       }),
     }),
+    getProof: build.query<GetProofApiResponse, GetProofApiArg>({
+      query: (queryArg) => ({
+        url: `/parcels/${encodeURIComponent(String(queryArg.id))}/proof`,
+        params: {
+          lang: queryArg.lang,
+        },
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -621,6 +629,11 @@ export type SendDeletionCodeApiArg = {
   body: {
     language?: Language;
   };
+};
+export type GetProofApiResponse = /** status 200 An A4 document. */ Blob;
+export type GetProofApiArg = {
+  lang?: "en" | "sw";
+  id: string;
 };
 export type ErrorCode =
   | "validation_failed"
@@ -1221,4 +1234,6 @@ export const {
   useLazyGetVerificationQuery,
   useSubmitVerificationMutation,
   useSendDeletionCodeMutation,
+  useGetProofQuery,
+  useLazyGetProofQuery,
 } = injectedRtkApi;

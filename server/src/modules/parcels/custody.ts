@@ -28,7 +28,7 @@ type CustodyParcel = Pick<
 >;
 type CustodyEvent = Pick<ParcelEvent, 'type' | 'at' | 'actorPhoneMasked' | 'data'>;
 
-function isCarrierHandover({type, data}: CustodyEvent): boolean {
+export function isCarrierHandover({type, data}: CustodyEvent): boolean {
   return type === 'pickup_confirmed' || (type === 'carrier_changed' && data.isHandover === true);
 }
 

@@ -6,7 +6,9 @@ import {parcelTexts} from '../../web/texts/parcelTexts.ts';
 import type {Proof} from './proof.ts';
 
 export function getEventTitle({language}: Proof, event: ParcelEvent): string {
-  return parcelTexts[language].events[getDisplayEventType(event)];
+  return parcelTexts[language].events[
+    getDisplayEventType(event.type, event.data.condition ?? null)
+  ];
 }
 
 function describeActor({texts}: Proof, {type, actorPhoneMasked, photoKeys}: ParcelEvent) {
@@ -30,7 +32,8 @@ function describeChange({texts, language}: Proof, {type, data}: ParcelEvent) {
 /** The event's recorded values, except its note, as short phrases. */
 export function listEventFacts(proof: Proof, event: ParcelEvent): string[] {
   const {texts, photos} = proof;
-  const {purpose, openedBy, outcome, reason, attemptNumber, resendNumber, waybillNumber} = event.data;
+  const {purpose, openedBy, outcome, reason, attemptNumber, resendNumber, waybillNumber} =
+    event.data;
   const photoPositions = photos.filter(photo => photo.event === event).map(photo => photo.position);
   return [
     purpose && texts.purposes[purpose],

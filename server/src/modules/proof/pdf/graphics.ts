@@ -13,7 +13,12 @@ const TICK_PATH = 'M12 20.5 17.5 26 28 14.5';
 const CROSS_PATH = 'M13 13 27 27M27 13 13 27';
 
 function drawInBox({document}: Canvas, {x, y, size}: Square, draw: () => void): void {
-  document.save().translate(x, y).scale(size / 40).lineCap('round').lineJoin('round');
+  document
+    .save()
+    .translate(x, y)
+    .scale(size / 40)
+    .lineCap('round')
+    .lineJoin('round');
   draw();
   document.restore();
 }
