@@ -95,7 +95,7 @@ export function PhotoPicker({
                 key={source}
                 source={source}
                 isDisabled={isDisabled}
-                onPress={() => void sources.openSource(source)}
+                onPress={() => sources.openSource(source)}
               />
             ))}
           </View>
@@ -106,13 +106,13 @@ export function PhotoPicker({
         <CameraModal
           title={label}
           facing={facing}
-          onCapture={uri => void sources.addPhotos([uri], 'camera')}
+          onCapture={uri => sources.addPhotos([uri], 'camera')}
           onClose={sources.closeOverlay}
         />
       )}
       {sources.overlay === 'cameraDenied' && (
         <CameraDeniedSheet
-          onOpenGallery={() => void sources.openSource('gallery')}
+          onOpenGallery={() => sources.openSource('gallery')}
           onClose={sources.closeOverlay}
         />
       )}

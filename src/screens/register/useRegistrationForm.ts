@@ -94,7 +94,7 @@ export function useRegistrationForm({sellerPhone, onSubmit, onInvalid}: Registra
       error: getError(name),
       onChangeText: (text: string) => setValue(name, text),
       // An empty field is reported on submit, so that moving between fields shifts nothing.
-      onBlur: () => formik.values[name] !== '' && void formik.setFieldTouched(name, true, false),
+      onBlur: () => formik.values[name] !== '' && formik.setFieldTouched(name, true, false),
     }),
   };
 }

@@ -49,7 +49,7 @@ export function StickerScreen({navigation, route}: StackScreenProps<'Sticker'>) 
       icon="share-social-outline"
       label={t('share')}
       isLoading={isSharing}
-      onPress={() => void shareSticker(parcel.code)}
+      onPress={() => shareSticker(parcel.code)}
     />
   );
 

@@ -64,7 +64,7 @@ export function CameraModal({title, facing, onCapture, onClose}: CameraModalProp
           role="button"
           aria-label={t('camera.shutter')}
           aria-busy={status === 'capturing'}
-          onPress={() => void capturePhoto()}
+          onPress={() => capturePhoto()}
           className="h-20 w-20 rounded-full border-4 border-on-fill p-1 active:opacity-70">
           <View className="flex-1 items-center justify-center rounded-full bg-on-fill">
             {status === 'capturing' && <ActivityIndicator aria-hidden color={colors.primary} />}

@@ -45,7 +45,7 @@ export function RegisterFooter({form}: {form: RegistrationForm}) {
         label={getButtonLabel()}
         isLoading={isSubmitting}
         isDisabled={!isOnline}
-        onPress={() => void form.submit()}
+        onPress={() => form.submit()}
       />
     </>
   );
