@@ -1,0 +1,78 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ConfirmSheet, IconButton, ListRow, RowGroup, SectionLabel} from '../../../components';
+import {useToast} from '../../../context/ToastProvider';
+import {useSingleFlight} from '../../../hooks/useSingleFlight';
+import {useDescribeError} from '../../../services/apiErrors';
+import {useRevokeApiKeyMutation} from '../../../services/apiKeysApi';
+import type {ApiKey, ApiKeyList} from '../../../services/generatedApi';
+import {formatRelativeTime} from '../../../utils/dates';
+
+function RevokeKeySheet({apiKey, onClose}: {apiKey: ApiKey; onClose: () => void}) {
+  const {t} = useTranslation('apiKeys');
+  const {showToast} = useToast();
+  const describeError = useDescribeError();
+  const [revokeApiKey, {isLoading, error}] = useRevokeApiKeyMutation();
+
+  const revoke = useSingleFlight(async () => {
+    const result = await revokeApiKey({id: apiKey.id});
+    if (result.error) return;
+    showToast({tone: 'success', message: t('revoke.done')});
+    onClose();
+  });
+
+  return (
+    <ConfirmSheet
+      isDestructive
+      title={t('revoke.title', {name: apiKey.name})}
+      message={t('revoke.message')}
+      confirmLabel={t('revoke.confirm')}
+      isLoading={isLoading}
+      error={error && describeError(error).message}
+      onConfirm={revoke}
+      onClose={onClose}
+    />
+  );
+}
+
+export function ApiKeyRows({keyList}: {keyList: ApiKeyList}) {
+  const {t} = useTranslation(['apiKeys', 'common']);
+  const [keyToRevoke, setKeyToRevoke] = useState<ApiKey>();
+  const {items, keyLimit, isEnabled} = keyList;
+
+  function describeKey({secretSuffix, lastUsedAt}: ApiKey): string {
+    const usage = lastUsedAt ? t('lastUsed', {time: formatRelativeTime(lastUsedAt)}) : t('neverUsed');
+    return `${t('suffix', {suffix: secretSuffix})}\n${usage}`;
+  }
+
+  return (
+    <>
+      <SectionLabel
+        label={t('list')}
+        trailingText={t('common:countOf', {current: items.length, total: keyLimit})}
+        className="px-1"
+      />
+      <RowGroup>
+        {items.map(apiKey => (
+          <ListRow
+            key={apiKey.id}
+            icon="key"
+            tone={isEnabled ? 'accent' : 'neutral'}
+            title={apiKey.name}
+            subtitle={describeKey(apiKey)}
+            trailing={
+              <IconButton
+                icon="trash-outline"
+                label={t('revoke.label', {name: apiKey.name})}
+                onPress={() => setKeyToRevoke(apiKey)}
+              />
+            }
+          />
+        ))}
+      </RowGroup>
+      {keyToRevoke && (
+        <RevokeKeySheet apiKey={keyToRevoke} onClose={() => setKeyToRevoke(undefined)} />
+      )}
+    </>
+  );
+}

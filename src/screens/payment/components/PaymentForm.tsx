@@ -1,0 +1,95 @@
+import {useFormik} from 'formik';
+import {useTranslation} from 'react-i18next';
+import {object} from 'yup';
+import {Button, KeyValueRow, Notice, RowGroup, Screen, Text} from '../../../components';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {useSingleFlight} from '../../../hooks/useSingleFlight';
+import {useFormError} from '../../../services/apiErrors';
+import type {PlanOffer, PlanOverview} from '../../../services/generatedApi';
+import {useStartPaymentMutation} from '../../../services/plansApi';
+import {useSeller} from '../../../services/sellersApi';
+import {formatAmount} from '../../../utils/amount';
+import {formatDate} from '../../../utils/dates';
+import {createPhoneSchema} from '../../../utils/fieldSchemas';
+import {formatPhone} from '../../../utils/phone';
+import {ContactPhoneField} from '../../contacts/ContactPhoneField';
+import {ErrorNotice} from '../../errors/ErrorNotice';
+import {useOfferNote} from '../../plan/useOfferNote';
+import {PaymentHeader} from './PaymentHeader';
+
+const paymentSchema = object({payerPhone: createPhoneSchema()});
+
+export function PaymentForm({offer, overview}: {offer: PlanOffer; overview: PlanOverview}) {
+  const {t} = useTranslation(['plan', 'common']);
+  const {data: seller} = useSeller();
+  const isOnline = useIsOnline();
+  const note = useOfferNote(offer, overview);
+  const [startPayment] = useStartPaymentMutation();
+  const {formError, showError, clearError} = useFormError();
+  const defaultPhone = overview.payments[0]?.payerPhone ?? seller?.phone;
+  const amount = formatAmount(offer.priceTzs);
+
+  const form = useFormik({
+    initialValues: {payerPhone: defaultPhone ? formatPhone(defaultPhone) : ''},
+    validationSchema: paymentSchema,
+    async onSubmit({payerPhone}) {
+      clearError();
+      try {
+        await startPayment({paymentRequest: {plan: offer.plan, payerPhone}}).unwrap();
+      } catch (error) {
+        showError(error, form);
+      }
+    },
+  });
+  const submit = useSingleFlight(form.submitForm);
+
+  return (
+    <Screen
+      header={<PaymentHeader />}
+      footer={
+        <>
+          <ErrorNotice error={formError} />
+          {!isOnline && (
+            <Text variant="caption" className="text-center">
+              {t('payment.offline')}
+            </Text>
+          )}
+          <Button
+            label={t('payment.submit', {amount})}
+            isLoading={form.isSubmitting}
+            isDisabled={!isOnline}
+            onPress={submit}
+          />
+        </>
+      }>
+      {note.text ? <Notice tone={note.isWarning ? 'warning' : 'accent'} message={note.text} /> : null}
+      <ContactPhoneField
+        label={t('payment.payerPhone')}
+        placeholder="0712 345 678"
+        hint={t('payment.payerHint')}
+        className="my-1"
+        value={form.values.payerPhone}
+        error={form.submitCount > 0 ? form.errors.payerPhone : undefined}
+        onChangeText={form.handleChange('payerPhone')}
+      />
+      <RowGroup>
+        <KeyValueRow
+          label={t('payment.plan')}
+          value={t('payment.planPeriod', {
+            plan: t(`common:planName.${offer.plan}`),
+            days: offer.periodDays,
+          })}
+        />
+        <KeyValueRow label={t('usage.activeUntil')} value={formatDate(offer.expiresAt)} />
+        <KeyValueRow
+          label={t('payment.remaining')}
+          value={t('common:countOf', {current: offer.remainingParcels, total: offer.parcelsPerMonth})}
+        />
+        <KeyValueRow label={t('payment.amount')} value={amount} />
+      </RowGroup>
+      <Text variant="small" className="text-center">
+        {t('wallets')}
+      </Text>
+    </Screen>
+  );
+}
