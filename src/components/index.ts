@@ -16,6 +16,7 @@ export {DateField} from './DateField';
 export {EmptyState} from './EmptyState';
 export {ErrorState} from './ErrorState';
 export {Fab} from './Fab';
+export {FeatureList} from './FeatureList';
 export {FieldMessage} from './FieldMessage';
 export {Icon, type IconName} from './Icon';
 export {IconBox} from './IconBox';

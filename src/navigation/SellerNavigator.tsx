@@ -1,7 +1,10 @@
 import {AccountScreen} from '../screens/account/AccountScreen';
+import {ApiKeysScreen} from '../screens/apiKeys/ApiKeysScreen';
+import {ExportScreen} from '../screens/export/ExportScreen';
 import {HandoverScreen} from '../screens/handover/HandoverScreen';
 import {ReceiptScreen} from '../screens/handover/ReceiptScreen';
 import {ParcelDetailScreen} from '../screens/parcelDetail/ParcelDetailScreen';
+import {PaymentScreen} from '../screens/payment/PaymentScreen';
 import {EditProfileScreen} from '../screens/profile/EditProfileScreen';
 import {RegisterScreen} from '../screens/register/RegisterScreen';
 import {ScanScreen} from '../screens/scan/ScanScreen';
@@ -22,6 +25,9 @@ export function SellerNavigator() {
       <Stack.Screen name="Handover" component={HandoverScreen} />
       <Stack.Screen name="Receipt" component={ReceiptScreen} options={{animation: 'fade'}} />
       <Stack.Screen name="Scan" component={ScanScreen} />
+      <Stack.Screen name="Payment" component={PaymentScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="ApiKeys" component={ApiKeysScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {ParcelsScreen} from '../screens/parcels/ParcelsScreen';
+import {PlanScreen} from '../screens/plan/PlanScreen';
 import {TabBar} from './TabBar';
 import type {TabParamList} from './types';
 
@@ -12,7 +13,7 @@ export function TabNavigator() {
 
       <Tab.Screen name="Inbox">{() => null}</Tab.Screen>
 
-      <Tab.Screen name="Plan">{() => null}</Tab.Screen>
+      <Tab.Screen name="Plan" component={PlanScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {PaidPlan} from '../services/generatedApi';
 
 export type TabParamList = {
   Parcels: undefined;
@@ -21,7 +22,7 @@ export type RootStackParamList = {
   Handover: {parcelId: string; purpose: 'pickup' | 'collection' | 'carrier_change'};
   Receipt: {parcelId: string; eventId: number};
   Scan: {expectedCode?: string} | undefined;
-  Payment: undefined;
+  Payment: {plan: PaidPlan} | undefined;
   Export: undefined;
   ApiKeys: undefined;
   Verification: undefined;

@@ -13,6 +13,7 @@ const MAX_ENTRIES_BY_ENDPOINT = {
   getSeller: 1,
   listCities: 1,
   listContacts: 1,
+  getPlanOverview: 1,
   listParcelPages: 7,
   getParcel: 50,
 };

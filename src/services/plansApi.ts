@@ -48,7 +48,9 @@ export function usePlanOverview() {
   plansApi.useGetLatestPaymentQuery(undefined, {
     ...refetchOptions,
     skip: payment?.state !== 'pending',
-    pollingInterval: payment?.retryInSeconds ? PROMPT_POLL_INTERVAL_MS : UNANSWERED_POLL_INTERVAL_MS,
+    pollingInterval: payment?.retryInSeconds
+      ? PROMPT_POLL_INTERVAL_MS
+      : UNANSWERED_POLL_INTERVAL_MS,
     skipPollingIfUnfocused: true,
   });
   return overviewQuery;

@@ -3,12 +3,14 @@ export const apiKeys = {
   upgrade: {
     title: 'Part of the Business plan',
     message: 'With a key, your website can show your confirmed deliveries and your badges.',
-    paused: 'These keys do not work without the Business plan. They work again when you pay for it.',
+    paused:
+      'These keys do not work without the Business plan. They work again when you pay for it.',
     action: 'See plans',
   },
   empty: {
     title: 'No keys yet',
-    message: 'Create a key and give it to whoever builds your website, to show your reputation there.',
+    message:
+      'Create a key and give it to whoever builds your website, to show your reputation there.',
   },
   list: 'Your keys',
   suffix: 'Ends in {{suffix}}',
@@ -36,7 +38,8 @@ export const apiKeys = {
   revoke: {
     label: 'Revoke {{name}}',
     title: 'Revoke “{{name}}”?',
-    message: 'A website that uses this key stops getting your reputation at once. This cannot be undone.',
+    message:
+      'A website that uses this key stops getting your reputation at once. This cannot be undone.',
     confirm: 'Revoke key',
     done: 'Key revoked',
   },

@@ -1,4 +1,4 @@
-export const exportParcels = {
+export const csvExport = {
   title: 'Export parcels',
   period: 'Parcels registered',
   presets: {thisMonth: 'This month', lastMonth: 'Last month', all: 'All', custom: 'Choose dates'},

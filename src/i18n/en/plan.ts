@@ -72,7 +72,8 @@ export const plan = {
     unanswered: {
       title: 'No answer yet',
       message: 'Mobile money has not told us the result. We keep checking for 24 hours.',
-      warning: 'If the money has left the account, don’t pay again: your plan will start by itself.',
+      warning:
+        'If the money has left the account, don’t pay again: your plan will start by itself.',
       action: 'I did not pay, try again',
     },
     paid: {

@@ -19,7 +19,8 @@ export const apiKeys: typeof english = {
   limitReached: 'Umefikia idadi ya juu ya funguo. Batilisha mmoja ili utengeneze mwingine.',
   usage: {
     title: 'Kwa mtengenezaji wa tovuti',
-    limit: 'Ufunguo unaruhusu maombi {{requests}} kwa dakika. Uweke kwenye seva, si kwenye ukurasa.',
+    limit:
+      'Ufunguo unaruhusu maombi {{requests}} kwa dakika. Uweke kwenye seva, si kwenye ukurasa.',
   },
   create: {
     action: 'Tengeneza ufunguo',

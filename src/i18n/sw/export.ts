@@ -1,9 +1,14 @@
-import type {exportParcels as english} from '../en/export';
+import type {csvExport as english} from '../en/export';
 
-export const exportParcels: typeof english = {
+export const csvExport: typeof english = {
   title: 'Pakua orodha ya mizigo',
   period: 'Mizigo iliyosajiliwa',
-  presets: {thisMonth: 'Mwezi huu', lastMonth: 'Mwezi uliopita', all: 'Yote', custom: 'Chagua tarehe'},
+  presets: {
+    thisMonth: 'Mwezi huu',
+    lastMonth: 'Mwezi uliopita',
+    all: 'Yote',
+    custom: 'Chagua tarehe',
+  },
   fromDate: 'Kuanzia',
   toDate: 'Hadi',
   chooseDate: 'Chagua tarehe',

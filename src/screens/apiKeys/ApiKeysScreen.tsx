@@ -67,7 +67,11 @@ export function ApiKeysScreen({navigation}: StackScreenProps<'ApiKeys'>) {
   }
   if (createdKey) {
     return (
-      <CreatedKeyView apiKey={createdKey} keyList={keyList} onDone={() => setCreatedKey(undefined)} />
+      <CreatedKeyView
+        apiKey={createdKey}
+        keyList={keyList}
+        onDone={() => setCreatedKey(undefined)}
+      />
     );
   }
 

@@ -25,7 +25,6 @@ function createJob(range: DateRange): ExportJob {
   return {range, formatRows, chunks: [header], rowCount: 0, cursor: '0', isRunning: false};
 }
 
-
 /** Downloads `range` page by page and shares the file. After a failure, `start` resumes. */
 export function useCsvExport(range: DateRange) {
   const {t} = useTranslation('export');

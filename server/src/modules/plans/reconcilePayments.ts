@@ -1,5 +1,5 @@
 import {eq} from 'drizzle-orm';
-import pLimit from 'p-limit';
+import fastq from 'fastq';
 import {subscriptions, type Subscription} from '../../db/schema/plans.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../errors.ts';
@@ -69,8 +69,9 @@ export async function reconcilePendingPayments(dependencies: Dependencies): Prom
     .from(subscriptions)
     .where(eq(subscriptions.state, 'pending'))
     .orderBy(subscriptions.checkedAt);
-  const limitConcurrency = pLimit(QUERY_CONCURRENCY);
-  await Promise.all(
-    pendingPayments.map(payment => limitConcurrency(reconcilePayment, dependencies, payment)),
+  const queue = fastq.promise(
+    (payment: Subscription) => reconcilePayment(dependencies, payment),
+    QUERY_CONCURRENCY,
   );
+  await Promise.all(pendingPayments.map(payment => queue.push(payment)));
 }

@@ -41,7 +41,9 @@ export function ApiKeyRows({keyList}: {keyList: ApiKeyList}) {
   const {items, keyLimit, isEnabled} = keyList;
 
   function describeKey({secretSuffix, lastUsedAt}: ApiKey): string {
-    const usage = lastUsedAt ? t('lastUsed', {time: formatRelativeTime(lastUsedAt)}) : t('neverUsed');
+    const usage = lastUsedAt
+      ? t('lastUsed', {time: formatRelativeTime(lastUsedAt)})
+      : t('neverUsed');
     return `${t('suffix', {suffix: secretSuffix})}\n${usage}`;
   }
 

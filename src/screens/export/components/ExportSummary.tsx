@@ -18,7 +18,9 @@ export function ExportSummary({rowCount, range}: {rowCount: number; range: DateR
               {t('rowCount', {count: rowCount, rows: formatNumber(rowCount)})}
             </Text>
             <Text variant="caption">
-              {fromDate && toDate ? `${formatDate(fromDate)} – ${formatDate(toDate)}` : t('allDates')}
+              {fromDate && toDate
+                ? `${formatDate(fromDate)} – ${formatDate(toDate)}`
+                : t('allDates')}
             </Text>
           </View>
         </View>

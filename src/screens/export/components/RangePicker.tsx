@@ -23,7 +23,8 @@ export function RangePicker({preset, range, onPreset, onRange}: RangePickerProps
 
   /** A date beyond the other end moves that end too, so the range is never reversed. */
   function setDate(field: keyof DateRange, date: string) {
-    const {fromDate = date, toDate = date} = {...range, [field]: date};
+    const nextRange: DateRange = {...range, [field]: date};
+    const {fromDate = date, toDate = date} = nextRange;
     onRange(fromDate > toDate ? {fromDate: date, toDate: date} : {fromDate, toDate});
     setOpenField(undefined);
   }

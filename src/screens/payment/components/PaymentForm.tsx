@@ -62,7 +62,9 @@ export function PaymentForm({offer, overview}: {offer: PlanOffer; overview: Plan
           />
         </>
       }>
-      {note.text ? <Notice tone={note.isWarning ? 'warning' : 'accent'} message={note.text} /> : null}
+      {note.text ? (
+        <Notice tone={note.isWarning ? 'warning' : 'accent'} message={note.text} />
+      ) : null}
       <ContactPhoneField
         label={t('payment.payerPhone')}
         placeholder="0712 345 678"
@@ -83,7 +85,10 @@ export function PaymentForm({offer, overview}: {offer: PlanOffer; overview: Plan
         <KeyValueRow label={t('usage.activeUntil')} value={formatDate(offer.expiresAt)} />
         <KeyValueRow
           label={t('payment.remaining')}
-          value={t('common:countOf', {current: offer.remainingParcels, total: offer.parcelsPerMonth})}
+          value={t('common:countOf', {
+            current: offer.remainingParcels,
+            total: offer.parcelsPerMonth,
+          })}
         />
         <KeyValueRow label={t('payment.amount')} value={amount} />
       </RowGroup>

@@ -12,7 +12,8 @@ export function StageHeading({stage, title, message}: StageHeadingProps) {
   return (
     <View className="items-center gap-2 px-2 pb-2 pt-3">
       <View className={`mb-2 rounded-full p-4 ${TONES[tone].tintClass}`}>
-        <View className={`h-20 w-20 items-center justify-center rounded-full ${TONES[tone].fillClass}`}>
+        <View
+          className={`h-20 w-20 items-center justify-center rounded-full ${TONES[tone].fillClass}`}>
           <Icon name={icon} size={40} color="on-fill" />
         </View>
       </View>
