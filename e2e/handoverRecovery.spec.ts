@@ -1,0 +1,105 @@
+import {expect, test} from './support/fixtures';
+import {openHandover, submitPin, takePhoto} from './support/handover';
+
+/** Lets the next confirmation reach the server, and then drops every response to the app. */
+async function dropConfirmationResponse(app, serverUrl) {
+  await app.route(`${serverUrl}/parcels/**`, async route => {
+    if (route.request().method() === 'POST') await route.fetch();
+    await route.abort();
+  });
+}
+
+test('a reload in mid-handover keeps the draft and sends no new SMS', async ({
+  app,
+  api,
+  server,
+}) => {
+  const parcel = await api.registerParcel();
+  await openHandover(app, parcel, 'pickup');
+  await app.getByRole('button', {name: 'Add waybill number'}).click();
+  await app.getByLabel('Waybill number').fill('AB 2041');
+  await takePhoto(app);
+  await expect(app.getByRole('button', {name: 'Photo 1, uploaded'})).toBeVisible();
+
+  await app.reload();
+  await expect(app.getByText('PIN sent to')).toBeVisible();
+  await submitPin(app, await server.readPin(parcel.carrierPhone));
+
+  await expect(app.getByRole('heading', {name: 'Pickup confirmed'})).toBeVisible();
+  expect(await server.listSms(parcel.carrierPhone)).toHaveLength(1);
+  expect((await api.getParcel(parcel.id)).waybillNumber).toBe('AB 2041');
+});
+
+test('a failed SMS is logged and can be retried at once', async ({app, api, server}) => {
+  const parcel = await api.registerParcel();
+  await server.setSmsFailure(parcel.carrierPhone, true);
+  await app.goto(`/parcels/${parcel.id}/handover/pickup`);
+  await expect(app.getByRole('alert').filter({hasText: 'SMS failed'})).toBeVisible();
+  await server.setSmsFailure(parcel.carrierPhone, false);
+
+  await app.getByRole('button', {name: 'Try again'}).click();
+
+  await expect(app.getByText('PIN sent to')).toBeVisible();
+  const {events} = await api.getParcel(parcel.id);
+  expect(events.map(({type}) => type)).toEqual(['registered', 'sms_failed']);
+});
+
+test('a confirmation repeated after a lost response gives the receipt', async ({
+  app,
+  api,
+  server,
+}) => {
+  const parcel = await api.registerParcel();
+  await openHandover(app, parcel, 'pickup');
+  await takePhoto(app);
+  await dropConfirmationResponse(app, server.url);
+  const refetchFailure = app.waitForEvent('requestfailed', request => request.method() === 'GET');
+  await submitPin(app, await server.readPin(parcel.carrierPhone));
+  await refetchFailure;
+  await app.unrouteAll();
+
+  await app.getByRole('button', {name: 'Confirm pickup'}).click();
+
+  await expect(app.getByRole('heading', {name: 'Pickup confirmed'})).toBeVisible();
+  const {events} = await api.getParcel(parcel.id);
+  expect(events.map(({type}) => type)).toEqual(['registered', 'pickup_confirmed']);
+});
+
+test('the parcel opens on its receipt when the app is killed after a lost response', async ({
+  app,
+  api,
+  server,
+}) => {
+  const parcel = await api.registerParcel();
+  await openHandover(app, parcel, 'pickup');
+  await takePhoto(app);
+  await dropConfirmationResponse(app, server.url);
+  await submitPin(app, await server.readPin(parcel.carrierPhone));
+  await expect(app.getByText("Can't reach server. Confirm again")).toBeVisible();
+  await app.goto('about:blank');
+  await app.unrouteAll();
+
+  await app.goto(`/parcels/${parcel.id}`);
+
+  await expect(app.getByRole('heading', {name: 'Pickup confirmed'})).toBeVisible();
+});
+
+test('a handover started offline finishes after reconnecting', async ({
+  app,
+  api,
+  server,
+  context,
+}) => {
+  const parcel = await api.registerParcel();
+  await app.goto(`/parcels/${parcel.id}`);
+  await expect(app.getByRole('button', {name: 'Hand to carrier'})).toBeVisible();
+  await context.setOffline(true);
+  await app.getByRole('button', {name: 'Hand to carrier'}).click();
+  await takePhoto(app);
+  await expect(app.getByText('1 photo is waiting to upload')).toBeVisible();
+
+  await context.setOffline(false);
+  await submitPin(app, await server.readPin(parcel.carrierPhone));
+
+  await expect(app.getByRole('heading', {name: 'Pickup confirmed'})).toBeVisible();
+});
