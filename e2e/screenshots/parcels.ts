@@ -53,7 +53,7 @@ test.describe('with parcels', () => {
     await capture('01-list');
     await capture('02-list-end', {
       prepare: () =>
-        app.getByTestId('parcel-list').evaluate(list => list.scrollTo(0, list.scrollHeight)),
+        app.getByTestId('parcel-list').evaluate(list => list.scrollBy(0, list.scrollHeight)),
     });
   });
 

@@ -1,7 +1,9 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Illustration, type IllustrationName} from '../assets/illustrations/Illustration';
 import {Text} from './Text';
+
+const SHORT_WINDOW_HEIGHT = 680;
 
 type EmptyStateProps = {
   illustration: IllustrationName;
@@ -12,9 +14,11 @@ type EmptyStateProps = {
 };
 
 export function EmptyState({illustration, title, message, children}: EmptyStateProps) {
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   return (
-    <View className="grow items-center justify-center px-4 pb-10 pt-4">
-      <Illustration name={illustration} />
+    <View
+      className={`grow items-center justify-center ${isShortWindow ? 'py-2' : 'px-4 pb-10 pt-4'}`}>
+      <Illustration name={illustration} size={isShortWindow ? 88 : 160} />
       <Text role="heading" variant="heading" className="mt-4 text-center">
         {title}
       </Text>

@@ -21,8 +21,14 @@ export function SkeletonGroup({
   const [opacity] = useState(() => new Animated.Value(1));
 
   useEffect(() => {
+    // An endless interaction would stop an enclosing FlatList from rendering more rows.
     const createFade = (toValue: number) =>
-      Animated.timing(opacity, {toValue, duration: PULSE_DURATION_MS, useNativeDriver: true});
+      Animated.timing(opacity, {
+        toValue,
+        duration: PULSE_DURATION_MS,
+        useNativeDriver: true,
+        isInteraction: false,
+      });
     const pulse = Animated.loop(Animated.sequence([createFade(0.5), createFade(1)]));
     pulse.start();
     return () => pulse.stop();

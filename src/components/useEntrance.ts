@@ -1,7 +1,11 @@
 import {useEffect, useState} from 'react';
-import {Animated, Easing} from 'react-native';
+import {AccessibilityInfo, Animated, Easing} from 'react-native';
 
 const DURATION_MS = 200;
+
+async function skipIfMotionIsReduced(progress: Animated.Value) {
+  if (await AccessibilityInfo.isReduceMotionEnabled()) progress.setValue(1);
+}
 
 /** Returns a value that animates from 0 to 1 on mount. */
 export function useEntrance(): Animated.Value {
@@ -14,6 +18,7 @@ export function useEntrance(): Animated.Value {
       useNativeDriver: true,
     });
     animation.start();
+    void skipIfMotionIsReduced(progress);
     return () => animation.stop();
   }, [progress]);
   return progress;

@@ -1,4 +1,4 @@
-import {parseParcelCode} from './parcelCode';
+import {keepCodesUnbroken, parseParcelCode} from './parcelCode';
 
 test.each([
   'MWZ-7K4Q',
@@ -24,3 +24,7 @@ test.each(['', 'MWZ-7K4', 'MWZ-7K4QQ', 'MWZ-7K40', 'MWZ-7K4A', 'https://example.
     expect(parseParcelCode(input)).toBeUndefined();
   },
 );
+
+test('adds a word joiner after the hyphen of a code in a sentence', () => {
+  expect(keepCodesUnbroken('Finding MWZ-7K4Q')).toBe('Finding MWZ-\u20607K4Q');
+});

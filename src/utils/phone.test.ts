@@ -1,4 +1,4 @@
-import {formatPhone, maskPhone, parsePhone} from './phone';
+import {formatPhone, keepPhonesUnbroken, maskPhone, parsePhone} from './phone';
 
 test.each([
   '0712 345 678',
@@ -32,4 +32,8 @@ test('formats a number in national groups', () => {
 
 test('masks the middle group', () => {
   expect(maskPhone('+255712345678')).toBe('0712 ••• 678');
+});
+
+test('joins the groups of a number in a sentence with non-breaking spaces', () => {
+  expect(keepPhonesUnbroken('PIN from 0712 ••• 678')).toBe('PIN from 0712\u00a0•••\u00a0678');
 });

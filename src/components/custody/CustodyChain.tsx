@@ -7,9 +7,7 @@ import type {CustodyNode} from './types';
 
 const MAX_HORIZONTAL_NODE_COUNT = 3;
 
-type NodeProps = {node: CustodyNode; hasLink: boolean};
-
-function HorizontalNode({node, hasLink}: NodeProps) {
+function HorizontalNode({node, hasLink}: {node: CustodyNode; hasLink: boolean}) {
   return (
     <View className="items-center">
       {hasLink && (
@@ -33,22 +31,22 @@ function HorizontalNode({node, hasLink}: NodeProps) {
   );
 }
 
-function VerticalNode({node, hasLink}: NodeProps) {
+function VerticalNode({node, nextNode}: {node: CustodyNode; nextNode: CustodyNode | undefined}) {
   return (
-    <>
-      {hasLink && (
-        <View className="my-0.5 h-9 w-10">
-          <CustodyLink state={node.state} isVertical />
-        </View>
-      )}
-      <View className="flex-row items-center gap-3">
+    <View className="flex-row gap-3">
+      <View>
         <NodeCircle node={node} />
-        <View className="flex-1">
-          <Text weight="bold">{node.label}</Text>
-          {node.caption ? <Text variant="caption">{node.caption}</Text> : null}
-        </View>
+        {nextNode && (
+          <View className="min-h-10 grow">
+            <CustodyLink state={nextNode.state} isVertical />
+          </View>
+        )}
       </View>
-    </>
+      <View className="flex-1">
+        <Text weight="bold">{node.label}</Text>
+        {node.caption ? <Text variant="caption">{node.caption}</Text> : null}
+      </View>
+    </View>
   );
 }
 
@@ -56,7 +54,6 @@ function VerticalNode({node, hasLink}: NodeProps) {
 export function CustodyChain({nodes}: {nodes: CustodyNode[]}) {
   const {t} = useTranslation();
   const isHorizontal = nodes.length <= MAX_HORIZONTAL_NODE_COUNT;
-  const Node = isHorizontal ? HorizontalNode : VerticalNode;
   return (
     <View
       role="list"
@@ -71,7 +68,11 @@ export function CustodyChain({nodes}: {nodes: CustodyNode[]}) {
             .filter(Boolean)
             .join(', ')}
           className={isHorizontal ? 'flex-1' : ''}>
-          <Node node={node} hasLink={index > 0} />
+          {isHorizontal ? (
+            <HorizontalNode node={node} hasLink={index > 0} />
+          ) : (
+            <VerticalNode node={node} nextNode={nodes[index + 1]} />
+          )}
         </View>
       ))}
     </View>

@@ -43,7 +43,7 @@ export function CustodyLink({
         </Svg>
       </View>
       {marker && (
-        <View className="rounded-full bg-card p-0.5">
+        <View className={`rounded-full bg-card ${isVertical ? '' : 'p-0.5'}`}>
           <View className={`h-5 w-5 items-center justify-center rounded-full ${marker.className}`}>
             <Icon name={marker.icon} size={13} color={marker.color} />
           </View>

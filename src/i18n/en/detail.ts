@@ -14,7 +14,7 @@ export const detail = {
     inTransit: 'On its way to {{city}}',
     intact: 'Delivered, intact',
     damaged: 'Delivered, damaged',
-    cancelled: 'Cancelled with the buyer',
+    cancelled: 'Cancelled by agreement',
   },
   subline: {
     destination: 'Going to {{city}}',
@@ -42,7 +42,7 @@ export const detail = {
   },
   summary: {
     title: 'Parcel details',
-    line: '{{amount}} · Buyer {{phone}}',
+    line: '{{amount}} · Buyer\u00a0{{phone}}',
     callBuyer: 'Call the buyer',
     callCarrier: 'Call the carrier',
     callNewCarrier: 'Call the new carrier',
@@ -72,7 +72,7 @@ export const detail = {
     office_changed: 'Office changed',
     eta_changed: 'ETA changed',
     buyer_phone_changed: "Buyer's phone corrected",
-    cancel_requested: 'Buyer asked about cancelling',
+    cancel_requested: 'Cancellation requested',
     cancel_confirmed: 'Buyer agreed to cancel',
     cancel_denied: 'Buyer said no to cancelling',
     cancel_expired: 'Cancellation request expired',

@@ -1,6 +1,6 @@
 export const scan = {
   title: 'Scan sticker',
-  instruction: "Point the camera at the sticker's QR code",
+  instruction: 'Point the camera at the QR code',
   checkInstruction: 'Scan the sticker to check that it is {{code}}',
   searching: 'Finding {{code}}',
   torchOn: 'Turn the torch on',

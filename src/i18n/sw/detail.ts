@@ -44,7 +44,7 @@ export const detail: typeof english = {
   },
   summary: {
     title: 'Maelezo ya mzigo',
-    line: '{{amount}} · Mnunuzi {{phone}}',
+    line: '{{amount}} · Mnunuzi\u00a0{{phone}}',
     callBuyer: 'Mpigie mnunuzi',
     callCarrier: 'Mpigie msafirishaji',
     callNewCarrier: 'Mpigie msafirishaji mpya',

@@ -7,7 +7,7 @@ export const scan: typeof english = {
   searching: 'Inatafuta {{code}}',
   torchOn: 'Washa tochi',
   torchOff: 'Zima tochi',
-  typeCode: 'Andika namba ya mzigo',
+  typeCode: 'Andika namba',
   codeLabel: 'Namba ya mzigo',
   codeHint: 'Imeandikwa juu ya QR, kama MWZ-7K4Q.',
   codeRequired: 'Weka namba ya mzigo.',

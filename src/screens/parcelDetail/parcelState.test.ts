@@ -18,7 +18,7 @@ test.each([
     'Delivered, damaged',
     'The buyer confirmed it by SMS PIN',
   ],
-  [{status: 'cancelled'}, 'Cancelled with the buyer', 'It was last confirmed with you'],
+  [{status: 'cancelled'}, 'Cancelled by agreement', 'It was last confirmed with you'],
   [
     {status: 'failed', noShowReason: 'buyer_absent', custodyState: 'with_carrier'},
     "The buyer didn't come",

@@ -89,6 +89,26 @@ test('pull to refresh shows a new parcel', async () => {
   expect(await screen.findByText('ARU-H3XD')).toBeOnTheScreen();
 });
 
+test('a failed pull to refresh names the cause and keeps the list', async () => {
+  const {setResponse} = await renderParcels(createParcelPage([SHOES]));
+  await screen.findByText('MWZ-7K4Q');
+  setResponse('GET /parcels', failWithNetworkError);
+
+  await act(screen.getByTestId('parcel-list').props.refreshControl.props.onRefresh);
+
+  expect(screen.getByText(/^Can't reach server/)).toBeOnTheScreen();
+  expect(screen.getByText('MWZ-7K4Q')).toBeOnTheScreen();
+});
+
+test('a new search clears the status filter', async () => {
+  await renderParcels(createParcelPage([SHOES, DRESSES]));
+  await userEvent.press(await screen.findByRole('radio', {name: 'Delivered, 1'}));
+
+  fireEvent.changeText(screen.getByLabelText('Search by code'), 'MWZ');
+
+  expect(await screen.findByRole('radio', {name: 'All, 2'})).toBeChecked();
+});
+
 test('without a connection, a filter applies to the cached parcels', async () => {
   const {setResponse} = await renderParcels(createParcelPage([SHOES, DRESSES]));
   await screen.findByText('MWZ-7K4Q');

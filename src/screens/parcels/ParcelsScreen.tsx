@@ -37,6 +37,12 @@ export function ParcelsScreen({navigation}: TabScreenProps<'Parcels'>) {
     navigation.navigate('Register');
   }
 
+  function changeSearchText(text: string) {
+    // A new search covers every status, so that a correct code is always found.
+    if (searchText === '') setStatus(undefined);
+    setSearchText(text);
+  }
+
   function clearFilters() {
     setStatus(undefined);
     setSearchText('');
@@ -73,7 +79,7 @@ export function ParcelsScreen({navigation}: TabScreenProps<'Parcels'>) {
             <SearchField
               label={t('search')}
               value={searchText}
-              onChangeText={setSearchText}
+              onChangeText={changeSearchText}
               autoCapitalize="characters"
               maxLength={MAX_SEARCH_LENGTH}
               className="flex-1"

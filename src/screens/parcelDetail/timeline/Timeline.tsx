@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card, SectionLabel, Text} from '../../../components';
 import type {ParcelDetail, ParcelEvent} from '../../../services/generatedApi';
+import {formatRelativeDay, toIsoDate} from '../../../utils/dates';
 import {keepPhonesUnbroken} from '../../../utils/phone';
 import {PhotoStrip} from '../components/PhotoStrip';
 import {getEventAppearance} from './eventAppearance';
@@ -35,10 +36,11 @@ function EventBody({event, parcel}: {event: ParcelEvent; parcel: ParcelDetail}) 
 export function Timeline({parcel}: {parcel: ParcelDetail}) {
   const {t} = useTranslation('detail');
   const groups = groupEvents(parcel.events);
+  const days = groups.map(([event]) => toIsoDate(event.at));
   return (
     <View className="mt-1 gap-2">
       <SectionLabel label={t('history')} className="px-1" />
-      <Card role="list" aria-label={t('history')}>
+      <Card role="list" aria-label={t('history')} className="pb-0">
         {groups.map((group, index) => {
           const [event] = group;
           const isFolded = group.length > 1;
@@ -50,7 +52,8 @@ export function Timeline({parcel}: {parcel: ParcelDetail}) {
                 isFolded ? t('wrongPins', {total: group.length}) : getEventTitle(event.type, parcel)
               }
               at={event.at}
-              isLast={index === groups.length - 1}>
+              dayLabel={days[index] === days[index - 1] ? undefined : formatRelativeDay(event.at)}
+              hasConnector={days[index] === days[index + 1]}>
               {isFolded ? (
                 <WrongPinAttempts attempts={group} parcel={parcel} />
               ) : (

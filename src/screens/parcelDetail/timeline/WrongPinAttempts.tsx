@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {Icon, Text} from '../../../components';
 import type {ParcelDetail} from '../../../services/generatedApi';
+import {formatTime} from '../../../utils/dates';
 import {describeEventFacts} from './eventFacts';
 import type {EventGroup} from './groupEvents';
-import {formatEventTime} from './TimelineRow';
 
 export function WrongPinAttempts({attempts, parcel}: {attempts: EventGroup; parcel: ParcelDetail}) {
   const {t} = useTranslation('detail');
@@ -27,11 +27,11 @@ export function WrongPinAttempts({attempts, parcel}: {attempts: EventGroup; parc
       {isExpanded && (
         <View className="mt-3 gap-2 rounded-input bg-muted p-3">
           {attempts.map(attempt => (
-            <View key={attempt.id} className="flex-row flex-wrap justify-between gap-x-2">
-              <Text variant="caption" color="foreground" className="shrink">
+            <View key={attempt.id} className="flex-row gap-2">
+              <Text variant="caption" color="foreground" className="flex-1">
                 {describeEventFacts(attempt, parcel)}
               </Text>
-              <Text variant="caption">{formatEventTime(attempt.at)}</Text>
+              <Text variant="caption">{formatTime(attempt.at)}</Text>
             </View>
           ))}
         </View>

@@ -2,6 +2,8 @@ import {i18n} from '../../../i18n';
 import type {ParcelDetail, ParcelEvent} from '../../../services/generatedApi';
 import {formatShortDate} from '../../../utils/dates';
 
+const MAX_LINE_LENGTH = 40;
+
 type Fact = string | false | null | undefined;
 
 const t = i18n.getFixedT(null, 'detail');
@@ -59,7 +61,9 @@ function listFacts(event: ParcelEvent, parcel: ParcelDetail): Fact[] {
   }
 }
 
-/** Returns the line under an event's title, such as `Buzuruga to Nyegezi · 1 of 3 used`. */
+/** Returns the text under an event's title: its facts on one line if short, else one per line. */
 export function describeEventFacts(event: ParcelEvent, parcel: ParcelDetail): string {
-  return listFacts(event, parcel).filter(Boolean).join(' · ');
+  const facts = listFacts(event, parcel).filter(Boolean);
+  const line = facts.join(' · ');
+  return line.length > MAX_LINE_LENGTH ? facts.join('\n') : line;
 }

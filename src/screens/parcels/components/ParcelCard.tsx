@@ -41,7 +41,7 @@ export const ParcelCard = memo(function ParcelCardContent({
       <View className="flex-row items-center gap-3">
         {photoKey && <Photo photoKey={photoKey} className="h-14 w-14 rounded-input" />}
         <View className="flex-1">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
             <Text variant="control" weight="extrabold">
               {parcel.code}
             </Text>

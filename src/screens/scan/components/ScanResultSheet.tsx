@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {BottomSheet, Card, IconBox, Text} from '../../../components';
-import {useAnnouncement} from '../../../components/useAnnouncement';
+import {BottomSheet, Card, IconBox, Text, useAnnouncement} from '../../../components';
 import {useDescribeError} from '../../../services/apiErrors';
 import {keepCodesUnbroken} from '../../../utils/parcelCode';
 import type {ScanResult} from '../useScanResult';
