@@ -36,6 +36,5 @@ export {Skeleton, SkeletonGroup} from './Skeleton';
 export {Text, type TextColor} from './Text';
 export {TextField, type TextFieldProps} from './TextField';
 export {TitleHeader} from './TitleHeader';
-export {useAnnouncement} from './useAnnouncement';
 export {Toast, type ToastProps} from './Toast';
 export {useAnnouncement} from './useAnnouncement';

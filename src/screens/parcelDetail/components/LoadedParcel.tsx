@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {BarHeader, IconButton, Screen} from '../../../components';
 import {useDevice} from '../../../context/DeviceProvider';
 import {useToast} from '../../../context/ToastProvider';
-import {usePullToRefresh} from '../../../hooks/usePullToRefresh';
+import {usePullToRefresh, type Refresh} from '../../../hooks/usePullToRefresh';
 import type {ParcelDetail} from '../../../services/generatedApi';
 import {useHandoverRecovery} from '../../handover/useHandoverRecovery';
 import {ActionBar} from '../actions/ActionBar';
@@ -17,7 +17,7 @@ import {SummarySheet} from './SummarySheet';
 
 type LoadedParcelProps = {
   parcel: ParcelDetail;
-  onRefresh: () => PromiseLike<unknown>;
+  onRefresh: Refresh;
   onBack: () => void;
 };
 
