@@ -9,6 +9,7 @@ import {signAccessToken} from '../src/plugins/authentication.ts';
 import {createSeller} from './createSeller.ts';
 import type {DevDependencies} from './devDependencies.ts';
 import {registerSampleParcel} from './seed/sampleParcels.ts';
+import {createUniqueReviewer} from './testReviewer.ts';
 
 const config = {skipSellerAuth: true};
 
@@ -55,6 +56,8 @@ export const devRoutes: FastifyPluginAsyncTypebox<DevDependencies> = async (app,
       return {now: clock.now()};
     },
   );
+
+  app.post('/dev/reviewers', {config}, () => createUniqueReviewer(dependencies));
 
   app.post('/dev/sellers', {config, schema: {body: SellerBody}}, async ({body}) => {
     const seller = await createSeller(dependencies, body);

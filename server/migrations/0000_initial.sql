@@ -16,6 +16,7 @@ CREATE TYPE "public"."payment_state" AS ENUM('pending', 'paid', 'failed');--> st
 CREATE TYPE "public"."language" AS ENUM('en', 'sw');--> statement-breakpoint
 CREATE TYPE "public"."plan" AS ENUM('free', 'pro', 'business');--> statement-breakpoint
 CREATE TYPE "public"."verification_state" AS ENUM('none', 'pending', 'verified', 'rejected');--> statement-breakpoint
+CREATE TYPE "public"."audit_action" AS ENUM('signed_in', 'parcel_viewed', 'photo_viewed', 'photo_released', 'photo_withdrawn', 'dispute_closed', 'id_number_viewed', 'verification_image_viewed', 'verification_approved', 'verification_rejected');--> statement-breakpoint
 CREATE TABLE "code_subjects" (
 	"subject_hash" text PRIMARY KEY NOT NULL,
 	"failure_count" integer DEFAULT 0 NOT NULL,
@@ -270,6 +271,36 @@ CREATE TABLE "sellers" (
 	CONSTRAINT "sellers_damaged_count" CHECK ("sellers"."damaged_deliveries" <= "sellers"."confirmed_deliveries")
 );
 --> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"reviewer_id" uuid NOT NULL,
+	"action" "audit_action" NOT NULL,
+	"seller_id" uuid,
+	"parcel_id" uuid,
+	"media_key" uuid,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reviewers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"username" text NOT NULL,
+	"phone" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"last_attempt_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"disabled_at" timestamp (3) with time zone,
+	CONSTRAINT "reviewers_username_unique" UNIQUE("username")
+);
+--> statement-breakpoint
+CREATE TABLE "staff_sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"reviewer_id" uuid NOT NULL,
+	"is_code_confirmed" boolean NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "verifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seller_id" uuid NOT NULL,
@@ -307,6 +338,10 @@ ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_seller_id_sellers_id_fk" FOREIGN
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handle_reservations" ADD CONSTRAINT "handle_reservations_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_reviewer_id_reviewers_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."reviewers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_reviewer_id_reviewers_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."reviewers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verifications" ADD CONSTRAINT "verifications_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "code_subjects_updated_at_index" ON "code_subjects" USING btree ("updated_at");--> statement-breakpoint
 CREATE INDEX "one_time_codes_subject_hash_sent_at_index" ON "one_time_codes" USING btree ("subject_hash","sent_at");--> statement-breakpoint
@@ -334,9 +369,11 @@ CREATE INDEX "events_parcel_id_id_index" ON "events" USING btree ("parcel_id","i
 CREATE INDEX "parcels_seller_id_sequence_index" ON "parcels" USING btree ("seller_id","sequence");--> statement-breakpoint
 CREATE INDEX "parcels_seller_id_status_sequence_index" ON "parcels" USING btree ("seller_id","status","sequence");--> statement-breakpoint
 CREATE INDEX "parcels_buyer_phone_seller_id_index" ON "parcels" USING btree ("buyer_phone","seller_id");--> statement-breakpoint
+CREATE INDEX "parcels_carrier_phone_sequence_index" ON "parcels" USING btree ("carrier_phone","sequence");--> statement-breakpoint
 CREATE INDEX "subscriptions_seller_id_sequence_index" ON "subscriptions" USING btree ("seller_id","sequence");--> statement-breakpoint
 CREATE INDEX "subscriptions_pending_index" ON "subscriptions" USING btree ("checked_at") WHERE "subscriptions"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "contacts_seller_id_last_used_at_index" ON "contacts" USING btree ("seller_id","last_used_at");--> statement-breakpoint
 CREATE INDEX "sellers_plan_expires_at_index" ON "sellers" USING btree ("plan_expires_at") WHERE "sellers"."plan" <> 'free';--> statement-breakpoint
+CREATE INDEX "audit_entries_parcel_id_id_index" ON "audit_entries" USING btree ("parcel_id","id");--> statement-breakpoint
 CREATE INDEX "verifications_queue_index" ON "verifications" USING btree ("submitted_at") WHERE "verifications"."reviewed_at" is null;--> statement-breakpoint
 CREATE INDEX "verifications_retention_index" ON "verifications" USING btree ("reviewed_at") WHERE "verifications"."selfie_key" is not null;

@@ -19,6 +19,7 @@ import {sellerRoutes} from './modules/sellers/sellerRoutes.ts';
 import {smsWebhookRoutes} from './modules/sms/smsWebhookRoutes.ts';
 import {verificationRoutes} from './modules/verification/verificationRoutes.ts';
 import {publicRoutes} from './web/public/publicRoutes.tsx';
+import {staffRoutes} from './web/staff/staffRoutes.ts';
 
 export const routePlugins: RoutePlugin[] = [
   authRoutes,
@@ -39,6 +40,7 @@ export const routePlugins: RoutePlugin[] = [
   disputeRoutes,
   verificationRoutes,
   publicRoutes,
+  staffRoutes,
   accountDeletionRoutes,
   proofRoutes,
 ];

@@ -12,6 +12,7 @@ import {expirePlans} from '../modules/plans/planExpiry.ts';
 import {reconcilePendingPayments} from '../modules/plans/reconcilePayments.ts';
 import {deleteOldSmsReceipts} from '../modules/sms/receiveSms.ts';
 import {requeueStalledSms} from '../modules/sms/smsQueue.ts';
+import {deleteExpiredStaffSessions} from '../modules/staff/staffSessions.ts';
 import {deleteExpiredVerificationImages} from '../modules/verification/retention.ts';
 
 /** Each runs every minute, and must be safe to repeat and to run in two processes at once. */
@@ -19,6 +20,7 @@ export const periodicOperations: ((dependencies: Dependencies) => Promise<void>)
   requeueStalledSms,
   deleteStaleCodes,
   deleteExpiredSessions,
+  deleteExpiredStaffSessions,
   recordPinTimeouts,
   deleteStalePinSends,
   closeStaleCancelRequests,

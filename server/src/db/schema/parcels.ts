@@ -131,6 +131,7 @@ export const parcels = pgTable(
     index().on(table.sellerId, table.sequence),
     index().on(table.sellerId, table.status, table.sequence),
     index().on(table.buyerPhone, table.sellerId),
+    index().on(table.carrierPhone, table.sequence),
     check('parcels_change_count', sql`${table.changeCount} between 0 and 3`),
     check('parcels_declared_value', sql`${table.declaredValueTzs} between 1 and 50000000`),
     check(

@@ -1,0 +1,27 @@
+import {randomInt} from 'node:crypto';
+import type {Dependencies} from '../src/dependencies.ts';
+import {createReviewer, listReviewers} from '../src/modules/staff/reviewers.ts';
+
+export const TEST_REVIEWER = {
+  username: 'reviewer',
+  password: 'kabidhi-reviewer',
+  phone: '+255700000900',
+};
+
+export async function createTestReviewerIfMissing(dependencies: Dependencies): Promise<void> {
+  const reviewers = await listReviewers(dependencies);
+  if (reviewers.some(({username}) => username === TEST_REVIEWER.username)) return;
+  await createReviewer(dependencies, TEST_REVIEWER);
+}
+
+/** Has a phone of its own, so that its sign-in codes and their limits belong to one test. */
+export async function createUniqueReviewer(dependencies: Dependencies) {
+  const randomDigits = String(randomInt(10_000_000)).padStart(7, '0');
+  const account = {
+    username: `reviewer-${randomDigits}`,
+    password: TEST_REVIEWER.password,
+    phone: `+25561${randomDigits}`,
+  };
+  await createReviewer(dependencies, account);
+  return account;
+}

@@ -1,0 +1,30 @@
+import {createInterface} from 'node:readline';
+import {Type} from 'typebox';
+import {readSettings} from './config.ts';
+import {checkConnection, createDatabase} from './db/client.ts';
+import {systemClock} from './lib/time.ts';
+import {createLogger} from './logger.ts';
+import {runStaffCommand} from './modules/staff/staffCommand.ts';
+
+/** Reads one line. Without an output stream, a terminal does not echo it. */
+async function readPassword(): Promise<string> {
+  const lines = createInterface({input: process.stdin, terminal: process.stdin.isTTY});
+  process.stderr.write('Password: ');
+  const {value} = await lines[Symbol.asyncIterator]().next();
+  lines.close();
+  process.stderr.write('\n');
+  return value ?? '';
+}
+
+try {
+  const {DATABASE_URL} = readSettings(Type.Object({DATABASE_URL: Type.String()}), process.env);
+  const database = createDatabase(DATABASE_URL, createLogger('warn'));
+  await checkConnection(database);
+  const dependencies = {database, clock: systemClock};
+  const output = await runStaffCommand(dependencies, process.argv.slice(2), readPassword);
+  process.stdout.write(`${output}\n`);
+  await database.$client.end();
+} catch (error) {
+  process.stderr.write(`${error instanceof Error ? error.message : error}\n`);
+  process.exit(1);
+}

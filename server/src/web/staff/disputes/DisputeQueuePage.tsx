@@ -1,0 +1,61 @@
+import type {listOpenDisputes} from '../../../modules/disputes/disputeQueries.ts';
+import {Message} from '../../components/Message.tsx';
+import {formatDateTime} from '../../dates.ts';
+import {PageHeading, StatusBadge} from '../parts.tsx';
+import {formatAge, formatAmount, formatSeller, partyLabels} from '../staffTexts.ts';
+import {QueuePager, Table} from '../Table.tsx';
+
+interface Props {
+  rows: Awaited<ReturnType<typeof listOpenDisputes>>;
+  pageNumber: number;
+  now: Date;
+}
+
+export function DisputeQueuePage({rows, pageNumber, now}: Props) {
+  return (
+    <>
+      <PageHeading title="Disputes" description="Open disputes, longest waiting first." />
+      {rows.length === 0 ? (
+        <div className="card">
+          <Message
+            heading="h2"
+            icon="shield-checkmark"
+            tone="success"
+            title="No open disputes"
+            body="A dispute appears here when a seller opens one in the app, or a buyer or carrier reports a problem by SMS."
+            action={{label: 'Find a parcel', href: '/staff/parcels'}}
+          />
+        </div>
+      ) : (
+        <Table columns={['Parcel', 'Status', 'Seller', 'Opened by', 'Waiting', '']}>
+          {rows.map(({dispute, parcel, sellerHandle}) => (
+            <tr key={dispute.id}>
+              <td>
+                <span className="code">{parcel.code}</span>
+                <p className="caption digits">{formatAmount(parcel.declaredValueTzs)}</p>
+              </td>
+              <td>
+                <StatusBadge parcel={parcel} />
+              </td>
+              <td>{formatSeller(sellerHandle)}</td>
+              <td>{partyLabels[dispute.openedBy]}</td>
+              <td className="digits">
+                <b>{formatAge(dispute.openedAt, now)}</b>
+                <p className="caption">{formatDateTime(dispute.openedAt, 'en')}</p>
+              </td>
+              <td>
+                <a
+                  className="button outline compact"
+                  href={`/staff/parcels/${parcel.code}`}
+                  aria-label={`Review ${parcel.code}`}>
+                  Review
+                </a>
+              </td>
+            </tr>
+          ))}
+        </Table>
+      )}
+      <QueuePager pageNumber={pageNumber} rowCount={rows.length} />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import type {listPendingVerifications} from '../../../modules/verification/verificationQueries.ts';
+import {Message} from '../../components/Message.tsx';
+import {Avatar} from '../../components/tinted.tsx';
+import {formatDateTime} from '../../dates.ts';
+import {PageHeading} from '../parts.tsx';
+import {formatAge, formatSeller} from '../staffTexts.ts';
+import {QueuePager, Table} from '../Table.tsx';
+
+interface Props {
+  rows: Awaited<ReturnType<typeof listPendingVerifications>>;
+  pageNumber: number;
+  now: Date;
+}
+
+export function VerificationQueuePage({rows, pageNumber, now}: Props) {
+  return (
+    <>
+      <PageHeading
+        title="Verifications"
+        description="Sellers who asked for the ID verified badge, longest waiting first."
+      />
+      {rows.length === 0 ? (
+        <div className="card">
+          <Message
+            heading="h2"
+            icon="id-card"
+            tone="success"
+            title="Nothing to review"
+            body="A seller appears here after sending an ID number, a selfie and a business licence from the app."
+          />
+        </div>
+      ) : (
+        <Table columns={['Seller', 'City', 'Deliveries', 'Waiting', '']}>
+          {rows.map(({verification, seller}) => (
+            <tr key={verification.id}>
+              <td>
+                <div className="row">
+                  <Avatar name={seller.displayName ?? ''} />
+                  <div>
+                    <b>{seller.displayName}</b>
+                    <p className="caption">{formatSeller(seller.handle)}</p>
+                  </div>
+                </div>
+              </td>
+              <td>{seller.city}</td>
+              <td className="digits">{seller.confirmedDeliveries}</td>
+              <td className="digits">
+                <b>{formatAge(verification.submittedAt, now)}</b>
+                <p className="caption">{formatDateTime(verification.submittedAt, 'en')}</p>
+              </td>
+              <td>
+                <a
+                  className="button outline compact"
+                  href={`/staff/verifications/${verification.id}`}
+                  aria-label={`Review ${formatSeller(seller.handle)}`}>
+                  Review
+                </a>
+              </td>
+            </tr>
+          ))}
+        </Table>
+      )}
+      <QueuePager pageNumber={pageNumber} rowCount={rows.length} />
+    </>
+  );
+}
