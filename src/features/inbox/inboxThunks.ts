@@ -1,0 +1,34 @@
+import type {InboxItem, InboxUpdates} from '../../services/generatedApi';
+import {inboxApi} from '../../services/inboxApi';
+import type {AppThunk} from '../../store';
+import {latestIdReceived, permissionRequested} from './inboxSlice';
+
+/** Refreshes the data that a poll shows to be stale. Returns the unseen items, oldest first. */
+export function applyInboxUpdates(updates: InboxUpdates): AppThunk<InboxItem[]> {
+  return (dispatch, getState) => {
+    const state = getState();
+    const newItems = updates.items.filter(({id}) => id > (state.inbox.latestId ?? 0)).reverse();
+    dispatch(latestIdReceived(updates.latestId));
+
+    const seller = inboxApi.endpoints.getSeller.select()(state).data;
+    if (newItems.length > 0 || updates.unreadCount !== seller?.unreadNotificationCount) {
+      dispatch(inboxApi.util.invalidateTags(['Inbox', 'Seller']));
+    }
+    const parcelTags = newItems.flatMap(({targetParcelId: id}) =>
+      id ? [{type: 'Parcel' as const, id}] : [],
+    );
+    if (parcelTags.length > 0) {
+      dispatch(inboxApi.util.invalidateTags(['ParcelList', ...parcelTags]));
+    }
+    return newItems;
+  };
+}
+
+/** Prompts once. A seller who declines can allow notifications in the system settings. */
+export function requestNotificationPermission(): AppThunk {
+  return (dispatch, getState, {device}) => {
+    if (getState().inbox.hasRequestedPermission) return;
+    dispatch(permissionRequested());
+    device.permissions.request('notifications').catch(device.reportError);
+  };
+}

@@ -1,0 +1,59 @@
+import {useFormik, type FormikValues} from 'formik';
+import {useTranslation} from 'react-i18next';
+import type {AnyObjectSchema} from 'yup';
+import {useToast} from '../../context/ToastProvider';
+import {useSingleFlight} from '../../hooks/useSingleFlight';
+import {useFormError} from '../../services/apiErrors';
+import type {ParcelDetail} from '../../services/generatedApi';
+import type {ChangeSheetProps} from './types';
+
+interface ChangeFormOptions<Values> extends ChangeSheetProps {
+  initialValues: Values;
+  validationSchema: AnyObjectSchema;
+  saveValues: (values: Values) => Promise<ParcelDetail>;
+  getSuccessMessage: (updatedParcel: ParcelDetail) => string;
+}
+
+/** The form of a sheet that changes one parcel, then confirms it with a toast and closes. */
+export function useChangeForm<Values extends FormikValues>({
+  parcel,
+  onClose,
+  initialValues,
+  validationSchema,
+  saveValues,
+  getSuccessMessage,
+}: ChangeFormOptions<Values>) {
+  const {t} = useTranslation('changes');
+  const {showToast} = useToast();
+  const {formError, showError, clearError} = useFormError();
+
+  const formik = useFormik<Values>({
+    initialValues,
+    validationSchema,
+    async onSubmit(values) {
+      clearError();
+      try {
+        const updatedParcel = await saveValues(values);
+        showToast(
+          updatedParcel.events.length > parcel.events.length
+            ? {tone: 'success', message: getSuccessMessage(updatedParcel)}
+            : {tone: 'accent', message: t('unchanged')},
+        );
+        onClose();
+      } catch (error) {
+        showError(error, formik);
+      }
+    },
+  });
+
+  return {
+    values: formik.values,
+    isDirty: formik.dirty,
+    isSubmitting: formik.isSubmitting,
+    fieldErrors: formik.submitCount > 0 ? formik.errors : undefined,
+    formError,
+    setValue: <Field extends keyof Values & string>(field: Field, value: Values[Field]) =>
+      formik.setFieldValue(field, value),
+    submit: useSingleFlight(formik.submitForm),
+  };
+}
