@@ -1,4 +1,4 @@
-import type {InboxItem, InboxUpdates} from '../../services/generatedApi';
+import {generatedApi, type InboxItem, type InboxUpdates} from '../../services/generatedApi';
 import {inboxApi} from '../../services/inboxApi';
 import type {AppThunk} from '../../store';
 import {latestIdReceived, permissionRequested} from './inboxSlice';
@@ -10,7 +10,7 @@ export function applyInboxUpdates(updates: InboxUpdates): AppThunk<InboxItem[]> 
     const newItems = updates.items.filter(({id}) => id > (state.inbox.latestId ?? 0)).reverse();
     dispatch(latestIdReceived(updates.latestId));
 
-    const seller = inboxApi.endpoints.getSeller.select()(state).data;
+    const seller = generatedApi.endpoints.getSeller.select()(state).data;
     if (newItems.length > 0 || updates.unreadCount !== seller?.unreadNotificationCount) {
       dispatch(inboxApi.util.invalidateTags(['Inbox', 'Seller']));
     }
