@@ -7,6 +7,7 @@ import {connectivitySlice} from './features/connectivity/connectivitySlice';
 import {handoverDraftsSlice} from './features/drafts/handoverDraftsSlice';
 import {photoDraftsSlice} from './features/drafts/photoDraftsSlice';
 import {registrationDraftSlice} from './features/drafts/registrationDraftSlice';
+import {inboxSlice} from './features/inbox/inboxSlice';
 import {settingsSlice} from './features/settings/settingsSlice';
 import {api} from './services/api';
 import {createCachePersistConfig} from './services/cachePersistence';
@@ -24,6 +25,7 @@ function createRootReducer(storage: KeyValueStorage) {
     auth: persistReducer({...createConfig('auth'), whitelist: ['isSignedIn']}, authSlice.reducer),
     connectivity: connectivitySlice.reducer,
     handoverDrafts: persistReducer(createConfig('handoverDrafts'), handoverDraftsSlice.reducer),
+    inbox: persistReducer(createConfig('inbox'), inboxSlice.reducer),
     photoDrafts: persistReducer(
       {...createConfig('photoDrafts'), whitelist: ['photos']},
       photoDraftsSlice.reducer,

@@ -18,7 +18,8 @@ const DEFAULT_RESPONSES: Responses = {
   'GET /me': createSeller(),
   'GET /cities': {items: CITIES},
   'GET /contacts': {items: []},
-  'GET /notifications': {items: [], nextCursor: null},
+  'GET /notifications': {items: [], nextCursor: null, unreadCount: 0},
+  'GET /notifications/updates': {items: [], latestId: 0, unreadCount: 0},
   'GET /parcels': createParcelPage([]),
 };
 

@@ -1,4 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {InboxScreen} from '../screens/inbox/InboxScreen';
 import {ParcelsScreen} from '../screens/parcels/ParcelsScreen';
 import {PlanScreen} from '../screens/plan/PlanScreen';
 import {TabBar} from './TabBar';
@@ -11,7 +12,7 @@ export function TabNavigator() {
     <Tab.Navigator screenOptions={{headerShown: false}} tabBar={props => <TabBar {...props} />}>
       <Tab.Screen name="Parcels" component={ParcelsScreen} />
 
-      <Tab.Screen name="Inbox">{() => null}</Tab.Screen>
+      <Tab.Screen name="Inbox" component={InboxScreen} />
 
       <Tab.Screen name="Plan" component={PlanScreen} />
     </Tab.Navigator>

@@ -14,6 +14,7 @@ const MAX_ENTRIES_BY_ENDPOINT = {
   listCities: 1,
   listContacts: 1,
   getPlanOverview: 1,
+  listInboxPages: 1,
   listParcelPages: 7,
   getParcel: 50,
 };

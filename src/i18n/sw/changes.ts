@@ -45,7 +45,8 @@ export const changes: typeof english = {
     field: 'Tarehe ya kufika',
     placeholder: 'Chagua tarehe',
     required: 'Chagua tarehe.',
-    unlimited: 'Unaweza kubadili tarehe mara nyingi upendavyo. Kila badiliko linabaki kwenye historia.',
+    unlimited:
+      'Unaweza kubadili tarehe mara nyingi upendavyo. Kila badiliko linabaki kwenye historia.',
     saved: 'Tarehe imehifadhiwa',
   },
   buyerPhone: {

@@ -33,7 +33,9 @@ export function RequestCancelSheet({parcel, onClose}: ChangeSheetProps) {
           icon="ban"
           tone="warning"
           title={t('cancel.yesTitle')}
-          subtitle={t(parcel.custodyState === 'with_carrier' ? 'cancel.yesInTransit' : 'cancel.yes')}
+          subtitle={t(
+            parcel.custodyState === 'with_carrier' ? 'cancel.yesInTransit' : 'cancel.yes',
+          )}
         />
         <ListRow icon="cube" title={t('cancel.noTitle')} subtitle={t('cancel.no')} />
       </RowGroup>

@@ -17,6 +17,8 @@ export function ParcelDetailScreen({navigation, route}: StackScreenProps<'Parcel
   if (query.currentData && !isNotFound) {
     return (
       <LoadedParcel
+        // A notification tap can switch the parcel, and an open sheet must not carry over.
+        key={query.currentData.id}
         parcel={query.currentData}
         onRefresh={query.refetch}
         onBack={navigation.goBack}

@@ -10,6 +10,10 @@ const MAX_DESCRIPTION_LENGTH = 120;
 const MAX_NAME_LENGTH = 40;
 const MAX_OFFICE_LENGTH = 60;
 
+export function createOfficeSchema() {
+  return createTextSchema(MAX_OFFICE_LENGTH);
+}
+
 function createCarrierSchema(sellerPhone: string) {
   return createPhoneSchema({isOptional: true})
     .test(
@@ -29,7 +33,7 @@ export function createRegistrationSchema(sellerPhone: string) {
   const carrierFields = {
     carrierPhone: createCarrierSchema(sellerPhone),
     carrierName: createTextSchema(MAX_NAME_LENGTH),
-    office: createTextSchema(MAX_OFFICE_LENGTH),
+    office: createOfficeSchema(),
   };
 
   return object({

@@ -3,6 +3,14 @@ import type {ComponentType} from 'react';
 import type {IconName} from '../../../components';
 import type {RootStackParamList} from '../../../navigation/types';
 import type {ParcelAction, ParcelDetail} from '../../../services/generatedApi';
+import {AbandonCarrierChangeSheet} from '../../changes/AbandonCarrierChangeSheet';
+import {ChangeBuyerPhoneSheet} from '../../changes/ChangeBuyerPhoneSheet';
+import {ChangeCarrierSheet} from '../../changes/ChangeCarrierSheet';
+import {ChangeEtaSheet} from '../../changes/ChangeEtaSheet';
+import {ChangeOfficeSheet} from '../../changes/ChangeOfficeSheet';
+import {DeleteParcelSheet} from '../../changes/DeleteParcelSheet';
+import {NoShowSheet} from '../../changes/NoShowSheet';
+import {RequestCancelSheet} from '../../changes/RequestCancelSheet';
 
 /** Actions that change nothing on the server, and so apply to every parcel. */
 export const LOCAL_ACTIONS = ['show_sticker', 'scan_sticker', 'send_another'] as const;
@@ -31,14 +39,14 @@ export const ACTIONS: Record<DetailAction, ActionDefinition> = {
   confirm_carrier_change: {icon: 'bus', openScreen: openHandover('carrier_change')},
   confirm_collection: {icon: 'person', openScreen: openHandover('collection')},
 
-  change_carrier: {icon: 'swap-horizontal'},
-  abandon_carrier_change: {icon: 'arrow-undo'},
-  change_office: {icon: 'business'},
-  change_eta: {icon: 'calendar'},
-  change_buyer_phone: {icon: 'call'},
-  request_cancel: {icon: 'ban'},
-  mark_no_show: {icon: 'alert-circle'},
-  delete: {icon: 'trash'},
+  change_carrier: {icon: 'swap-horizontal', Sheet: ChangeCarrierSheet},
+  abandon_carrier_change: {icon: 'arrow-undo', Sheet: AbandonCarrierChangeSheet},
+  change_office: {icon: 'business', Sheet: ChangeOfficeSheet},
+  change_eta: {icon: 'calendar', Sheet: ChangeEtaSheet},
+  change_buyer_phone: {icon: 'call', Sheet: ChangeBuyerPhoneSheet},
+  request_cancel: {icon: 'ban', Sheet: RequestCancelSheet},
+  mark_no_show: {icon: 'alert-circle', Sheet: NoShowSheet},
+  delete: {icon: 'trash', Sheet: DeleteParcelSheet},
 
   share_proof: {icon: 'document-text'},
   open_dispute: {icon: 'flag'},

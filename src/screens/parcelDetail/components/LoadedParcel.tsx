@@ -6,6 +6,8 @@ import {useDevice} from '../../../context/DeviceProvider';
 import {useToast} from '../../../context/ToastProvider';
 import {usePullToRefresh, type Refresh} from '../../../hooks/usePullToRefresh';
 import type {ParcelDetail} from '../../../services/generatedApi';
+import {PendingCancellationCard} from '../../changes/PendingCancellationCard';
+import {PendingCarrierCard} from '../../changes/PendingCarrierCard';
 import {useHandoverRecovery} from '../../handover/useHandoverRecovery';
 import {ActionBar} from '../actions/ActionBar';
 import {ACTIONS, type DetailAction} from '../actions/actionTable';
@@ -68,6 +70,14 @@ export function LoadedParcel({parcel, onRefresh, onBack}: LoadedParcelProps) {
       }
       refreshControl={refreshControl}>
       <StateCard parcel={parcel} />
+      {parcel.cancelRequestExpiresInSeconds !== null && <PendingCancellationCard parcel={parcel} />}
+      {parcel.pendingCarrierPhone !== null && (
+        <PendingCarrierCard
+          parcel={parcel}
+          carrierPhone={parcel.pendingCarrierPhone}
+          onSelect={startAction}
+        />
+      )}
       <SummaryRow parcel={parcel} onPress={() => setOpenSheet('summary')} />
       <Timeline parcel={parcel} />
       {openSheet === 'summary' && (

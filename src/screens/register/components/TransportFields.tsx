@@ -1,45 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, DateField, TextField} from '../../../components';
-import {useDevice} from '../../../context/DeviceProvider';
-import {addDays, getToday} from '../../../utils/dates';
+import {Button, TextField} from '../../../components';
 import type {RegistrationForm} from '../useRegistrationForm';
 import {ContactFields} from './ContactFields';
-
-function EtaField({form}: {form: RegistrationForm}) {
-  const {t, i18n} = useTranslation(['register', 'common']);
-  const {DatePicker} = useDevice();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const {etaDate} = form.values;
-  const today = getToday();
-
-  return (
-    <>
-      <DateField
-        label={t('fields.etaDate')}
-        placeholder={t('placeholders.etaDate')}
-        value={etaDate}
-        error={form.getError('etaDate')}
-        onPress={() => setIsPickerOpen(true)}
-        onClear={() => form.setValue('etaDate', '')}
-      />
-      {isPickerOpen && (
-        <DatePicker
-          value={etaDate >= today ? etaDate : addDays(today, 1)}
-          minimumDate={today}
-          language={i18n.language}
-          confirmLabel={t('common:done')}
-          cancelLabel={t('common:cancel')}
-          onCancel={() => setIsPickerOpen(false)}
-          onConfirm={date => {
-            setIsPickerOpen(false);
-            form.setValue('etaDate', date);
-          }}
-        />
-      )}
-    </>
-  );
-}
+import {EtaField} from './EtaField';
 
 /** The optional fields, folded behind a button until it is pressed or one of them has a value. */
 export function TransportFields({form}: {form: RegistrationForm}) {
@@ -73,7 +37,14 @@ export function TransportFields({form}: {form: RegistrationForm}) {
           />
         </>
       )}
-      <EtaField form={form} />
+      <EtaField
+        label={t('fields.etaDate')}
+        placeholder={t('placeholders.etaDate')}
+        value={etaDate}
+        error={form.getError('etaDate')}
+        onChange={date => form.setValue('etaDate', date)}
+        onClear={() => form.setValue('etaDate', '')}
+      />
     </>
   );
 }
