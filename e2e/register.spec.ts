@@ -119,21 +119,28 @@ test('a failed upload succeeds when its photo is tapped', async ({app, server}) 
   await expect(app.getByRole('button', {name: 'Photo 1, uploaded'})).toBeVisible();
 });
 
-test('a draft registers after the server has deleted its week-old upload', async ({
-  app,
-  server,
-}) => {
-  await app.goto('/register');
-  await takePhoto(app);
-  await fillRequiredFields(app);
-  await expect(app.getByRole('button', {name: 'Photo 1, uploaded'})).toBeVisible();
-  await server.advanceClock(8 * 24 * 60 * 60);
-  const secondUpload = app.waitForRequest(`${server.url}/media`);
+test.describe('after 8 days', () => {
+  const EIGHT_DAYS_SECONDS = 8 * 24 * 60 * 60;
 
-  await getRegisterButton(app).click();
+  // The worker's later tests share this server's clock.
+  test.afterEach(({server}) => server.advanceClock(-EIGHT_DAYS_SECONDS));
 
-  await secondUpload;
-  await expect(app.getByText('Parcel registered')).toBeVisible();
+  test('a draft registers after the server has deleted its week-old upload', async ({
+    app,
+    server,
+  }) => {
+    await app.goto('/register');
+    await takePhoto(app);
+    await fillRequiredFields(app);
+    await expect(app.getByRole('button', {name: 'Photo 1, uploaded'})).toBeVisible();
+    await server.advanceClock(EIGHT_DAYS_SECONDS);
+    const secondUpload = app.waitForRequest(`${server.url}/media`);
+
+    await getRegisterButton(app).click();
+
+    await secondUpload;
+    await expect(app.getByText('Parcel registered')).toBeVisible();
+  });
 });
 
 test('a photo crosses the network once, from the camera to the list', async ({app}) => {

@@ -19,13 +19,18 @@ export function addDraftPhotos(
   uris: string[],
   source: PhotoSource,
 ): AppThunk<Promise<number>> {
-  return async (dispatch, _getState, {device}) => {
+  return async (dispatch, getState, {device}) => {
     let unreadableCount = 0;
     dispatch(preparingCountChanged({draftId, change: uris.length}));
     for (const uri of uris) {
       try {
         const fileName = await device.draftPhotos.save(await device.photos.resize(uri));
-        dispatch(photoAdded({id: createUuid(), draftId, fileName, source, key: null}));
+        if (getState().auth.isSignedIn) {
+          dispatch(photoAdded({id: createUuid(), draftId, fileName, source, key: null}));
+        } else {
+          // The session ended while the gallery was open, and the next seller must not get the photo.
+          await device.draftPhotos.remove(fileName);
+        }
       } catch {
         unreadableCount += 1;
       }

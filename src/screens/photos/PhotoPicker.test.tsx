@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {pressButton, renderRegister} from '../../../test/registration';
 import {failWithNetworkError, respondWithError} from '../../../test/renderApp';
+import {signedOut} from '../../features/auth/authSlice';
 
 async function pickPhotos(app, photoCount) {
   app.controls.queueGalleryPhotos(
@@ -56,6 +57,18 @@ describe('PhotoPicker', () => {
     await pressButton('Remove photo 1');
 
     expect(app.controls.fileContents.has('file:///drafts/draft-1.jpg')).toBe(false);
+  });
+
+  it('drops a photo that is picked after the session has ended', async () => {
+    const app = await renderRegister();
+    app.device.photos.pickFromGallery = async () => {
+      app.store.dispatch(signedOut());
+      return ['file:///private.jpg'];
+    };
+
+    await pressButton('Gallery');
+
+    expect(app.store.getState().photoDrafts.photos).toEqual([]);
   });
 
   it('uploads one photo at a time', async () => {

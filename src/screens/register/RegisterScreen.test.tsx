@@ -148,6 +148,16 @@ describe('Register', () => {
     expect(screen.queryByLabelText('What is inside')).toBeNull();
   });
 
+  it('opens when the cached quota is used up but the current one is not', async () => {
+    const app = await renderRegister({responses: {'GET /me': sellerAtQuota}});
+    await pressButton('Close');
+    app.setResponse('GET /me', createSeller());
+
+    await pressButton('Register a parcel');
+
+    expect(await screen.findByLabelText('What is inside')).toBeOnTheScreen();
+  });
+
   it('keeps the draft when the server refuses it for the quota', async () => {
     const app = await renderRegister({
       responses: {'POST /parcels': respondWithError(403, 'quota_reached')},
