@@ -25,16 +25,27 @@ export async function startHandover(server, seller, parcel, purpose = 'pickup') 
       ...(purpose === 'collection' && {condition: 'intact'}),
       ...body,
     });
+  const confirmWrong = (body = {}) =>
+    confirm({pin: readPin() === '000000' ? '111111' : '000000', ...body});
+  const resend = (body = {}) =>
+    seller.post(`/parcels/${parcel.id}/pin/resend`, {challengeId, ...body});
 
-  return {
-    challengeId,
-    photoKeys,
-    readPin,
-    confirm,
-    confirmWrong: (body = {}) =>
-      confirm({pin: readPin() === '000000' ? '111111' : '000000', ...body}),
-    resend: (body = {}) => seller.post(`/parcels/${parcel.id}/pin/resend`, {challengeId, ...body}),
-  };
+  async function lock() {
+    for (let count = 0; count < 5; count++) await confirmWrong();
+  }
+
+  async function exhaustResends() {
+    for (let count = 0; count < 3; count++) {
+      server.clock.advance(60);
+      await resend();
+    }
+  }
+
+  return {challengeId, photoKeys, readPin, confirm, confirmWrong, resend, lock, exhaustResends};
+}
+
+export async function listNotifications(seller) {
+  return (await seller.get('/notifications')).body.items;
 }
 
 /** Each of these returns the parcel's detail after the handover. */
