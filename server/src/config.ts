@@ -21,6 +21,7 @@ const configSchema = Type.Object({
   CODES_PER_PHONE_PER_HOUR: Type.Integer({minimum: 1, default: 5}),
   SIGN_INS_PER_IP_PER_HOUR: Type.Integer({minimum: 1, default: 120}),
   FAILED_LOOKUPS_PER_IP_PER_HOUR: Type.Integer({minimum: 1, default: 300}),
+  PRIVACY_EMAIL: Type.Optional(Type.String({pattern: '^\\S+@\\S+$'})),
   PRO_PRICE_TZS: Type.Integer({minimum: 1, default: 10_000}),
   BUSINESS_PRICE_TZS: Type.Integer({minimum: 1, default: 60_000}),
 });

@@ -1,5 +1,6 @@
 import {expect} from 'vitest';
 import {createUniqueReviewer} from '../../dev/testReviewer.ts';
+import {auditEntries} from '../../src/db/schema/staff.ts';
 import {readText} from './html.ts';
 
 /** Keeps cookies as a browser does, and posts forms with the CSRF token of the last page. */
@@ -52,4 +53,10 @@ export async function signInReviewer(server) {
   await submitCode(browser, server.readOtp(account.phone));
   expect(await browser.get('/staff/disputes')).toMatchObject({status: 200});
   return {...account, ...browser};
+}
+
+/** Oldest first. */
+export async function listAuditActions(server) {
+  const entries = await server.database.select().from(auditEntries).orderBy(auditEntries.id);
+  return entries.map(({action}) => action);
 }

@@ -15,6 +15,7 @@ import {
 } from '../../lib/time.ts';
 
 const CODE_LIFETIME_SECONDS = 10 * MINUTE_SECONDS;
+export const CODE_RETENTION_SECONDS = DAY_SECONDS;
 const LOCK_SECONDS = 15 * MINUTE_SECONDS;
 const MAX_FAILURE_COUNT = 5;
 
@@ -172,5 +173,5 @@ export async function consumeOneTimeCode(
 export async function deleteStaleCodes({database, clock}: Dependencies): Promise<void> {
   await database
     .delete(codeSubjects)
-    .where(lt(codeSubjects.updatedAt, addSeconds(clock.now(), -DAY_SECONDS)));
+    .where(lt(codeSubjects.updatedAt, addSeconds(clock.now(), -CODE_RETENTION_SECONDS)));
 }

@@ -6,7 +6,7 @@ import {ApiError} from '../../errors.ts';
 import {createKeyedHash, generateToken} from '../../lib/secrets.ts';
 import {addSeconds, DAY_SECONDS} from '../../lib/time.ts';
 
-const SESSION_IDLE_SECONDS = 180 * DAY_SECONDS;
+export const SESSION_IDLE_SECONDS = 180 * DAY_SECONDS;
 
 function hashToken(config: Config, refreshToken: string): string {
   return createKeyedHash(config.HASH_SECRET, 'refresh_token', refreshToken);

@@ -10,7 +10,7 @@ import {appendEvent} from '../parcels/parcelStore.ts';
 import {lockRequest, updateRequest, type LockedRequest} from './lockedRequest.ts';
 
 /** A late reply is explained during this period. After it, the reply code is free again. */
-const REQUEST_RETENTION_SECONDS = 30 * DAY_SECONDS;
+export const REQUEST_RETENTION_SECONDS = 30 * DAY_SECONDS;
 
 /** Ends an open request with its event and the seller's notification. */
 export async function recordOutcome(

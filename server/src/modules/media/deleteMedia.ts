@@ -6,7 +6,7 @@ import type {Dependencies} from '../../dependencies.ts';
 import {addSeconds, DAY_SECONDS} from '../../lib/time.ts';
 import {deleteMediaFiles} from './mediaFiles.ts';
 
-const UNATTACHED_RETENTION_SECONDS = 7 * DAY_SECONDS;
+export const UNATTACHED_RETENTION_SECONDS = 7 * DAY_SECONDS;
 const DELETION_BATCH_SIZE = 20;
 
 /**

@@ -12,7 +12,7 @@ import {
 import type {InboundSmsHandler} from './inboundSms.ts';
 
 /** Gateways retry a webhook for up to two days. */
-const RECEIPT_RETENTION_SECONDS = 7 * DAY_SECONDS;
+export const RECEIPT_RETENTION_SECONDS = 7 * DAY_SECONDS;
 
 /** The order matters, because the last two answer unrecognised text with a help SMS. */
 const handlers: InboundSmsHandler[] = [

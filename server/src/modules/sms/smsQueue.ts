@@ -4,6 +4,7 @@ import {queuedSms} from '../../db/schema/messages.ts';
 import type {Dependencies} from '../../dependencies.ts';
 
 export const DELIVER_SMS_TASK = 'deliver_sms';
+export const QUEUE_RETENTION_HOURS = 48;
 
 async function addDeliveryJob(transaction: Transaction, smsId: string): Promise<void> {
   await transaction.execute(
@@ -35,7 +36,9 @@ export async function requeueStalledSms({database, logger}: Dependencies): Promi
   await database.transaction(async transaction => {
     const {rowCount: discardedCount} = await transaction
       .delete(queuedSms)
-      .where(lt(queuedSms.createdAt, sql`now() - interval '48 hours'`));
+      .where(
+        lt(queuedSms.createdAt, sql`now() - make_interval(hours => ${QUEUE_RETENTION_HOURS})`),
+      );
     if (discardedCount) logger.error({discardedCount}, 'Discarded SMS undelivered for 48 hours');
 
     const stalledMessages = await transaction

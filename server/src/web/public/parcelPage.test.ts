@@ -1,7 +1,12 @@
 import {gzipSync} from 'node:zlib';
 import {eq} from 'drizzle-orm';
 import {beforeEach, expect, test} from 'vitest';
-import {confirmCollection, confirmPickup, startHandover} from '../../../test/support/handover.ts';
+import {
+  confirmCarrierChange,
+  confirmCollection,
+  confirmPickup,
+  startHandover,
+} from '../../../test/support/handover.ts';
 import {readText} from '../../../test/support/html.ts';
 import {registerParcel} from '../../../test/support/parcels.ts';
 import {createTestServer} from '../../../test/support/testServer.ts';
@@ -103,4 +108,31 @@ test('a photo that no reviewer released is not found', async () => {
   const response = await server.anonymous.get(`/p/${parcel.code}/photos/${parcel.photoKeys[0]}`);
 
   expect(response.status).toBe(404);
+});
+
+test('a deleted parcel is not found', async () => {
+  await seller.delete(`/parcels/${parcel.id}`);
+
+  expect((await getPage()).status).toBe(404);
+});
+
+test("a deleted account's delivered parcel opens without its seller", async () => {
+  await deliverDamaged();
+  await seller.post('/me/deletion-code', {});
+  await seller.delete('/me', {code: server.readOtp(seller.phone)});
+
+  const {body} = await getPage();
+
+  expect(readText(body)).toMatch(/Delivered – damaged.*The seller has closed their account\./);
+  expect(body).not.toContain('neema');
+});
+
+test('the chain shows each carrier', async () => {
+  await confirmPickup(server, seller, parcel);
+  await seller.post(`/parcels/${parcel.id}/carrier`, {carrierPhone: '0688 000 014'});
+  await confirmCarrierChange(server, seller, parcel);
+
+  expect(readText((await getPage()).body)).toContain(
+    'Seller 10 Jan Carrier 1 10 Jan Carrier 2 10 Jan Buyer Not yet',
+  );
 });

@@ -14,6 +14,7 @@ import {sendHtml} from '../sendHtml.ts';
 import {NotFoundPage, ParcelNotFoundPage, RateLimitedPage, ServerErrorPage} from './errorPages.tsx';
 import {HomePage} from './HomePage.tsx';
 import {ParcelPage} from './ParcelPage.tsx';
+import {PrivacyPage} from './PrivacyPage.tsx';
 import {createPublicParcelReader} from './publicParcel.ts';
 import {publicStylesheet} from './publicStylesheet.ts';
 import {selectLanguage} from './selectLanguage.ts';
@@ -42,7 +43,7 @@ function sendErrorPage(error: FastifyError, reply: FastifyReply) {
 }
 
 export const publicRoutes: RoutePlugin = async (app, dependencies) => {
-  const {FAILED_LOOKUPS_PER_IP_PER_HOUR, SMS_REPLY_NUMBER} = dependencies.config;
+  const {FAILED_LOOKUPS_PER_IP_PER_HOUR, PRIVACY_EMAIL, SMS_REPLY_NUMBER} = dependencies.config;
   const findPublicParcel = createPublicParcelReader(dependencies.database);
   const lookupLimiter = createFailureLimiter(app, FAILED_LOOKUPS_PER_IP_PER_HOUR);
   let socialImage: Buffer | undefined;
@@ -112,6 +113,10 @@ export const publicRoutes: RoutePlugin = async (app, dependencies) => {
         <SellerPage profile={profile} language={language} config={dependencies.config} />
       ));
     },
+  );
+
+  app.get('/privacy', {config}, async (_request, reply) =>
+    sendPage(reply, language => <PrivacyPage language={language} contactEmail={PRIVACY_EMAIL} />),
   );
 
   app.get(SOCIAL_IMAGE.path, {config}, async (_request, reply) => {

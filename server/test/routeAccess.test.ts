@@ -1,0 +1,89 @@
+import {randomUUID} from 'node:crypto';
+import {subscribe} from 'node:diagnostics_channel';
+import {beforeEach, expect, test} from 'vitest';
+import openApi from '../openapi.json' with {type: 'json'};
+import {createAccessRules} from './routeAccessRules.ts';
+import {reportProblem} from './support/disputes.ts';
+import {startHandover} from './support/handover.ts';
+import {BUYER_PHONE, createPhoto, registerParcel} from './support/parcels.ts';
+import {createTestServer} from './support/testServer.ts';
+
+// Unlike the OpenAPI file, this hook also sees the pages and the other undocumented routes.
+const registeredRoutes = [];
+subscribe('fastify.initialization', ({fastify}) =>
+  fastify.addHook('onRoute', ({method, url}) => {
+    if (method !== 'HEAD') registeredRoutes.push(`${method} ${url}`);
+  }),
+);
+
+const server = await createTestServer();
+const OWNER_SECRET = /Owner secret|\+255754111218|0754 (111|•••) 218/;
+let owner;
+let parcel;
+let rules;
+
+beforeEach(async () => {
+  owner = await server.createSeller({plan: 'business', displayName: 'Owner secret'});
+  parcel = await registerParcel(owner, {description: 'Owner secret'});
+  const {challengeId} = await startHandover(server, owner, parcel);
+  await reportProblem(server, BUYER_PHONE, `PROBLEM ${parcel.code} Owner secret`);
+  const apiKeyId = randomUUID();
+  await owner.post('/api-keys', {id: apiKeyId, name: 'Owner secret'});
+  const notificationId = (await owner.get('/notifications')).body.items[0].id;
+  const uploadKeys = [await createPhoto(owner), await createPhoto(owner)];
+  rules = createAccessRules({parcel, challengeId, uploadKeys, notificationId, apiKeyId});
+});
+
+function sendRequest(route, accessToken) {
+  const [method, path] = route.split(' ');
+  const {body, id = parcel.id} = rules[route];
+  const {code, photoKeys} = parcel;
+  const parameters = {id, code, key: photoKeys[0], handle: owner.handle, variant: 'photo'};
+  return server.app.inject({
+    method,
+    url: path.replace(/:(\w+)/g, (_match, name) => parameters[name]),
+    headers: accessToken ? {authorization: `Bearer ${accessToken}`} : {},
+    payload: body,
+  });
+}
+
+async function readOwnerState() {
+  const paths = ['/me', `/parcels/${parcel.id}`, '/notifications', '/api-keys', '/plans'];
+  return Promise.all(paths.map(async path => (await owner.get(path)).body));
+}
+
+test('every route has an access rule', () => {
+  const documentedRoutes = Object.entries(openApi.paths).flatMap(([path, operations]) =>
+    Object.keys(operations).map(
+      method => `${method.toUpperCase()} ${path.replace(/\{(\w+)\}/g, ':$1')}`,
+    ),
+  );
+
+  expect(new Set(Object.keys(rules))).toEqual(new Set([...registeredRoutes, ...documentedRoutes]));
+});
+
+test.each(['anonymous', 'otherSeller'])(
+  "the caller %s gets the answer of each rule, and neither reads nor changes a seller's data",
+  async caller => {
+    const {accessToken} =
+      caller === 'anonymous' ? {} : await server.createSeller({plan: 'business'});
+    const stateBefore = await readOwnerState();
+
+    for (const [route, rule] of Object.entries(rules)) {
+      const {statusCode, headers, body} = await sendRequest(route, accessToken);
+      expect.soft(`${statusCode} ${headers.location ?? ''}`.trim(), route).toBe(rule[caller]);
+      expect.soft(body, route).not.toMatch(OWNER_SECRET);
+    }
+
+    expect(await readOwnerState()).toEqual(stateBefore);
+  },
+);
+
+test('the requests that answer 404 to another seller reach their record for its owner', async () => {
+  const ownerOnlyRoutes = Object.keys(rules).filter(route => rules[route].isOwnerOnly);
+
+  for (const route of ownerOnlyRoutes) {
+    const {statusCode} = await sendRequest(route, owner.accessToken);
+    expect.soft(statusCode, route).toBeOneOf([200, 204, 409, 422, 429]);
+  }
+});
