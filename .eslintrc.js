@@ -47,7 +47,7 @@ module.exports = {
   rules: {
     'eslint-comments/no-use': 'error',
     'import/no-cycle': ['error', {ignoreExternal: true}],
-    'no-void': ['error', {allowAsStatement: true}],
+    'no-void': 'off',
     'no-warning-comments': 'error',
     // Insets, measured sizes and animated values cannot be class names.
     'react-native/no-inline-styles': 'off',

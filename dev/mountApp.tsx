@@ -1,3 +1,5 @@
+// NativeWind reads its settings from the style sheet when it loads, so this import comes first.
+import '../global.css';
 import {cssInterop} from 'nativewind';
 import {createRoot} from 'react-dom/client';
 import {Animated} from 'react-native';

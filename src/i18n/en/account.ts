@@ -59,9 +59,9 @@ export const account = {
   },
   sections: {business: 'Business', settings: 'Settings'},
   export: {title: 'Export parcels', subtitle: 'A CSV file for Excel'},
-  apiKeys: {title: 'API keys', subtitle: 'Show your reputation on your website'},
+  apiKeys: {title: 'API keys', subtitle: 'Your reputation on your site'},
   appLanguage: {title: 'App language'},
-  smsLanguage: {title: 'SMS language', subtitle: 'For the messages that buyers and carriers get.'},
+  smsLanguage: {title: 'SMS language', subtitle: 'For buyers and carriers'},
   privacy: 'Privacy notice',
   signOut: {
     action: 'Sign out',

@@ -54,7 +54,7 @@ export const account: typeof english = {
   verification: {
     title: 'Uhakiki wa utambulisho',
     badge: 'Amehakikiwa',
-    none: 'Bure. Huongeza beji kwenye ukurasa wako',
+    none: 'Bure. Hukupa beji',
     pending: 'Unakaguliwa',
     verified: 'Umehakikiwa',
     rejected: 'Haujakubaliwa. Ona sababu',
@@ -72,5 +72,5 @@ export const account: typeof english = {
       'Rasimu, picha zake na namba zilizohifadhiwa zitaondolewa kwenye simu hii. Mizigo iliyosajiliwa inabaki kwenye akaunti yako.',
   },
   deleteAccount: 'Futa akaunti',
-  signedInAs: 'Umeingia kwa namba {{phone}}',
+  signedInAs: 'Namba yako: {{phone}}',
 };

@@ -9,7 +9,7 @@ export const errors: typeof english = {
   crash: {
     title: 'Kabidhi imepata hitilafu',
     message: 'Mizigo na rasimu zako ziko salama. Fungua programu upya ili uendelee.',
-    action: 'Fungua Kabidhi upya',
+    action: 'Fungua upya',
   },
   codes: {
     network_error: 'Seva haipatikani. Angalia mtandao wako kisha ujaribu tena.',

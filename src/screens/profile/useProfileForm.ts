@@ -1,7 +1,6 @@
 import {useFormik} from 'formik';
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {Keyboard, type ScrollView} from 'react-native';
-import {useRevalidationOnLanguageChange} from '../../hooks/useRevalidationOnLanguageChange';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
 import {useFormError} from '../../services/apiErrors';
 import {useSeller, useUpdateSellerMutation} from '../../services/sellersApi';
@@ -34,7 +33,6 @@ export function useProfileForm() {
     },
   });
 
-  useRevalidationOnLanguageChange(form);
 
   const submit = useSingleFlight(async () => {
     Keyboard.dismiss();

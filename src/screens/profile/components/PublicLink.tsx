@@ -14,7 +14,7 @@ export function PublicLink({url}: {url: string}) {
         aria-label={`${t('publicLink.open')} ${url}`}
         onPress={() => openUrl(url).catch(reportError)}
         className="min-h-11 flex-row items-center gap-2 rounded-input bg-accent-tint px-3.5 py-2 active:opacity-70">
-        <Text variant="caption" weight="semibold" color="accent" className="flex-1">
+        <Text variant="caption" weight="semibold" color="accent" className="min-w-0 flex-1">
           {url.replace(/^https?:\/\//, '')}
         </Text>
         <Icon name="open-outline" size={18} color="accent" />

@@ -8,9 +8,9 @@ export function SellerIdentity({seller}: {seller: Seller}) {
   const isVerified = seller.verification === 'verified';
   return (
     <View className="gap-3">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row gap-3">
         <Avatar isLarge name={seller.displayName ?? ''} />
-        <View className="flex-1">
+        <View className="flex-1 justify-center">
           <Text variant="bar">{seller.displayName}</Text>
           <Text variant="caption">@{seller.handle}</Text>
           <Text variant="caption">{seller.city}</Text>
