@@ -20,7 +20,10 @@ export default defineConfig(({mode}) => ({
   css: {
     postcss: {plugins: [tailwindcss(`${projectDirectory}tailwind.config.js`)]},
   },
-  optimizeDeps: {include: ['nativewind/jsx-dev-runtime'], rolldownOptions: {moduleTypes, resolve: {extensions}}},
+  optimizeDeps: {
+    include: ['nativewind/jsx-dev-runtime'],
+    rolldownOptions: {moduleTypes, resolve: {extensions}},
+  },
   build: {rolldownOptions: {moduleTypes}, chunkSizeWarningLimit: 4000, reportCompressedSize: false},
   server: {port: Number(process.env.PREVIEW_PORT ?? 5173), strictPort: true},
 }));

@@ -33,7 +33,6 @@ export function useProfileForm() {
     },
   });
 
-
   const submit = useSingleFlight(async () => {
     Keyboard.dismiss();
     await form.submitForm();
