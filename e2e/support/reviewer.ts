@@ -33,3 +33,17 @@ export async function signInReviewer(page: Page, server: DevServer): Promise<Rev
   await expect(page.getByRole('heading', {name: 'Disputes', exact: true})).toBeVisible();
   return reviewer;
 }
+
+/** Starts and ends on the parcel's page in the console. */
+export async function releasePhoto(page: Page, photoName: string) {
+  await page.getByRole('link', {name: photoName}).click();
+  await page.getByRole('button', {name: 'Release to the public'}).click();
+  await expect(page.getByText('Photo released.')).toBeVisible();
+}
+
+export async function closeDispute(page: Page, outcome: string, note: string) {
+  await page.getByRole('radio', {name: outcome}).check();
+  await page.getByLabel('Note').fill(note);
+  await page.getByRole('button', {name: 'Close dispute'}).click();
+  await expect(page.getByText('Dispute closed.')).toBeVisible();
+}

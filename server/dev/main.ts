@@ -10,6 +10,7 @@ import {createDevDependencies} from './devDependencies.ts';
 import {devRoutes} from './devRoutes.ts';
 import {DECLINING_PAYER_PHONE, UNRESPONSIVE_PAYER_PHONE} from './fakePaymentGateway.ts';
 import {DEMO_SELLER_PHONE, seedDemoData} from './seed/seedDemoData.ts';
+import {previewRoutes} from './previewRoutes.ts';
 import {smsInboxRoutes} from './smsInbox/smsInboxRoutes.ts';
 import {createTestReviewerIfMissing, TEST_REVIEWER} from './testReviewer.ts';
 
@@ -41,6 +42,7 @@ async function startDevServer(environment: NodeJS.ProcessEnv): Promise<void> {
   const app = await buildApp(dependencies);
   await app.register(fastifyCors, {methods: ['GET', 'POST', 'PATCH', 'DELETE'], maxAge: 7200});
   await app.register(devRoutes, dependencies);
+  await app.register(previewRoutes);
   await app.register(smsInboxRoutes, dependencies);
   const address = await app.listen({host: config.HOST, port: config.PORT});
   config.PUBLIC_URL = environment.PUBLIC_URL ?? address;

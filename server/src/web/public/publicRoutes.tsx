@@ -27,7 +27,7 @@ function sendPage(reply: FastifyReply, renderPage: (language: Language) => React
   return sendHtml(reply, publicStylesheet, renderPage(selectLanguage(reply.request)));
 }
 
-function sendErrorPage(error: FastifyError, reply: FastifyReply) {
+export function sendPublicErrorPage(error: FastifyError | ApiError, reply: FastifyReply) {
   const {statusCode, details} = convertToApiError(error);
   const {retryAfterSeconds} = details;
   reply.status(statusCode);
@@ -48,7 +48,7 @@ export const publicRoutes: RoutePlugin = async (app, dependencies) => {
   const lookupLimiter = createFailureLimiter(app, FAILED_LOOKUPS_PER_IP_PER_HOUR);
   let socialImage: Buffer | undefined;
 
-  app.setErrorHandler<FastifyError>((error, _request, reply) => sendErrorPage(error, reply));
+  app.setErrorHandler<FastifyError>((error, _request, reply) => sendPublicErrorPage(error, reply));
 
   app.get(
     '/',
