@@ -41,14 +41,10 @@ function getMonthName(input: DateInput): string | undefined {
   return i18n.t('date.months').split(' ')[toWallClock(input).getUTCMonth()];
 }
 
-/** `Jan 2027` */
-export function formatMonth(input: DateInput): string {
-  return `${getMonthName(input)} ${toWallClock(input).getUTCFullYear()}`;
-}
-
 /** `10 Jan 2027` */
 export function formatDate(input: DateInput): string {
-  return `${toWallClock(input).getUTCDate()} ${formatMonth(input)}`;
+  const date = toWallClock(input);
+  return `${date.getUTCDate()} ${getMonthName(input)} ${date.getUTCFullYear()}`;
 }
 
 /** `10 Jan 2027, 08:31` */

@@ -49,12 +49,6 @@ export function formatPhone(phone: string): string {
   return `0${digits.slice(0, 3)} ${digits.slice(3, 6)} ${digits.slice(6)}`;
 }
 
-/** Formats `+255712345678` as `0712 ••• 678`. */
-export function maskPhone(phone: string): string {
-  const digits = getNationalDigits(phone);
-  return `0${digits.slice(0, 3)} ••• ${digits.slice(6)}`;
-}
-
 /** Joins the groups of each formatted or masked number in `text` with non-breaking spaces. */
 export function keepPhonesUnbroken(text: string): string {
   return text.replace(/\b(0\d{3}) (\d{3}|•••) (\d{3})\b/g, '$1\u00a0$2\u00a0$3');

@@ -42,7 +42,7 @@ function VerticalNode({node, nextNode}: {node: CustodyNode; nextNode: CustodyNod
           </View>
         )}
       </View>
-      <View className="flex-1">
+      <View className={`flex-1 ${nextNode ? 'pb-3' : ''}`}>
         <Text weight="bold">{node.label}</Text>
         {node.caption ? <Text variant="caption">{node.caption}</Text> : null}
       </View>

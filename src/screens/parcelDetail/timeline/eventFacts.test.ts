@@ -9,8 +9,8 @@ afterAll(() => jest.useRealTimers());
 test.each([
   [{type: 'registered', photoKeys: ['a', 'b']}, '2 photos'],
   [
-    {type: 'pickup_confirmed', actorPhoneMasked: PHONE, data: {waybillNumber: 'A17'}},
-    'PIN from 0713 ••• 560 · Waybill A17',
+    {type: 'pickup_confirmed', actorPhoneMasked: PHONE, data: {waybillNumber: 'KX-20417'}},
+    'PIN from 0713 ••• 560\nWaybill KX-20417',
   ],
   [{type: 'pin_wrong', data: {purpose: 'pickup', attemptNumber: 2}}, 'Pickup · Attempt 2 of 5'],
   [
@@ -24,6 +24,7 @@ test.each([
   ],
   [{type: 'office_changed', data: {newValue: 'Nyegezi'}}, 'Set to Nyegezi'],
   [{type: 'eta_changed', data: {oldValue: '2027-01-03', newValue: '2027-01-04'}}, '3 Jan to 4 Jan'],
+  [{type: 'cancel_requested'}, 'To 0754 ••• 218'],
   [{type: 'cancel_denied', actorPhoneMasked: PHONE}, 'Reply from 0713 ••• 560'],
   [{type: 'dispute_opened', data: {openedBy: 'seller'}}, 'By you'],
   [{type: 'dispute_closed', data: {outcome: 'settled'}}, 'Settled between the parties'],

@@ -2,7 +2,7 @@ import {i18n} from '../../../i18n';
 import type {ParcelDetail, ParcelEvent} from '../../../services/generatedApi';
 import {formatShortDate} from '../../../utils/dates';
 
-const MAX_LINE_LENGTH = 40;
+const MAX_LINE_LENGTH = 36;
 
 type Fact = string | false | null | undefined;
 
@@ -35,8 +35,9 @@ function listFacts(event: ParcelEvent, parcel: ParcelDetail): Fact[] {
     case 'pin_resent':
       return [purpose, t('fact.resend', {resendNumber: data.resendNumber})];
     case 'sms_failed':
-    case 'cancel_requested':
       return [purpose, phone && t('fact.sentTo', {phone})];
+    case 'cancel_requested':
+      return [t('fact.sentTo', {phone: parcel.buyerPhoneMasked})];
     case 'carrier_change_started':
       return [describeChange(event)];
     case 'carrier_change_abandoned':

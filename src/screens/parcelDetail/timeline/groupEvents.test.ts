@@ -28,3 +28,12 @@ test('wrong PINs of different handovers are not grouped', () => {
     getGroupedIds([WRONG_PICKUP_PIN, {type: 'pin_wrong', data: {purpose: 'collection'}}]),
   ).toEqual([[2], [1]]);
 });
+
+test('wrong PINs on either side of midnight in Dar es Salaam are not grouped', () => {
+  expect(
+    getGroupedIds([
+      {...WRONG_PICKUP_PIN, at: '2027-01-10T20:59:00Z'},
+      {...WRONG_PICKUP_PIN, at: '2027-01-10T21:01:00Z'},
+    ]),
+  ).toEqual([[2], [1]]);
+});
