@@ -1,6 +1,5 @@
 import {maskPhone} from '../../../lib/phone.ts';
-import {toLocalTime} from '../../../lib/time.ts';
-import {formatDate} from '../../../web/dates.ts';
+import {formatDateTime} from '../../../web/dates.ts';
 import {parcelTexts} from '../../../web/texts/parcelTexts.ts';
 import {buildCustodyChain, type CustodyNode} from '../../parcels/custody.ts';
 import {isOpen} from '../../parcels/parcelRules.ts';
@@ -23,7 +22,7 @@ function describeNode(proof: Proof, node: CustodyNode): TextBlock[] {
   const captions = [
     node.role === 'seller' ? maskPhone(seller.phone) : node.phoneMasked,
     describeState(proof, node),
-    at && `${formatDate(at, language)}, ${toLocalTime(at)}`,
+    at && formatDateTime(at, language),
   ];
   return [
     {text: parcelTexts[language].chain[node.role], style: 'strong'},

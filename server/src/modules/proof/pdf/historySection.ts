@@ -25,14 +25,14 @@ function getMarkState(event: ParcelEvent) {
   return event.type === 'no_show' || event.type === 'cancel_confirmed' ? 'broken' : undefined;
 }
 
-/** Starts on a new page, and never splits an event. Returns the y coordinate below the last. */
-export function drawHistory(canvas: Canvas, proof: Proof): number {
-  const startPage = () => canvas.drawSectionTitle(proof.texts.historyTitle, canvas.addPage());
-  let y = startPage();
+/** Never splits an event across pages. Returns the y coordinate below the last. */
+export function drawHistory(canvas: Canvas, proof: Proof, top: number): number {
+  const {historyTitle} = proof.texts;
+  let y = canvas.drawSectionTitle(historyTitle, top);
   proof.events.forEach((event, index) => {
     const blocks = describeRow(proof, event);
     const rowHeight = canvas.measureHeight(blocks, PAGE.right - EVENT_X) + 2 * ROW_PADDING - 2;
-    if (y + rowHeight > PAGE.bottom) y = startPage();
+    if (y + rowHeight > PAGE.bottom) y = canvas.drawSectionTitle(historyTitle, canvas.addPage());
 
     const textY = y + ROW_PADDING;
     const time = formatDateTime(event.at, proof.language);

@@ -7,8 +7,8 @@ import {COLORS, PAGE, type Canvas, type TextBlock} from './canvas.ts';
 const COLUMN_COUNT = 2;
 const COLUMN_GAP = 19;
 const CELL_WIDTH = (PAGE.width - COLUMN_GAP) / COLUMN_COUNT;
-const IMAGE_HEIGHT = 134;
-const ROW_HEIGHT = 210;
+const IMAGE_HEIGHT = 230;
+const ROW_HEIGHT = 310;
 const HEADING_HEIGHT = 40;
 const SECTION_GAP = 22;
 

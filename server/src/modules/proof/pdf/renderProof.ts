@@ -41,8 +41,9 @@ export function renderProof(proof: Proof): Promise<Buffer> {
   const canvas = createCanvas({title: `${texts.title} ${parcel.code}`, language});
   const {document} = canvas;
 
-  drawSummaryPage(canvas, proof);
-  drawPhotos(canvas, proof, drawHistory(canvas, proof));
+  const historyTop = drawSummaryPage(canvas, proof);
+  const historyBottom = drawHistory(canvas, proof, historyTop);
+  drawPhotos(canvas, proof, historyBottom);
 
   const pageCount = document.bufferedPageRange().count;
   for (let index = 0; index < pageCount; index += 1) {

@@ -81,17 +81,19 @@ function drawDetails(canvas: Canvas, proof: Proof, top: number): number {
   return y;
 }
 
-/** Fits one page with the longest values that the API accepts. */
-export function drawSummaryPage(canvas: Canvas, proof: Proof): void {
-  const {guideTitle, guide} = proof.texts;
+/** Fills page one, and returns the y coordinate on page two at which the next section starts. */
+export function drawSummaryPage(canvas: Canvas, proof: Proof): number {
   let y = drawHeadline(canvas, proof);
   y = drawCustodyChain(canvas, proof, y + SECTION_GAP / 2);
-  y = drawDetails(canvas, proof, y + SECTION_GAP);
-  canvas.drawText(
-    [
-      {text: guideTitle, style: 'strong'},
-      ...guide.map(text => ({text, style: 'caption' as const, marginTop: 4})),
-    ],
-    {y: y + SECTION_GAP},
-  );
+  y = drawDetails(canvas, proof, y + SECTION_GAP) + SECTION_GAP;
+
+  const guide: TextBlock[] = [
+    {text: proof.texts.guideTitle, style: 'strong'},
+    ...proof.texts.guide.map(text => ({text, style: 'caption' as const, marginTop: 4})),
+  ];
+  if (y + canvas.measureHeight(guide, PAGE.width) > PAGE.bottom) {
+    return canvas.drawText(guide, {y: canvas.addPage()}) + SECTION_GAP;
+  }
+  canvas.drawText(guide, {y});
+  return canvas.addPage();
 }

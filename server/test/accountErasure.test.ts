@@ -1,0 +1,165 @@
+import {randomUUID} from 'node:crypto';
+import {readdir} from 'node:fs/promises';
+import {beforeEach, describe, expect, test} from 'vitest';
+import {releasePhoto} from '../src/modules/disputes/releasedPhotos.ts';
+import {rejectVerification} from '../src/modules/verification/reviewVerification.ts';
+import {deleteAccount} from './support/accountDeletion.ts';
+import {closeParcelDispute, reportProblem, reviewDispute} from './support/disputes.ts';
+import {
+  confirmCarrierChange,
+  confirmCollection,
+  confirmPickup,
+  sendPin,
+} from './support/handover.ts';
+import {createPhoto, registerParcel} from './support/parcels.ts';
+import {createTestServer} from './support/testServer.ts';
+import {reviewVerification, submitVerification} from './support/verification.ts';
+
+const PHONES = {
+  seller: '+255712000001',
+  buyer: '+255754000002',
+  correctedBuyer: '+255754000003',
+  carrier: '+255713000004',
+  secondCarrier: '+255713000005',
+  payer: '+255765000006',
+};
+/** Every text that the seller, a buyer or a reviewer writes below starts with "private". */
+const PERSONAL_DATA = /private[ -]\w+|\+255\d{9}|\d{4} ••• \d{3}/g;
+
+const server = await createTestServer();
+let seller;
+
+beforeEach(async () => {
+  seller = await server.createSeller({
+    plan: 'business',
+    phone: PHONES.seller,
+    handle: 'private-handle',
+    displayName: 'private name',
+  });
+});
+
+async function post(url, body) {
+  expect(await seller.post(url, body)).toMatchObject({status: 200});
+}
+
+function registerPrivateParcel() {
+  return registerParcel(seller, {
+    description: 'private description',
+    buyerPhone: PHONES.buyer,
+    buyerName: 'private buyer',
+    carrierPhone: PHONES.carrier,
+    carrierName: 'private carrier',
+    office: 'private office',
+  });
+}
+
+async function createDeliveredParcel() {
+  const parcel = await registerPrivateParcel();
+  const url = `/parcels/${parcel.id}`;
+  await confirmPickup(server, seller, parcel, {waybillNumber: 'private waybill'});
+  await post(`${url}/office`, {office: 'private depot'});
+  await post(`${url}/buyer-phone`, {buyerPhone: PHONES.correctedBuyer});
+  await post(`${url}/carrier`, {carrierPhone: PHONES.secondCarrier});
+  await confirmCarrierChange(server, seller, parcel);
+  await confirmCollection(server, seller, parcel, {condition: 'damaged', note: 'private damage'});
+  await reportProblem(server, PHONES.buyer, `TATIZO ${parcel.code} private complaint`);
+  await closeParcelDispute(server, parcel, {note: 'private finding'});
+}
+
+/** Leaves a challenge, a cancellation request and undelivered SMS. */
+async function createOpenParcel() {
+  const parcel = await confirmPickup(server, seller, await registerPrivateParcel());
+  await sendPin(seller, parcel, 'collection');
+  await post(`/parcels/${parcel.id}/cancel-request`);
+}
+
+async function useEveryFeature() {
+  await createDeliveredParcel();
+  await createOpenParcel();
+  await registerPrivateParcel();
+  await createPhoto(seller);
+  await submitVerification(seller);
+  await reviewVerification(server, seller, rejectVerification, 'private reason');
+  await post('/plans/pay', {plan: 'business', payerPhone: PHONES.payer});
+  await post('/api-keys', {id: randomUUID(), name: 'private key'});
+  await server.anonymous.post('/auth/code', {phone: PHONES.seller});
+  await server.anonymous.post('/auth/verify', {
+    phone: PHONES.seller,
+    code: server.readOtp(PHONES.seller),
+  });
+}
+
+/** Returns the personal data in every table of every schema, by table name. */
+async function findPersonalData() {
+  const pool = server.database.$client;
+  const {rows: tables} = await pool.query(
+    `select format('%I.%I', schemaname, tablename) as name from pg_tables
+     where schemaname not in ('pg_catalog', 'information_schema')`,
+  );
+  const matchesByTable = {};
+  for (const {name} of tables) {
+    const {rows} = await pool.query(`select string_agg(t::text, ' ') as text from ${name} t`);
+    const matches = rows[0].text?.match(PERSONAL_DATA);
+    if (matches) matchesByTable[name] = [...new Set(matches)];
+  }
+  return matchesByTable;
+}
+
+async function listStoredPhotoKeys() {
+  await server.runPeriodicOperations();
+  const paths = await readdir(server.mediaDirectory, {recursive: true});
+  return [...new Set(paths.flatMap(path => path.match(/[\da-f-]{36}/) ?? []))];
+}
+
+test('no table and no stored file holds personal data after deletion', async () => {
+  await useEveryFeature();
+  expect(Object.keys(await findPersonalData()).toSorted()).toEqual([
+    'public.api_keys',
+    'public.cancel_requests',
+    'public.contacts',
+    'public.events',
+    'public.parcels',
+    'public.pin_challenges',
+    'public.queued_sms',
+    'public.sellers',
+    'public.subscriptions',
+    'public.verifications',
+  ]);
+
+  await deleteAccount(server, seller);
+
+  expect(await findPersonalData()).toEqual({});
+  expect(await listStoredPhotoKeys()).toEqual([]);
+});
+
+describe('an open dispute', () => {
+  let parcel;
+
+  beforeEach(async () => {
+    parcel = await registerPrivateParcel();
+    await reportProblem(server, PHONES.buyer, `TATIZO ${parcel.code} private complaint`);
+    await reviewDispute(server, parcel, releasePhoto, {key: parcel.photoKeys[0]});
+    await deleteAccount(server, seller);
+  });
+
+  test("keeps only its photos and its opener's phone", async () => {
+    expect(await findPersonalData()).toEqual({'public.disputes': [PHONES.buyer]});
+    expect(await listStoredPhotoKeys()).toEqual(expect.arrayContaining(parcel.photoKeys));
+  });
+
+  test('sends its outcome to the opener', async () => {
+    await closeParcelDispute(server, parcel);
+    await server.deliverQueuedSms();
+
+    expect(server.listSms(PHONES.buyer).at(-1)).toContain('Outcome: the parcel was damaged');
+  });
+
+  test('loses what it kept when it closes', async () => {
+    await closeParcelDispute(server, parcel, {note: 'private finding'});
+    await server.deliverQueuedSms();
+
+    expect(await findPersonalData()).toEqual({});
+    expect(await listStoredPhotoKeys()).not.toContain(parcel.photoKeys[0]);
+    expect((await server.anonymous.get(`/p/${parcel.code}`)).status).toBe(404);
+  });
+});
