@@ -1,1 +1,52 @@
-export const verification = {};
+export const verification = {
+  intro: {
+    title: 'Show buyers who you are',
+    message:
+      'Verification is free and optional. It adds the ID verified badge to your public pages.',
+    needed: 'What you need',
+    idNumber: 'Your NIDA number',
+    idNumberNote: 'Stored encrypted until you delete your account',
+    photos: 'A selfie and your business licence',
+    photosNote: 'Deleted {{dayCount}} days after the review',
+    consent:
+      'I agree that Kabidhi stores these details and that its reviewers check them. Buyers never see them.',
+    consentRequired: 'Tick the box to continue.',
+    privacy: 'Read the privacy notice',
+  },
+  form: {
+    idNumber: 'NIDA number',
+    idNumberHint: '20 digits. It is not saved on this phone.',
+    idNumberRequired: 'Enter your NIDA number.',
+    idNumberCharacters: 'Use digits only. Dashes are optional.',
+    idNumberLength: 'A NIDA number has 20 digits. This one has {{digitCount}}.',
+    selfie: 'Selfie',
+    selfieHint: 'Your whole face, in good light.',
+    selfieRequired: 'Add a selfie.',
+    licence: 'Business licence',
+    licenceHint: 'The whole page, with the name and number readable.',
+    licenceRequired: 'Add a photo of your licence.',
+    submit: 'Submit for review',
+    offline: 'You can fill this in now, and submit it when you are back online.',
+    discardTitle: 'Leave without submitting?',
+    discardMessage: 'The number and the photos that you added will be discarded.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+  pending: {
+    title: 'Your details are in review',
+    message: 'The result will come to your inbox. You can keep sending parcels meanwhile.',
+  },
+  verified: {
+    title: 'Your identity is verified',
+    message: 'Your public pages now show the badge.',
+  },
+  rejected: {
+    title: 'Not approved yet',
+    message: 'Fix what the reviewer found, and submit your details again.',
+    reason: "Reviewer's reason",
+    resubmit: 'Submit again',
+  },
+  submittedAt: 'Submitted',
+  reviewedAt: 'Reviewed',
+  retention: 'Your selfie and licence photo are deleted {{dayCount}} days after the review.',
+};

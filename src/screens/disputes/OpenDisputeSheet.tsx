@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+import {object, string} from 'yup';
+import {Text, TextField} from '../../components';
+import {useOpenDisputeMutation} from '../../services/disputesApi';
+import {FormSheet} from '../changes/components/FormSheet';
+import type {ChangeSheetProps} from '../changes/types';
+import {useChangeForm} from '../changes/useChangeForm';
+
+const MAX_REASON_LENGTH = 500;
+
+export function OpenDisputeSheet(props: ChangeSheetProps) {
+  const {t} = useTranslation(['disputes', 'detail', 'validation']);
+  const [openDispute] = useOpenDisputeMutation();
+  const form = useChangeForm({
+    ...props,
+    initialValues: {reason: ''},
+    validationSchema: object({
+      reason: string()
+        .trim()
+        .required(t('reasonRequired'))
+        .max(MAX_REASON_LENGTH, t('validation:tooLong', {max: MAX_REASON_LENGTH})),
+    }),
+    saveValues: ({reason}) =>
+      openDispute({id: props.parcel.id, body: {reason: reason.trim()}}).unwrap(),
+    getSuccessMessage: () => t('opened'),
+  });
+
+  return (
+    <FormSheet
+      {...props}
+      title={t('detail:action.open_dispute')}
+      submitLabel={t('submit')}
+      form={form}
+      hasUnsavedText={form.isDirty}>
+      <TextField
+        autoFocus
+        multiline
+        label={t('reason')}
+        placeholder={t('reasonPlaceholder')}
+        characterLimit={MAX_REASON_LENGTH}
+        value={form.values.reason}
+        error={form.fieldErrors?.reason}
+        onChangeText={text => form.setValue('reason', text)}
+      />
+      <Text variant="caption">{t('explanation')}</Text>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,6 @@
+import {parcelMutation} from './changesApi';
+import {parcelsApi} from './parcelsApi';
+
+export const {useOpenDisputeMutation} = parcelsApi.enhanceEndpoints({
+  endpoints: {openDispute: parcelMutation},
+});
