@@ -1,5 +1,6 @@
 import {AccountScreen} from '../screens/account/AccountScreen';
 import {ApiKeysScreen} from '../screens/apiKeys/ApiKeysScreen';
+import {DeleteAccountScreen} from '../screens/deleteAccount/DeleteAccountScreen';
 import {ExportScreen} from '../screens/export/ExportScreen';
 import {HandoverScreen} from '../screens/handover/HandoverScreen';
 import {ReceiptScreen} from '../screens/handover/ReceiptScreen';
@@ -10,6 +11,7 @@ import {EditProfileScreen} from '../screens/profile/EditProfileScreen';
 import {RegisterScreen} from '../screens/register/RegisterScreen';
 import {ScanScreen} from '../screens/scan/ScanScreen';
 import {StickerScreen} from '../screens/sticker/StickerScreen';
+import {VerificationScreen} from '../screens/verification/VerificationScreen';
 import {Stack} from './Stack';
 import {TabNavigator} from './TabNavigator';
 
@@ -30,6 +32,8 @@ export function SellerNavigator() {
         <Stack.Screen name="Payment" component={PaymentScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="ApiKeys" component={ApiKeysScreen} />
+        <Stack.Screen name="Verification" component={VerificationScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </Stack.Navigator>
       <InboxWatcher />
     </>

@@ -2,7 +2,7 @@ import type {BaseQueryApi, BaseQueryFn, FetchArgs} from '@reduxjs/toolkit/query'
 import {accessTokenIssued, signedOut, type AuthState} from '../features/auth/authSlice';
 import type {ApiError} from './apiErrors';
 import type {RefreshTokensApiArg, RefreshTokensApiResponse} from './generatedApi';
-import {getDependencies, sendRequest} from './sendRequest';
+import {getDependencies, sendRequest, type RequestResult} from './sendRequest';
 
 const SIGNED_OUT_ERROR: ApiError = {code: 'unauthorized', message: 'No refresh token is stored'};
 
@@ -44,13 +44,16 @@ function refreshTokensOnce(queryApi: BaseQueryApi): Promise<ApiError | undefined
   return pendingRefresh;
 }
 
-/** Sends the request with the access token, and renews that token when it is absent or expired. */
-export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (request, queryApi) => {
+/** Calls `send` with the access token, and renews that token when it is absent or expired. */
+export async function withAccessToken<Data>(
+  queryApi: BaseQueryApi,
+  send: (accessToken: string | null) => Promise<RequestResult<Data>>,
+): Promise<RequestResult<Data>> {
   const {isSignedIn, accessToken} = getAuthState(queryApi);
-  if (!isSignedIn) return sendRequest(request, queryApi, null);
+  if (!isSignedIn) return send(null);
 
   if (accessToken !== null) {
-    const result = await sendRequest(request, queryApi, accessToken);
+    const result = await send(accessToken);
     if (result.error?.code !== 'unauthorized') return result;
   }
 
@@ -59,5 +62,8 @@ export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (reque
     const error = await refreshTokensOnce(queryApi);
     if (error) return {error};
   }
-  return sendRequest(request, queryApi, getAuthState(queryApi).accessToken);
-};
+  return send(getAuthState(queryApi).accessToken);
+}
+
+export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = (request, queryApi) =>
+  withAccessToken(queryApi, accessToken => sendRequest(request, queryApi, accessToken));

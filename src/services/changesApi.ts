@@ -8,7 +8,7 @@ function listStaleTags(_result: unknown, error: ApiError | undefined, {id}: {id:
   return isRefusal ? [{type: 'Parcel' as const, id}] : [];
 }
 
-const parcelMutation = {onQueryStarted: cacheParcelResponse, invalidatesTags: listStaleTags};
+export const parcelMutation = {onQueryStarted: cacheParcelResponse, invalidatesTags: listStaleTags};
 
 export const {
   useAbandonCarrierChangeMutation,

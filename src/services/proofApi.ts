@@ -4,7 +4,7 @@ import type {LocalFile} from '../device/types';
 import type {ApiError} from './apiErrors';
 import {withAccessToken} from './baseQuery';
 import {generatedApi, type GetProofApiArg} from './generatedApi';
-import {getDependencies} from './sendRequest';
+import {getDependencies, type RequestResult} from './sendRequest';
 
 type ProofRequest = Required<GetProofApiArg> & {fileName: string};
 
@@ -27,7 +27,7 @@ async function downloadProof(
   {id, lang, fileName}: ProofRequest,
   queryApi: BaseQueryApi,
   accessToken: string | null,
-) {
+): Promise<RequestResult<LocalFile>> {
   const {device, apiBaseUrl} = getDependencies(queryApi);
   try {
     const file = await device.files.downloadTemporary({

@@ -5,7 +5,7 @@ import type {Dependencies} from './dependencies';
 // Longer than the 10 s that the server waits for the SMS gateway.
 const REQUEST_TIMEOUT_MS = 20_000;
 
-type RequestResult = {data: unknown; error?: undefined} | {error: ApiError};
+export type RequestResult<Data = unknown> = {data: Data; error?: undefined} | {error: ApiError};
 
 export function getDependencies(queryApi: BaseQueryApi): Dependencies {
   return queryApi.extra as Dependencies;

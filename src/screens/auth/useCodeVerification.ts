@@ -1,16 +1,17 @@
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {PIN_LENGTH} from '../../components';
-import {useAppDispatch} from '../../hooks/useAppStore';
+import {useToast} from '../../context/ToastProvider';
 import {useCountdown} from '../../hooks/useCountdown';
-import {useLanguage} from '../../hooks/useLanguage';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
-import type {RootStackParamList} from '../../navigation/types';
 import {toApiError, type ApiError} from '../../services/apiErrors';
-import {
-  startSession,
-  useSendSignInCodeMutation,
-  useVerifySignInCodeMutation,
-} from '../../services/authApi';
+
+interface CodeVerificationOptions {
+  resendInSeconds: number;
+  isSubmittedWhenComplete: boolean;
+  verifyCode: (code: string) => Promise<void>;
+  resendCode: () => Promise<{resendInSeconds: number}>;
+}
 
 /** Returns the seconds left, and a function that restarts the countdown. */
 function useRestartableCountdown(initialSeconds: number) {
@@ -19,14 +20,17 @@ function useRestartableCountdown(initialSeconds: number) {
   return [useCountdown(timer.seconds, timer.startedAt), restart] as const;
 }
 
-export function useCodeVerification(
-  {phone, resendInSeconds}: RootStackParamList['VerifyCode'],
-  onResent: () => void,
-) {
-  const dispatch = useAppDispatch();
-  const {language} = useLanguage();
-  const [verifyCode, {isLoading: isVerifying}] = useVerifySignInCodeMutation();
-  const [sendCode, {isLoading: isResending}] = useSendSignInCodeMutation();
+/** The state of an SMS code's entry, for sign-in and for account deletion. */
+export function useCodeVerification({
+  resendInSeconds,
+  isSubmittedWhenComplete,
+  verifyCode,
+  resendCode,
+}: CodeVerificationOptions) {
+  const {t} = useTranslation('auth');
+  const {showToast} = useToast();
+  const [isVerifying, setIsVerifying] = useState(false);
+  const [isResending, setIsResending] = useState(false);
   const [code, setCode] = useState('');
   const [failure, setFailure] = useState<{error: ApiError; request: 'verify' | 'resend'}>();
   const [resendSeconds, restartResendTimer] = useRestartableCountdown(resendInSeconds);
@@ -42,29 +46,33 @@ export function useCodeVerification(
 
   const verify = useSingleFlight(async (digits: string) => {
     setFailure(undefined);
+    setIsVerifying(true);
     try {
-      await dispatch(startSession(await verifyCode({body: {phone, code: digits}}).unwrap()));
+      await verifyCode(digits);
     } catch (rejection) {
       recordFailure(rejection, 'verify');
     }
+    setIsVerifying(false);
   });
 
   const resend = useSingleFlight(async () => {
     setFailure(undefined);
+    setIsResending(true);
     try {
-      const response = await sendCode({body: {phone, language}}).unwrap();
+      const response = await resendCode();
       restartResendTimer(response.resendInSeconds);
       setCode('');
-      onResent();
+      showToast({message: t('verify.resent')});
     } catch (rejection) {
       recordFailure(rejection, 'resend');
     }
+    setIsResending(false);
   });
 
   function changeCode(digits: string) {
     setCode(digits);
     setFailure(undefined);
-    if (digits.length === PIN_LENGTH && digits !== code) verify(digits);
+    if (isSubmittedWhenComplete && digits.length === PIN_LENGTH && digits !== code) verify(digits);
   }
 
   const submit = () => verify(code);

@@ -5,6 +5,7 @@ import {useAppDispatch} from '../../hooks/useAppStore';
 import type {StackScreenProps} from '../../navigation/types';
 import {useParcel} from '../../services/parcelsApi';
 import {QueryErrorState} from '../errors/QueryErrorState';
+import {ShareProofButton} from '../proof/ShareProofButton';
 import {Receipt} from './components/Receipt';
 import {ReceiptSkeleton} from './components/ReceiptSkeleton';
 import {discardFinishedDrafts} from './draftLifecycle';
@@ -41,10 +42,13 @@ export function ReceiptScreen({navigation, route}: StackScreenProps<'Receipt'>) 
   return (
     <Screen
       footer={
-        <Button
-          label={t('common:done')}
-          onPress={() => navigation.popTo('ParcelDetail', {parcelId})}
-        />
+        <>
+          {parcel && purpose && <ShareProofButton parcel={parcel} />}
+          <Button
+            label={t('common:done')}
+            onPress={() => navigation.popTo('ParcelDetail', {parcelId})}
+          />
+        </>
       }>
       {renderContent()}
     </Screen>

@@ -1,5 +1,4 @@
 import {useFormik} from 'formik';
-import {useRevalidationOnLanguageChange} from '../../hooks/useRevalidationOnLanguageChange';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
 import {useFormError} from '../../services/apiErrors';
 import {useSubmitVerificationMutation} from '../../services/verificationApi';
@@ -50,7 +49,6 @@ export function useVerificationForm() {
       }
     },
   });
-  useRevalidationOnLanguageChange(form);
 
   const hasSubmitted = form.submitCount > 0;
   return {

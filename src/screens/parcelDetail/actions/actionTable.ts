@@ -11,6 +11,8 @@ import {ChangeOfficeSheet} from '../../changes/ChangeOfficeSheet';
 import {DeleteParcelSheet} from '../../changes/DeleteParcelSheet';
 import {NoShowSheet} from '../../changes/NoShowSheet';
 import {RequestCancelSheet} from '../../changes/RequestCancelSheet';
+import {OpenDisputeSheet} from '../../disputes/OpenDisputeSheet';
+import {ShareProofSheet} from '../../proof/ShareProofSheet';
 
 /** Actions that change nothing on the server, and so apply to every parcel. */
 export const LOCAL_ACTIONS = ['show_sticker', 'scan_sticker', 'send_another'] as const;
@@ -48,8 +50,8 @@ export const ACTIONS: Record<DetailAction, ActionDefinition> = {
   mark_no_show: {icon: 'alert-circle', Sheet: NoShowSheet},
   delete: {icon: 'trash', Sheet: DeleteParcelSheet},
 
-  share_proof: {icon: 'document-text'},
-  open_dispute: {icon: 'flag'},
+  share_proof: {icon: 'document-text', Sheet: ShareProofSheet},
+  open_dispute: {icon: 'flag', Sheet: OpenDisputeSheet},
 
   show_sticker: {
     icon: 'pricetag',

@@ -8,6 +8,7 @@ import {usePullToRefresh, type Refresh} from '../../../hooks/usePullToRefresh';
 import type {ParcelDetail} from '../../../services/generatedApi';
 import {PendingCancellationCard} from '../../changes/PendingCancellationCard';
 import {PendingCarrierCard} from '../../changes/PendingCarrierCard';
+import {OpenDisputeCard} from '../../disputes/OpenDisputeCard';
 import {useHandoverRecovery} from '../../handover/useHandoverRecovery';
 import {ActionBar} from '../actions/ActionBar';
 import {ACTIONS, type DetailAction} from '../actions/actionTable';
@@ -78,6 +79,7 @@ export function LoadedParcel({parcel, onRefresh, onBack}: LoadedParcelProps) {
           onSelect={startAction}
         />
       )}
+      {parcel.hasOpenDispute && <OpenDisputeCard parcel={parcel} />}
       <SummaryRow parcel={parcel} onPress={() => setOpenSheet('summary')} />
       <Timeline parcel={parcel} />
       {openSheet === 'summary' && (
