@@ -1,12 +1,7 @@
 import {getDeviceLog} from './support/device';
 import {createPhone, expect, test} from './support/fixtures';
-import {
-  confirmHandover,
-  lockChallenge,
-  openHandover,
-  submitPin,
-  takePhoto,
-} from './support/handover';
+import {confirmHandover, lockChallenge, openHandover, submitPin} from './support/handover';
+import {takePhoto} from './support/registration';
 
 test("acceptance check 2: the carrier's PIN puts the parcel in transit with a pickup event", async ({
   app,

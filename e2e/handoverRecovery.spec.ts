@@ -1,5 +1,6 @@
 import {expect, test} from './support/fixtures';
-import {openHandover, submitPin, takePhoto} from './support/handover';
+import {openHandover, submitPin} from './support/handover';
+import {takePhoto} from './support/registration';
 
 /** Lets the next confirmation reach the server, and then drops every response to the app. */
 async function dropConfirmationResponse(app, serverUrl) {

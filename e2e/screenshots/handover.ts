@@ -6,8 +6,8 @@ import {
   lockChallenge,
   openHandover,
   submitPin,
-  takePhoto,
 } from '../support/handover';
+import {takePhoto} from '../support/registration';
 
 const LONG_NOTE =
   'The box was crushed at one corner and wet inside. One shoe has a torn sole, and the laces of the second pair are missing.';
@@ -59,7 +59,11 @@ test('sending and offline', async ({app, api, server, context, capture}) => {
   await expect(app.getByText('Sending the PIN')).toBeVisible();
   await capture('03-sending');
 
-  await app.getByRole('button', {name: 'Close'}).click();
+  await app.route(`${server.url}/parcels/*/pin/send`, route => route.abort());
+  await app.reload();
+  await expect(app.getByText("Couldn't send the PIN")).toBeVisible();
+  await capture('03-unreachable');
+
   await app.goto(`/parcels/${parcel.id}`);
   await expect(app.getByRole('button', {name: 'Hand to carrier'})).toBeVisible();
   await context.setOffline(true);
@@ -90,7 +94,7 @@ test('locked, expired and out of resends', async ({app, api, server, capture}) =
   await resendAndExpire();
   await resendAndExpire();
   await app.reload();
-  await expect(app.getByRole('button', {name: 'New PIN in'})).toBeVisible();
+  await expect(app.getByText('All resends are used')).toBeVisible();
   await capture('09-wait');
 });
 
@@ -103,17 +107,21 @@ test('SMS failure', async ({app, api, server, capture}) => {
   await capture('10-sms-failed');
 });
 
-test('hourly limit', async ({app, api, server, capture}) => {
-  const parcel = await api.registerParcel();
-  await app.route(`${server.url}/parcels/*/pin/send`, route =>
-    route.fulfill({
-      status: 429,
-      json: {code: 'pin_limit_reached', message: '', retryAfterSeconds: 1380},
-    }),
-  );
-  await app.goto(`/parcels/${parcel.id}/handover/pickup`);
-  await expect(app.getByText('Hourly PIN limit reached')).toBeVisible();
-  await capture('11-hourly-limit');
+test.describe('on the free plan', () => {
+  test.use({sellerOptions: {plan: 'free'}});
+
+  test('hourly limit', async ({app, api, server, capture}) => {
+    const parcel = await api.registerParcel();
+    await app.route(`${server.url}/parcels/*/pin/send`, route =>
+      route.fulfill({
+        status: 429,
+        json: {code: 'pin_limit_reached', message: '', retryAfterSeconds: 1380},
+      }),
+    );
+    await app.goto(`/parcels/${parcel.id}/handover/pickup`);
+    await expect(app.getByText('Hourly PIN limit reached')).toBeVisible();
+    await capture('11-hourly-limit');
+  });
 });
 
 test('collection', async ({app, api, server, capture}) => {

@@ -36,12 +36,6 @@ export async function openHandover(app: Page, parcel: ParcelDetail, purpose: Pin
   await expect(app.getByText('PIN sent to')).toBeVisible();
 }
 
-export async function takePhoto(app: Page) {
-  await app.getByRole('button', {name: 'Camera'}).click();
-  await app.getByRole('button', {name: 'Take photo'}).click();
-  await expect(app.getByRole('button', {name: /^Photo 1,/})).toBeVisible();
-}
-
 export async function submitPin(app: Page, pin: string) {
   await app.getByLabel('6-digit PIN').fill(pin);
   await app.getByRole('button', {name: /^Confirm /}).click();

@@ -1,6 +1,11 @@
 import type {handover as english} from '../en/handover';
 
 export const handover: typeof english = {
+  title: {
+    pickup: 'Kabidhi mzigo',
+    carrier_change: 'Msafirishaji mpya',
+    collection: 'Mnunuzi anapokea',
+  },
   status: {
     offline: 'Inasubiri mtandao',
     sending: 'Inatuma namba ya uthibitisho',
@@ -15,24 +20,24 @@ export const handover: typeof english = {
   statusDetail: {
     offline: 'Unaweza kupiga picha sasa. Kutuma namba kwa {{phone}} kunahitaji mtandao.',
     sending: 'Kwa {{phone}}',
-    unsent: 'Picha na maelezo yako yamehifadhiwa.',
-    limited: 'Picha na maelezo yako yamehifadhiwa.',
+    sent: 'Inaisha baada ya {{duration}}',
+    limited: 'Unaweza kutuma nyingine baada ya {{duration}}.',
     failed: 'Imeshindikana kutuma kwa {{phone}}. Kujaribu tena hakupunguzi nafasi zako.',
     locked: 'Imekosewa mara nyingi mno.',
     expired: 'Haitumiki tena.',
   },
-  expiresIn: 'Inaisha baada ya {{duration}}',
   resendsLeft_one: 'Unaweza kutuma tena mara moja.',
   resendsLeft_other: 'Unaweza kutuma tena mara {{count}}.',
-  noResendsLeft: 'Nafasi za kutuma tena zimeisha, hivyo namba mpya inabidi isubiri.',
+  resendWait: 'Unaweza kutuma tena baada ya {{duration}}.',
+  restartWait: 'Nafasi za kutuma tena zimeisha. Tuma namba mpya baada ya {{duration}}.',
+  restartReady: 'Sasa unaweza kutuma namba mpya.',
+  upgrade: 'Tazama mipango mikubwa',
   lastPin: 'Hii ni ya mwisho',
   resend: 'Tuma tena',
   resendIn: 'Tuma tena baada ya {{duration}}',
-  resendPin: 'Tuma namba tena',
+  resendPin: 'Tuma SMS',
   sendPin: 'Tuma namba ya uthibitisho',
-  sendPinIn: 'Tuma baada ya {{duration}}',
   sendNewPin: 'Tuma namba mpya',
-  newPinIn: 'Namba mpya baada ya {{duration}}',
   callBuyer: 'Mpigie mnunuzi',
   callCarrier: 'Mpigie msafirishaji',
   wrongNumber: 'Simu si sahihi?',
@@ -45,7 +50,7 @@ export const handover: typeof english = {
     offline: 'Namba ya simu imehifadhiwa hapa. Tuma mtandao ukirudi.',
   },
   photos: {
-    label: 'Picha za makabidhiano',
+    label: 'Picha za mzigo',
     required: 'Weka angalau picha moja ya makabidhiano.',
     remoteHint: 'Haupo hapo? Tumia picha aliyotuma mnunuzi, au ya risiti.',
   },
@@ -75,7 +80,7 @@ export const handover: typeof english = {
   },
   confirm: {
     pickup: 'Thibitisha makabidhiano',
-    carrier_change: 'Thibitisha msafirishaji mpya',
+    carrier_change: 'Thibitisha makabidhiano',
     collection: 'Thibitisha kupokelewa',
   },
   confirming: 'Inathibitisha',
@@ -108,7 +113,7 @@ export const handover: typeof english = {
     privatePhotos: '{{photoCount}}, za faragha',
     damage: 'Uharibifu uliorekodiwa',
     nextStep:
-      'Mnunuzi anatumiwa kiungo cha mzigo kwa SMS. Ukifika, ufungue na uguse "Mnunuzi anapokea".',
+      'Mnunuzi anatumiwa kiungo cha kufuatilia kwa SMS. Mzigo ukimfikia, gusa "Mnunuzi anapokea".',
     missingTitle: 'Risiti haipatikani',
     missingMessage: 'Historia ya mzigo inaonyesha makabidhiano yote.',
   },

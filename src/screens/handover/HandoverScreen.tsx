@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BarHeader, Button, EmptyState, Screen, Text} from '../../components';
+import {BarHeader, Button, EmptyState, Screen} from '../../components';
 import {useAppSelector} from '../../hooks/useAppStore';
 import type {StackScreenProps} from '../../navigation/types';
 import {useParcel} from '../../services/parcelsApi';
@@ -11,7 +11,7 @@ import {selectRecordedEventId} from './draftLifecycle';
 import {countRecipientChanges, isHandoverAvailable} from './purposes';
 
 export function HandoverScreen({navigation, route}: StackScreenProps<'Handover'>) {
-  const {t} = useTranslation(['handover', 'detail', 'errors']);
+  const {t} = useTranslation(['handover', 'errors']);
   const {parcelId, purpose} = route.params;
   const query = useParcel(parcelId);
   const parcel = query.currentData;
@@ -23,40 +23,40 @@ export function HandoverScreen({navigation, route}: StackScreenProps<'Handover'>
   }, [eventId, navigation, parcelId]);
 
   const header = (
-    <BarHeader
-      title={t(`detail:action.confirm_${purpose}`)}
-      onClose={navigation.goBack}
-      trailing={
-        <Text variant="caption" weight="bold">
-          {parcel?.code}
-        </Text>
-      }
-    />
+    <BarHeader title={t(`title.${purpose}`)} caption={parcel?.code} onClose={navigation.goBack} />
   );
 
-  if (parcel && eventId === undefined && isHandoverAvailable(parcel, purpose)) {
+  if (eventId !== undefined) return <Screen header={header}>{null}</Screen>;
+
+  if (parcel && isHandoverAvailable(parcel, purpose)) {
     // A corrected phone has its own challenge, so the form starts again from the draft.
     const key = `${parcelId}:${purpose}:${countRecipientChanges(parcel)}`;
     return <ActiveHandover key={key} parcel={parcel} purpose={purpose} header={header} />;
   }
 
-  function renderPlaceholder() {
-    if (eventId !== undefined) return null;
-    if (!parcel && query.error) return <QueryErrorState query={query} />;
-    if (!parcel || query.isFetching) return <HandoverSkeleton />;
-    const refusal = parcel.blockedActions.find(({action}) => action === `confirm_${purpose}`);
+  if (!parcel || query.isFetching) {
     return (
-      <EmptyState
-        illustration="limit"
-        title={t('unavailable.title')}
-        message={refusal ? t(`errors:codes.${refusal.reason}`) : t('unavailable.message')}>
+      <Screen header={header}>
+        {!parcel && query.error ? <QueryErrorState query={query} /> : <HandoverSkeleton />}
+      </Screen>
+    );
+  }
+
+  const refusal = parcel.blockedActions.find(({action}) => action === `confirm_${purpose}`);
+  return (
+    <Screen
+      header={header}
+      footer={
         <Button
           label={t('viewParcel')}
           onPress={() => navigation.popTo('ParcelDetail', {parcelId})}
         />
-      </EmptyState>
-    );
-  }
-
-  return <Screen header={header}>{renderPlaceholder()}</Screen>;
+      }>
+      <EmptyState
+        illustration="limit"
+        title={t('unavailable.title')}
+        message={refusal ? t(`errors:codes.${refusal.reason}`) : t('unavailable.message')}
+      />
+    </Screen>
+  );
 }

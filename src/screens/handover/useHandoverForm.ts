@@ -68,7 +68,7 @@ export function useHandoverForm({parcel, purpose, control, onInvalid}: HandoverF
 
   function requestNewPin() {
     clearError();
-    setPin('');
+    if (control.challenge) setPin('');
     void control.requestPin();
   }
 

@@ -2,12 +2,14 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import {Button, Card, IconBox, Text, type IconName, useAnnouncement} from '../../../components';
 import {useIsOnline} from '../../../hooks/useIsOnline';
+import {useDescribeError} from '../../../services/apiErrors';
 import {useColors, type Tone} from '../../../theme';
 import {formatDuration} from '../../../utils/duration';
 import {formatPhone, keepPhonesUnbroken} from '../../../utils/phone';
 import {ErrorNotice} from '../../errors/ErrorNotice';
 import type {ChallengeControl} from '../useChallenge';
 import type {ChallengePhase, ChallengeStatus} from '../useChallengeStatus';
+import {UpgradeLink} from './UpgradeLink';
 
 const APPEARANCES: Record<ChallengePhase, {icon: IconName; tone: Tone}> = {
   offline: {icon: 'cloud-offline', tone: 'neutral'},
@@ -32,6 +34,7 @@ export function ChallengeCard(props: ChallengeCardProps) {
   const {recipientPhone, control, status, isResendDisabled, onResend} = props;
   const {t} = useTranslation('handover');
   const colors = useColors();
+  const describeError = useDescribeError();
   const isOnline = useIsOnline();
   const {phase, needsPin, expiresInSeconds, nextSendInSeconds} = status;
   const {challenge, sendError} = control;
@@ -40,12 +43,19 @@ export function ChallengeCard(props: ChallengeCardProps) {
   const title = t(isResent ? 'status.resent' : `status.${phase}`, {phone});
   useAnnouncement(title);
 
-  function getSubtitle(): string {
-    if (phase === 'sent') return t('expiresIn', {duration: formatDuration(expiresInSeconds)});
-    if (phase !== 'locked' && phase !== 'expired') return t(`statusDetail.${phase}`, {phone});
+  function describeNextSend(): string {
     const count = challenge?.resendsLeft ?? 0;
-    const nextStep = count > 0 ? t('resendsLeft', {count}) : t('noResendsLeft');
-    return `${t(`statusDetail.${phase}`)} ${nextStep}`;
+    const duration = formatDuration(nextSendInSeconds);
+    if (nextSendInSeconds > 0) return t(count > 0 ? 'resendWait' : 'restartWait', {duration});
+    return count > 0 ? t('resendsLeft', {count}) : t('restartReady');
+  }
+
+  function getSubtitle(): string {
+    const duration = formatDuration(phase === 'sent' ? expiresInSeconds : nextSendInSeconds);
+    if (phase === 'unsent') return describeError(sendError).message;
+    if (phase === 'limited' && nextSendInSeconds === 0) return t('restartReady');
+    const detail = t(`statusDetail.${phase}`, {phone, duration});
+    return phase === 'locked' || phase === 'expired' ? `${detail} ${describeNextSend()}` : detail;
   }
 
   function renderResend() {
@@ -68,12 +78,9 @@ export function ChallengeCard(props: ChallengeCardProps) {
     );
   }
 
-  // A refusal with a delay disappears when that delay ends.
+  // Without a challenge, the card itself shows the error. One with a delay ends with that delay.
   const isErrorOver = sendError?.retryAfterSeconds !== undefined && nextSendInSeconds === 0;
-  const visibleError =
-    isOnline && sendError && !isErrorOver
-      ? {...sendError, retryAfterSeconds: nextSendInSeconds}
-      : undefined;
+  const resendError = challenge && isOnline && !isErrorOver ? sendError : undefined;
 
   return (
     <View className="gap-2">
@@ -88,11 +95,12 @@ export function ChallengeCard(props: ChallengeCardProps) {
               {getSubtitle()}
             </Text>
             {phase === 'sent' && renderResend()}
+            {phase === 'limited' && <UpgradeLink />}
           </View>
         </View>
         {phase === 'sending' && <ActivityIndicator aria-hidden color={colors.accent} />}
       </Card>
-      <ErrorNotice error={visibleError} />
+      <ErrorNotice error={resendError} />
     </View>
   );
 }

@@ -40,8 +40,9 @@ export function ConfirmationStep(props: ConfirmationStepProps) {
   }
 
   // The keypad opens when only the PIN remains. A damaged parcel first needs the keyboard for a note.
+  const isPinExpected = status.phase === 'sending' || status.phase === 'sent';
   const isOnlyPinMissing =
-    !status.needsPin && photos.length > 0 && (!isCollection || form.values.condition === 'intact');
+    isPinExpected && photos.length > 0 && (!isCollection || form.values.condition === 'intact');
   useEffect(() => {
     if (isOnlyPinMissing) pinInputRef.current?.focus();
   }, [isOnlyPinMissing]);

@@ -3,7 +3,6 @@ import {Button, FieldMessage, PIN_LENGTH} from '../../../components';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useDescribeError} from '../../../services/apiErrors';
 import type {PinPurpose} from '../../../services/generatedApi';
-import {formatDuration} from '../../../utils/duration';
 import {useDraftPhotos} from '../../photos';
 import type {ChallengeControl} from '../useChallenge';
 import type {ChallengeStatus} from '../useChallengeStatus';
@@ -17,19 +16,13 @@ function RequestPinButton({form, control, status}: FooterProps) {
   const {phase, nextSendInSeconds} = status;
 
   function getLabel(): string {
-    const duration = formatDuration(nextSendInSeconds);
-    const isWaiting = nextSendInSeconds > 0;
-    if (phase !== 'locked' && phase !== 'expired') {
-      return isWaiting ? t('sendPinIn', {duration}) : t('common:retry');
-    }
-    if (control.challenge?.resendsLeft)
-      return isWaiting ? t('resendIn', {duration}) : t('resendPin');
-    return isWaiting ? t('newPinIn', {duration}) : t('sendNewPin');
+    if (phase !== 'locked' && phase !== 'expired') return t('common:retry');
+    return t(control.challenge?.resendsLeft ? 'resendPin' : 'sendNewPin');
   }
 
   return (
     <Button
-      icon={nextSendInSeconds > 0 ? 'time-outline' : 'refresh'}
+      icon="refresh"
       label={getLabel()}
       isDisabled={!isOnline || nextSendInSeconds > 0}
       onPress={form.requestNewPin}

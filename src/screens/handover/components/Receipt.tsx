@@ -37,10 +37,10 @@ export function Receipt({parcelCode, event, purpose}: ReceiptProps) {
         />
       </RowGroup>
       {note ? <Notice tone="warning" title={t('receipt.damage')} message={note} /> : null}
-      {isCollection && <TrustedProgressCard />}
       {purpose === 'pickup' && (
         <Notice icon="chatbubble-ellipses" message={t('receipt.nextStep')} />
       )}
+      <TrustedProgressCard />
     </>
   );
 }
