@@ -1,5 +1,6 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {createParcel} from './fixtures';
+import {enterText, pressButton} from './interactions';
 import {renderApp} from './renderApp';
 
 /** Opens Register with a server that accepts uploads, as `key-1`, `key-2`, and the parcel. */
@@ -15,16 +16,6 @@ export function renderRegister(options: Parameters<typeof renderApp>[0] = {}) {
       ...options.responses,
     },
   });
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
-}
-
-export async function enterText(label: string, text: string): Promise<void> {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
 }
 
 /** Completes the Register form with one uploaded photo and only the required fields. */

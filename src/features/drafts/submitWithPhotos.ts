@@ -7,7 +7,7 @@ import {selectDraftPhotos, selectPreparingCount} from './photoSelectors';
 const OFFLINE_ERROR: ApiError = {code: 'network_error', message: 'Photo upload needs a connection'};
 
 /** Retries failed uploads and resolves to the draft's keys, or rejects with the first ApiError. */
-export function waitForPhotoKeys(store: AppStore, draftId: string): Promise<string[]> {
+function waitForPhotoKeys(store: AppStore, draftId: string): Promise<string[]> {
   const getPhotos = () => selectDraftPhotos(store.getState(), draftId);
   store.dispatch(uploadsRetried(getPhotos().map(photo => photo.id)));
 

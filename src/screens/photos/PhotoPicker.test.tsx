@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
-import {pressButton, renderRegister} from '../../../test/registration';
+import {pressButton} from '../../../test/interactions';
+import {renderRegister} from '../../../test/registration';
 import {failWithNetworkError, respondWithError} from '../../../test/renderApp';
 import {signedOut} from '../../features/auth/authSlice';
 

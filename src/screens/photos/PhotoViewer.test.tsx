@@ -1,6 +1,6 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {createEvent, createParcel, PARCEL_ID} from '../../../test/fixtures';
-import {pressButton} from '../../../test/registration';
+import {pressButton} from '../../../test/interactions';
 import {failWithNetworkError, renderApp} from '../../../test/renderApp';
 
 const URL_ROUTE = 'GET /media/:key/url';

@@ -1,6 +1,6 @@
 import {selectDraftPhotos, selectPreparingCount} from '../../features/drafts/photoSelectors';
 import {discardDraftPhotos} from '../../features/drafts/photoThunks';
-import {submitWithPhotos, waitForPhotoKeys} from '../../features/drafts/submitWithPhotos';
+import {submitWithPhotos} from '../../features/drafts/submitWithPhotos';
 import {useAppSelector, useAppStore} from '../../hooks/useAppStore';
 
 /** The photos that a `PhotoPicker` with the same `draftId` collects. */
@@ -13,7 +13,6 @@ export function useDraftPhotos(draftId: string) {
     photos,
     /** Includes photos that are still being resized. */
     photoCount: photos.length + preparingCount,
-    uploadAll: () => waitForPhotoKeys(store, draftId),
     submitWithPhotos: <Result>(submit: (photoKeys: string[]) => Promise<Result>) =>
       submitWithPhotos(store, draftId, submit),
     discard: () => store.dispatch(discardDraftPhotos(draftId)),

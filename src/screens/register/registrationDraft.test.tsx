@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {createParcel, PARCEL_ID} from '../../../test/fixtures';
-import {enterText, fillRegistration, pressButton, renderRegister} from '../../../test/registration';
+import {enterText, pressButton} from '../../../test/interactions';
+import {fillRegistration, renderRegister} from '../../../test/registration';
 import {failWithNetworkError, respondWithError} from '../../../test/renderApp';
 import {signedOut} from '../../features/auth/authSlice';
 
