@@ -1,0 +1,90 @@
+import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {createExportRow} from '../../../test/planFixtures';
+import {failWithNetworkError, renderApp} from '../../../test/renderApp';
+
+const FIRST_PAGE = {items: [createExportRow({code: 'MWZ-7K4Q'})], nextCursor: '1'};
+const LAST_PAGE = {items: [createExportRow({code: 'ARU-H3XD'})], nextCursor: null};
+
+async function renderExport(respondWithLastPage = () => LAST_PAGE) {
+  const app = await renderApp({
+    initialUrl: '/account/export',
+    responses: {
+      'GET /export/count': {rowCount: 2},
+      'GET /export': ({query}) => (query.cursor === '1' ? respondWithLastPage() : FIRST_PAGE),
+    },
+  });
+  await screen.findByText('2 parcels');
+  return app;
+}
+
+function pressExport() {
+  return userEvent.press(screen.getByRole('button', {name: 'Export and share'}));
+}
+
+async function readSharedCodes({log, fileContents}) {
+  await waitFor(() => expect(log.sharedFiles).toHaveLength(1));
+  return fileContents
+    .get(log.sharedFiles[0].uri)
+    .split('\r\n')
+    .slice(1, -1)
+    .map(line => line.split(',')[0]);
+}
+
+test('every page goes into one shared file', async () => {
+  const {controls} = await renderExport();
+
+  await pressExport();
+
+  expect(await readSharedCodes(controls)).toEqual(['MWZ-7K4Q', 'ARU-H3XD']);
+});
+
+test('an interrupted export resumes at the page that failed', async () => {
+  const respond = jest.fn(() => LAST_PAGE).mockImplementationOnce(failWithNetworkError);
+  const {controls, getRequests} = await renderExport(respond);
+  await pressExport();
+  await screen.findByRole('alert');
+
+  await pressExport();
+
+  expect(await readSharedCodes(controls)).toEqual(['MWZ-7K4Q', 'ARU-H3XD']);
+  expect(getRequests('GET /export').map(({query}) => query.cursor)).toEqual(['0', '1', '1']);
+});
+
+test('a stopped export shares nothing', async () => {
+  let resolveLastPage;
+  const lastPage = new Promise(resolve => (resolveLastPage = resolve));
+  const {controls} = await renderExport(() => lastPage);
+  await pressExport();
+  await screen.findByText('1 of 2 parcels');
+
+  await userEvent.press(screen.getByRole('button', {name: 'Stop'}));
+  await act(async () => resolveLastPage(LAST_PAGE));
+
+  expect(screen.getByRole('button', {name: 'Export and share'})).toBeEnabled();
+  expect(controls.log.sharedFiles).toEqual([]);
+});
+
+test('an empty range says so and cannot be exported', async () => {
+  const {setResponse} = await renderExport();
+  setResponse('GET /export/count', {rowCount: 0});
+
+  await userEvent.press(screen.getByRole('radio', {name: 'Last month'}));
+
+  expect(await screen.findByText('No parcels in these dates')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Export and share'})).toBeDisabled();
+});
+
+test('an end date before the start date moves the start date', async () => {
+  const {getRequests} = await renderExport();
+  await userEvent.press(screen.getByRole('radio', {name: 'Choose dates'}));
+  await userEvent.press(screen.getByRole('button', {name: /^To,/}));
+
+  fireEvent.changeText(screen.getByTestId('date-picker-input'), '2024-05-20');
+  await userEvent.press(screen.getByTestId('date-picker-confirm'));
+
+  await screen.findByText('20 May 2024 – 20 May 2024');
+  expect(getRequests('GET /export/count').at(-1).query).toEqual({
+    fromDate: '2024-05-20',
+    toDate: '2024-05-20',
+  });
+});

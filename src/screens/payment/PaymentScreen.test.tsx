@@ -1,0 +1,103 @@
+import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {
+  createPayment,
+  createPlanOverview,
+  DECLINED_PAYMENT,
+  PAID_PAYMENT,
+} from '../../../test/planFixtures';
+import {failWithNetworkError, renderApp} from '../../../test/renderApp';
+
+/** A request to pay makes `nextPayment` the latest payment, also when its response is lost. */
+function renderPayment({
+  initialUrl = '/plan/payment?plan=pro',
+  latestPayment = undefined,
+  nextPayment = createPayment(),
+  isResponseLost = false,
+} = {}) {
+  let payment = latestPayment;
+  return renderApp({
+    initialUrl,
+    responses: {
+      'GET /plans': () => createPlanOverview({payments: payment ? [payment] : []}),
+      'GET /plans/status': () => payment,
+      'GET /contacts': {items: [{phone: '+255754111218', label: 'Asha'}]},
+      'POST /plans/pay': () => {
+        payment = nextPayment;
+        return isResponseLost ? failWithNetworkError() : payment;
+      },
+    },
+  });
+}
+
+function findPayButton() {
+  return screen.findByRole('button', {name: 'Pay TSh 10,000'});
+}
+
+test("a double tap on Pay sends one request, for the seller's own phone", async () => {
+  const {getRequests} = await renderPayment();
+  const payButton = await findPayButton();
+
+  await act(async () => {
+    fireEvent.press(payButton);
+    fireEvent.press(payButton);
+  });
+
+  expect(await screen.findByText('Check the phone')).toBeOnTheScreen();
+  expect(getRequests('POST /plans/pay')).toMatchObject([
+    {body: {plan: 'pro', payerPhone: '0712 345 678'}},
+  ]);
+});
+
+test('the payer field suggests recent contacts', async () => {
+  await renderPayment();
+
+  fireEvent.changeText(await screen.findByLabelText('Mobile money number'), '07');
+
+  expect(await screen.findByRole('button', {name: '0754 111 218, Asha'})).toBeOnTheScreen();
+});
+
+test('a foreign number is refused beside the field', async () => {
+  const {getRequests} = await renderPayment();
+  fireEvent.changeText(await screen.findByLabelText('Mobile money number'), '+254712345678');
+
+  await userEvent.press(await findPayButton());
+
+  expect(await screen.findByText('Use a Tanzanian number (+255).')).toBeOnTheScreen();
+  expect(getRequests('POST /plans/pay')).toEqual([]);
+});
+
+test('a payment whose response was lost is shown as pending', async () => {
+  await renderPayment({isResponseLost: true});
+
+  await userEvent.press(await findPayButton());
+
+  expect(await screen.findByText('Check the phone')).toBeOnTheScreen();
+});
+
+test('an earlier paid payment does not hide the form of a renewal', async () => {
+  await renderPayment({latestPayment: PAID_PAYMENT});
+
+  expect(await findPayButton()).toBeOnTheScreen();
+});
+
+test('a failed payment names its cause and leads back to the form', async () => {
+  await renderPayment({initialUrl: '/plan/payment', latestPayment: DECLINED_PAYMENT});
+  await screen.findByText(/the balance was too low/);
+
+  await userEvent.press(screen.getByRole('button', {name: 'Try again'}));
+
+  expect(await findPayButton()).toBeOnTheScreen();
+});
+
+test('retrying an unanswered payment that has succeeded shows it as paid', async () => {
+  await renderPayment({
+    initialUrl: '/plan/payment',
+    latestPayment: createPayment({retryInSeconds: 0}),
+    nextPayment: PAID_PAYMENT,
+  });
+  await userEvent.press(await screen.findByRole('button', {name: 'I did not pay, try again'}));
+
+  await userEvent.press(await findPayButton());
+
+  expect(await screen.findByText('Pro is active')).toBeOnTheScreen();
+});
