@@ -32,14 +32,15 @@ export const apiKeys = {
   created: {
     title: 'Your new key',
     warning: 'It is shown only this once. Share or copy it now.',
+    unsaved: 'Save the key first, then tap “I have saved it”.',
     share: 'Share key',
     done: 'I have saved it',
   },
   revoke: {
     label: 'Revoke {{name}}',
-    title: 'Revoke “{{name}}”?',
+    title: 'Revoke this key?',
     message:
-      'A website that uses this key stops getting your reputation at once. This cannot be undone.',
+      'A website that uses “{{name}}” stops getting your reputation at once. This cannot be undone.',
     confirm: 'Revoke key',
     done: 'Key revoked',
   },

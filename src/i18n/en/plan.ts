@@ -9,7 +9,7 @@ export const plan = {
     left_one: '{{count}} left',
     left_other: '{{count}} left',
     keepWorking: 'Parcels already on their way keep working.',
-    freeIncludes: 'Every free parcel gets full SMS handovers and proof.',
+    freeIncludes: 'Free parcels get full SMS handovers too.',
     resets: 'Count resets',
     activeUntil: 'Active until',
   },
@@ -57,7 +57,7 @@ export const plan = {
     paidFrom: 'Phone',
     reference: 'Reference',
     payerPhone: 'Mobile money number',
-    payerHint: 'A request to approve appears on this phone. It can be someone else’s.',
+    payerHint: 'This number gets a request to approve the payment. It can be someone else’s.',
     submit: 'Pay {{amount}}',
     offline: 'You need a connection to pay.',
     prompt: {

@@ -33,13 +33,14 @@ export const apiKeys: typeof english = {
   created: {
     title: 'Ufunguo wako mpya',
     warning: 'Unaonyeshwa mara hii tu. Utume au unakili sasa.',
+    unsaved: 'Hifadhi ufunguo kwanza, kisha gusa “Nimeuhifadhi”.',
     share: 'Tuma ufunguo',
     done: 'Nimeuhifadhi',
   },
   revoke: {
     label: 'Batilisha {{name}}',
-    title: 'Batilisha “{{name}}”?',
-    message: 'Tovuti inayotumia ufunguo huu itaacha kupata sifa zako mara moja. Huwezi kuurudisha.',
+    title: 'Batilisha ufunguo huu?',
+    message: 'Tovuti inayotumia “{{name}}” itaacha kupata sifa zako mara moja. Huwezi kuurudisha.',
     confirm: 'Batilisha ufunguo',
     done: 'Ufunguo umebatilishwa',
   },

@@ -1,7 +1,7 @@
 import type {csvExport as english} from '../en/export';
 
 export const csvExport: typeof english = {
-  title: 'Pakua orodha ya mizigo',
+  title: 'Pakua orodha',
   period: 'Mizigo iliyosajiliwa',
   presets: {
     thisMonth: 'Mwezi huu',

@@ -11,7 +11,7 @@ export const plan: typeof english = {
     left_one: 'Umebaki {{count}}',
     left_other: 'Imebaki {{count}}',
     keepWorking: 'Mizigo iliyo njiani inaendelea kama kawaida.',
-    freeIncludes: 'Kila mzigo wa bure una makabidhiano kamili kwa SMS na ushahidi.',
+    freeIncludes: 'Mizigo ya bure pia ina makabidhiano kamili kwa SMS.',
     resets: 'Hesabu inaanza upya',
     activeUntil: 'Unatumika hadi',
   },
@@ -59,7 +59,7 @@ export const plan: typeof english = {
     paidFrom: 'Simu',
     reference: 'Kumbukumbu',
     payerPhone: 'Namba ya kulipia',
-    payerHint: 'Ombi la malipo litatokea kwenye simu hii. Inaweza kuwa ya mtu mwingine.',
+    payerHint: 'Namba hii itapata ombi la kukubali malipo. Inaweza kuwa ya mtu mwingine.',
     submit: 'Lipa {{amount}}',
     offline: 'Unahitaji mtandao ili kulipa.',
     prompt: {

@@ -4,7 +4,10 @@ import {createCsvFormatter} from './parcelCsv';
 
 function formatAndParse(overrides = {}) {
   const {header, formatRows} = createCsvFormatter();
-  return Papa.parse(header + formatRows([createExportRow(overrides)]), {header: true}).data[0];
+  return Papa.parse(header + formatRows([createExportRow(overrides)]), {
+    header: true,
+    delimiter: ',',
+  }).data[0];
 }
 
 test('the file starts with a byte order mark', () => {

@@ -1,3 +1,4 @@
+import {randomBytes} from 'node:crypto';
 import {and, desc, eq, sql} from 'drizzle-orm';
 import type {Config} from '../../config.ts';
 import type {Executor} from '../../db/client.ts';
@@ -5,7 +6,7 @@ import {apiKeys} from '../../db/schema/plans.ts';
 import type {Seller} from '../../db/schema/sellers.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../errors.ts';
-import {createKeyedHash, generateToken} from '../../lib/secrets.ts';
+import {createKeyedHash} from '../../lib/secrets.ts';
 import {cleanRequiredText} from '../../lib/text.ts';
 import {MINUTE_SECONDS} from '../../lib/time.ts';
 import {getActivePlan} from '../plans/planRules.ts';
@@ -68,7 +69,8 @@ export function createApiKey(
     const keyCount = await transaction.$count(apiKeys, eq(apiKeys.sellerId, sellerId));
     if (keyCount >= KEY_LIMIT) throw new ApiError('api_key_limit_reached');
 
-    const secret = `kbd_${generateToken()}`;
+    // Hexadecimal, because chat apps format text between underscores and break lines at hyphens.
+    const secret = `kbd_${randomBytes(20).toString('hex')}`;
     await transaction.insert(apiKeys).values({
       sellerId,
       id,

@@ -24,8 +24,8 @@ function RevokeKeySheet({apiKey, onClose}: {apiKey: ApiKey; onClose: () => void}
   return (
     <ConfirmSheet
       isDestructive
-      title={t('revoke.title', {name: apiKey.name})}
-      message={t('revoke.message')}
+      title={t('revoke.title')}
+      message={t('revoke.message', {name: apiKey.name})}
       confirmLabel={t('revoke.confirm')}
       isLoading={isLoading}
       error={error && describeError(error).message}

@@ -1,7 +1,9 @@
+import {usePreventRemove} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {BarHeader, Button, Notice, Screen, Text} from '../../../components';
 import {useDevice} from '../../../context/DeviceProvider';
+import {useToast} from '../../../context/ToastProvider';
 import type {ApiKeyList, CreatedApiKey} from '../../../services/generatedApi';
 import {formatRequest, RequestExample} from './RequestExample';
 
@@ -10,6 +12,10 @@ type CreatedKeyViewProps = {apiKey: CreatedApiKey; keyList: ApiKeyList; onDone: 
 export function CreatedKeyView({apiKey, keyList, onDone}: CreatedKeyViewProps) {
   const {t} = useTranslation('apiKeys');
   const {shareSheet} = useDevice();
+  const {showToast} = useToast();
+
+  // The back button and gesture would discard the only copy of the secret.
+  usePreventRemove(true, () => showToast({tone: 'warning', message: t('created.unsaved')}));
 
   const footer = (
     <>

@@ -48,8 +48,9 @@ export function PaymentForm({offer, overview}: {offer: PlanOffer; overview: Plan
       header={<PaymentHeader />}
       footer={
         <>
-          <ErrorNotice error={formError} />
-          {!isOnline && (
+          {isOnline ? (
+            <ErrorNotice error={formError} />
+          ) : (
             <Text variant="caption" className="text-center">
               {t('payment.offline')}
             </Text>

@@ -36,11 +36,11 @@ export function UsageCard({overview}: {overview: PlanOverview}) {
             label={isExhausted ? t('usage.allUsed') : t('usage.left', {count: quota.remaining})}
           />
         </View>
-        <View className="mt-1 flex-row flex-wrap items-baseline gap-x-1.5">
+        <View className="mt-1 flex-row items-baseline gap-1.5">
           <Text variant="title" color="on-fill">
             {quota.used}
           </Text>
-          <Text weight="semibold" color="on-hero" className="shrink">
+          <Text weight="semibold" color="on-hero" className="flex-1">
             {t(isFree ? 'usage.ofLifetime' : 'usage.ofMonth', {limit: quota.limit})}
           </Text>
         </View>
