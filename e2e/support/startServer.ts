@@ -67,7 +67,7 @@ export async function startServer() {
   }
 
   try {
-    return {url: await waitForUrl(server), stop};
+    return {url: await waitForUrl(server), databaseUrl: getDatabaseUrl(databaseName), stop};
   } catch (error) {
     await stop();
     throw error;
