@@ -25,7 +25,6 @@ const ILLUSTRATIONS = {
   error: {Shape: ParcelShape, mark: MARKS.alert},
   limit: {Shape: ParcelShape, mark: MARKS.cross},
   camera: {Shape: CameraShape, mark: MARKS.cross},
-  document: {Shape: DocumentShape, mark: MARKS.check},
   emptyDocument: {Shape: DocumentShape, mark: MARKS.cross},
   key: {Shape: KeyShape, mark: MARKS.plus},
 };
