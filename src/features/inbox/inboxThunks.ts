@@ -12,7 +12,7 @@ export function applyInboxUpdates(updates: InboxUpdates): AppThunk<InboxItem[]> 
 
     const seller = generatedApi.endpoints.getSeller.select()(state).data;
     if (newItems.length > 0 || updates.unreadCount !== seller?.unreadNotificationCount) {
-      dispatch(inboxApi.util.invalidateTags(['Inbox', 'Seller']));
+      dispatch(inboxApi.util.invalidateTags(['Inbox', 'Seller', 'Plan']));
     }
     const parcelTags = newItems.flatMap(({targetParcelId: id}) =>
       id ? [{type: 'Parcel' as const, id}] : [],

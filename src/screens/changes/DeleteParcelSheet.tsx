@@ -1,18 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet, Notice} from '../../components';
+import {useAppDispatch} from '../../hooks/useAppStore';
 import {useDeleteParcelMutation} from '../../services/changesApi';
+import {discardFinishedDrafts} from '../handover/draftLifecycle';
 import type {ChangeSheetProps} from './types';
 import {useConfirmation} from './useConfirmation';
 
 export function DeleteParcelSheet({parcel, onClose}: ChangeSheetProps) {
   const {t} = useTranslation(['changes', 'detail']);
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [deleteParcel] = useDeleteParcelMutation();
   const confirmation = useConfirmation({
     sendRequest: () => deleteParcel({id: parcel.id}).unwrap(),
     successMessage: t('delete.deleted', {code: parcel.code}),
     onSuccess() {
+      dispatch(discardFinishedDrafts({...parcel, availableActions: []}));
       onClose();
       navigation.navigate('Tabs', {screen: 'Parcels'}, {pop: true});
     },

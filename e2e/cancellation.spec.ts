@@ -1,0 +1,62 @@
+import {answerQuestion, DAY_SECONDS, selectAction} from './support/changes';
+import {expect, test} from './support/fixtures';
+import {confirmHandover} from './support/handover';
+
+async function askBuyer(app, parcel) {
+  await app.goto(`/parcels/${parcel.id}`);
+  await selectAction(app, 'Request cancel');
+  await app.getByRole('button', {name: 'Ask the buyer'}).click();
+  await expect(app.getByText('48 h left')).toBeVisible();
+}
+
+test('acceptance check 7: NO leaves the status, with an event and a notification', async ({
+  app,
+  api,
+  server,
+}) => {
+  const parcel = await api.registerParcel();
+  await askBuyer(app, parcel);
+
+  await answerQuestion(server, parcel, 'NO');
+
+  await expect(app.getByText("Waiting for the buyer's answer")).toBeHidden();
+  expect(await api.getParcel(parcel.id)).toMatchObject({
+    status: 'registered',
+    lastEventType: 'cancel_denied',
+  });
+  await app.getByRole('button', {name: 'Back'}).click();
+  await app.getByRole('button', {name: '1 unread'}).click();
+  await expect(
+    app.getByRole('button', {name: `Unread, Buyer said no to cancelling, ${parcel.code}`}),
+  ).toBeVisible();
+});
+
+test('YES cancels a parcel in transit and tells the carrier', async ({app, api, server}) => {
+  const parcel = await confirmHandover({api, server}, await api.registerParcel(), 'pickup');
+  await askBuyer(app, parcel);
+
+  await answerQuestion(server, parcel, 'ndiyo');
+
+  await expect(app.getByRole('heading', {name: 'Cancelled with the buyer'})).toBeVisible();
+  expect(await server.waitForSms(parcel.carrierPhone, /cancelled/)).toContain(parcel.code);
+});
+
+test('an unanswered request expires after 48 hours', async ({app, api, server}) => {
+  await askBuyer(app, await api.registerParcel());
+
+  await server.advanceClock(2 * DAY_SECONDS);
+
+  await expect(app.getByText('Cancellation request expired')).toBeVisible();
+  await expect(app.getByRole('heading', {name: 'Ready for the carrier'})).toBeVisible();
+});
+
+test('a developer answers as the buyer on the SMS inbox page', async ({page, api, server}) => {
+  const parcel = await api.registerParcel();
+  await page.goto(`${server.url}/dev`);
+  await api.post(`/parcels/${parcel.id}/cancel-request`);
+  const conversation = page.getByRole('article').filter({hasText: parcel.code});
+
+  await conversation.getByRole('button', {name: 'YES'}).click();
+
+  await expect(conversation.getByRole('listitem').first()).toContainText('is now cancelled');
+});
