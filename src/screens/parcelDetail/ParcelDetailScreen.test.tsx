@@ -1,5 +1,6 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {createEvent, createParcel, PARCEL_ID} from '../../../test/fixtures';
+import {pressButton} from '../../../test/interactions';
 import {failWithNetworkError, renderApp, respondWithError} from '../../../test/renderApp';
 
 function renderDetail(respondWithParcel, options = {}) {
@@ -8,10 +9,6 @@ function renderDetail(respondWithParcel, options = {}) {
     responses: {'GET /parcels/:id': respondWithParcel},
     ...options,
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 test.each([
