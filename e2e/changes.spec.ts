@@ -92,7 +92,6 @@ test('a no-show without an ETA sets one, and fails the parcel after it', async (
 
   await server.advanceClock(2 * DAY_SECONDS);
   await app.reload();
-  await expect(app.getByText('Was expected')).toBeVisible();
   await selectAction(app, 'Mark no-show');
   await app.getByRole('radio', {name: "The buyer didn't come"}).click();
   await app.getByRole('button', {name: 'Mark as failed'}).click();

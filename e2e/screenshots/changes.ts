@@ -93,7 +93,8 @@ test('no-show', async ({app, api, server, capture}) => {
   await capture('15-no-show-without-eta');
 
   await api.post(`/parcels/${parcel.id}/eta`, {etaDate: await getServerDate(server)});
-  await server.advanceClock(DAY_SECONDS);
+  const {now} = await server.advanceClock(DAY_SECONDS);
+  await app.clock.setSystemTime(now);
   await app.reload();
   await expect(app.getByText('Was expected')).toBeVisible();
   await selectAction(app, 'Mark no-show');

@@ -57,11 +57,15 @@ test('next page fails', async ({app, capture}) => {
   await app.route(isInboxUrl, route =>
     route.request().url().includes('cursor')
       ? route.abort()
-      : route.fulfill({json: createInboxPage(items.slice(0, 2), '98')}),
+      : route.fulfill({json: createInboxPage(items, '85')}),
   );
   await app.goto('/inbox');
+  await app.getByText('Verification was not approved').scrollIntoViewIfNeeded();
   await expect(app.getByText("couldn't be loaded")).toBeVisible();
-  await capture('05-next-page-error');
+  await capture('05-next-page-error', {
+    prepare: () =>
+      app.getByTestId('inbox-list').getByRole('button').last().scrollIntoViewIfNeeded(),
+  });
 });
 
 test('development SMS inbox', async ({page, api, server, capture}) => {

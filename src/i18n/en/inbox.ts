@@ -31,7 +31,7 @@ export const inbox = {
     seller: 'You opened a dispute',
     buyer: 'Buyer reported a problem',
     carrier: 'Carrier reported a problem',
-    body: '{{code}} will be looked at by a reviewer.',
+    body: '{{code}} is with a reviewer.',
   },
   dispute_closed: {title: 'Dispute closed', body: '{{code}}: {{outcome}}.'},
   quota_warning: {
@@ -52,7 +52,7 @@ export const inbox = {
   trusted_earned: {title: 'You are now Trusted', body: 'Your public page shows the badge.'},
   verification_approved: {
     title: 'Your identity is verified',
-    body: 'Your public page now shows the badge.',
+    body: 'Your public page shows the badge.',
   },
   verification_rejected: {
     title: 'Verification was not approved',

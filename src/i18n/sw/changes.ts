@@ -37,7 +37,7 @@ export const changes: typeof english = {
   },
   office: {
     field: 'Ofisi mpya',
-    placeholder: 'Mnunuzi atakapouchukua',
+    placeholder: 'Jina la ofisi',
     required: 'Andika jina la ofisi.',
     saved: 'Ofisi imehifadhiwa',
   },
@@ -56,7 +56,7 @@ export const changes: typeof english = {
     saved: 'Namba ya mnunuzi imehifadhiwa',
   },
   cancel: {
-    title: 'Umwombe mnunuzi kusitisha?',
+    title: 'Uombe kusitisha?',
     message: 'Mnunuzi pekee ndiye anayeweza kukubali kusitisha. Tutamuuliza {{phone}} kwa SMS.',
     yesTitle: 'Akikubali',
     yes: 'Mzigo unasitishwa kabisa.',

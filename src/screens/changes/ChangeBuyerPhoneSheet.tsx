@@ -32,7 +32,7 @@ export function ChangeBuyerPhoneSheet(props: ChangeSheetProps) {
         label={t('buyerPhone.field')}
         placeholder={t('phonePlaceholder')}
         hint={t('current', {value: formatPhone(parcel.buyerPhone)})}
-        excludedPhone={parcel.carrierPhone ?? undefined}
+        excludedPhones={[parcel.buyerPhone, parcel.carrierPhone, parcel.pendingCarrierPhone]}
         value={form.values.buyerPhone}
         error={form.fieldErrors?.buyerPhone}
         onChangeText={text => form.setValue('buyerPhone', text)}

@@ -36,7 +36,7 @@ export function ChangeCarrierSheet(props: ChangeSheetProps) {
         hint={
           parcel.carrierPhone ? t('current', {value: formatPhone(parcel.carrierPhone)}) : undefined
         }
-        excludedPhone={parcel.buyerPhone}
+        excludedPhones={[parcel.buyerPhone, parcel.carrierPhone]}
         value={form.values.carrierPhone}
         error={form.fieldErrors?.carrierPhone}
         onChangeText={text => form.setValue('carrierPhone', text)}

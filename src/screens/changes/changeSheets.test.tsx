@@ -1,12 +1,9 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {createEvent, createParcel, PARCEL_ID} from '../../../test/fixtures';
+import {pressButton} from '../../../test/interactions';
 import {failWithNetworkError, renderApp, respondWithError} from '../../../test/renderApp';
 
 const changedParcel = createParcel({events: [createEvent(), createEvent({id: 2})]});
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function openAction(name, parcelOverrides, responses = {}) {
   const app = await renderApp({

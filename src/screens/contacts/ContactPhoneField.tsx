@@ -4,19 +4,19 @@ import {useListContactsQuery} from '../../services/contactsApi';
 import {findSuggestions} from './findSuggestions';
 
 type ContactPhoneFieldProps = Omit<PhoneFieldProps, 'suggestions' | 'onSelectSuggestion'> & {
-  /** A number that the field refuses, in E.164, and so does not suggest. */
-  excludedPhone?: string;
+  /** Numbers, in E.164, that the field does not suggest. */
+  excludedPhones?: (string | null | undefined)[];
   onSelectContact?: PhoneFieldProps['onSelectSuggestion'];
 };
 
 /** A phone field that suggests the numbers that the seller has used before. */
 export function ContactPhoneField({
-  excludedPhone,
+  excludedPhones = [],
   onSelectContact,
   ...fieldProps
 }: ContactPhoneFieldProps) {
   const {data} = useListContactsQuery(undefined, refetchOptions);
-  const contacts = data?.items.filter(contact => contact.phone !== excludedPhone) ?? [];
+  const contacts = data?.items.filter(contact => !excludedPhones.includes(contact.phone)) ?? [];
   return (
     <PhoneField
       {...fieldProps}

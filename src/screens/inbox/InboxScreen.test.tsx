@@ -1,6 +1,7 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {createSeller} from '../../../test/fixtures';
 import {createInboxItem, createInboxPage} from '../../../test/inboxFixtures';
+import {pressButton} from '../../../test/interactions';
 import {failWithNetworkError, renderApp} from '../../../test/renderApp';
 
 const newerItem = createInboxItem({id: 8, kind: 'plan_activated'});
@@ -17,10 +18,6 @@ function renderInbox(responses = {}, options = {}) {
     },
     ...options,
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 test('tapping an item marks it read and opens its target', async () => {

@@ -2,6 +2,7 @@ import {useLinkTo} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, Notice, Screen, TitleHeader} from '../../components';
 import {useToast} from '../../context/ToastProvider';
+import {useNextPage} from '../../hooks/useNextPage';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useDescribeError} from '../../services/apiErrors';
 import type {InboxItem} from '../../services/generatedApi';
@@ -23,6 +24,7 @@ export function InboxScreen() {
   const describeError = useDescribeError();
   const query = useInboxPages();
   const seller = useSeller();
+  const loadNextPage = useNextPage(query);
   const refreshControl = usePullToRefresh(() => Promise.all([query.refetch(), seller.refetch()]));
   const [markRead] = useMarkNotificationReadMutation();
   const [markAllRead, {isLoading: isMarkingAll}] = useMarkAllNotificationsReadMutation();
@@ -38,10 +40,6 @@ export function InboxScreen() {
   async function markReadThrough(throughId: number) {
     const {error} = await markAllRead({body: {throughId}});
     if (error) showToast({tone: 'danger', message: describeError(error).message});
-  }
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
   }
 
   function renderEmptyList() {

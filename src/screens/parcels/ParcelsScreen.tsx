@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, EmptyState, Fab, IconButton, Screen, SearchField} from '../../components';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {useNextPage} from '../../hooks/useNextPage';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import type {TabScreenProps} from '../../navigation/types';
 import {useSeller} from '../../services/sellersApi';
@@ -26,6 +27,7 @@ export function ParcelsScreen({navigation}: TabScreenProps<'Parcels'>) {
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
   const {query, parcels, statusCounts, hasNoParcels} = useFilteredParcels({status, search});
+  const loadNextPage = useNextPage(query);
   const refreshControl = usePullToRefresh(() => Promise.all([query.refetch(), seller.refetch()]));
   const openParcel = useCallback(
     (parcelId: string) => navigation.navigate('ParcelDetail', {parcelId}),
@@ -46,10 +48,6 @@ export function ParcelsScreen({navigation}: TabScreenProps<'Parcels'>) {
   function clearFilters() {
     setStatus(undefined);
     setSearchText('');
-  }
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
   }
 
   function renderEmptyList() {

@@ -69,7 +69,7 @@ export function CarrierPhoneStep({parcel, control, header}: CarrierPhoneStepProp
         placeholder="0712 345 678"
         autoFocus
         value={formik.values.carrierPhone}
-        excludedPhone={parcel.buyerPhone}
+        excludedPhones={[parcel.buyerPhone]}
         hint={t('carrierPhone.hint')}
         error={isFieldError ? describeError(sendError).message : validationError}
         onChangeText={changePhone}

@@ -22,7 +22,7 @@ export function ContactFields({form, party}: ContactFieldsProps) {
         {...form.getTextProps(phoneField)}
         label={t(`fields.${phoneField}`)}
         placeholder={t(`placeholders.${phoneField}`)}
-        excludedPhone={party === 'carrier' ? normalizePhone(form.values.buyerPhone) : undefined}
+        excludedPhones={party === 'carrier' ? [normalizePhone(form.values.buyerPhone)] : []}
         onSelectContact={({phone, label}) =>
           form.setValues({[phoneField]: formatPhone(phone), [nameField]: label ?? ''})
         }
