@@ -51,7 +51,7 @@ export function createAccessRules({parcel, challengeId, uploadKeys, notification
     'GET /notifications/updates': ownData('200'),
     'POST /notifications/read-all': ownData('200', {throughId: notificationId}),
     'GET /plans': ownData('200'),
-    'GET /plans/status': ownData('200'),
+    'GET /plans/status': ownData(NOT_FOUND),
     'POST /plans/pay': ownData('200', {plan: 'business', payerPhone: '0767 000 130'}),
     'GET /api-keys': ownData('200'),
     'POST /api-keys': ownData('200', {id: randomUUID(), name: 'Website'}),

@@ -15,10 +15,12 @@ export function TimelineRow({type, title, at, children}: Props) {
     <li>
       <IconBox {...eventAppearances[type]} />
       <div className="grow">
-        <b>{title}</b>
+        <div className="spread">
+          <b>{title}</b>
+          <time className="caption">{toLocalTime(at)}</time>
+        </div>
         {children}
       </div>
-      <time className="caption">{toLocalTime(at)}</time>
     </li>
   );
 }

@@ -45,7 +45,7 @@ test('a damaged delivery shows its status, chain and events in local time, newes
   expect(text).toContain('Delivered – damaged Both handovers were confirmed by SMS PIN.');
   expect(text).toContain('Seller 10 Jan Carrier 10 Jan Buyer 11 Jan');
   expect(text).toContain(
-    'Buyer collected, damaged 11 Jan 2027 12:00 Carrier confirmed pickup 10 Jan 2027 10:00 Registered 10 Jan 2027 10:00',
+    'Buyer collected, damaged 12:00 11 Jan 2027 Carrier confirmed pickup 10:00 10 Jan 2027 Registered 10:00 10 Jan 2027',
   );
 });
 

@@ -11,7 +11,6 @@ footer { padding: 24px 0 8px; text-align: center }
 footer a { margin: 0 12px }
 .columns, .steps { display: grid; gap: 12px; align-items: start }
 .narrow { max-width: 640px; margin: auto }
-.spread { display: flex; flex-wrap: wrap; align-items: baseline; justify-content: space-between; gap: 0 12px }
 .start { align-items: start }
 
 .hero { display: grid; gap: 12px; padding: 20px 0 12px }
@@ -43,7 +42,7 @@ footer a { margin: 0 12px }
   header { padding: 20px 0 28px }
   main .card { padding: 24px }
   main .seller { padding: 16px 24px }
-  main .stack, .columns { gap: 16px }
+  .columns, .columns > .stack, .narrow { gap: 16px }
   .columns { grid-template-columns: 1fr 1fr; grid-template-rows: auto 1fr }
   .history { grid-row: span 2 }
   .hero { padding: 40px 24px 32px 0 }
@@ -53,6 +52,7 @@ footer a { margin: 0 12px }
   .status h1 { font-size: 1.75rem }
   .steps { grid-template-columns: repeat(3, 1fr); gap: 24px; text-align: center }
   .steps .tinted { display: none }
+  .steps p { margin-top: 4px; text-wrap: balance }
 }
 `;
 

@@ -9,7 +9,8 @@ h1 { font-size: 1.75rem }
 .wrap { flex-wrap: wrap }
 .user-text { white-space: pre-wrap; overflow-wrap: anywhere }
 .digits { font-variant-numeric: tabular-nums; white-space: nowrap }
-.button.outline { border: 1px solid var(--outline); background: var(--card); color: var(--text) }
+.button.outline { border: 1px solid var(--border); background: var(--card); color: var(--text) }
+.button.outline:hover { background: var(--muted); filter: none }
 .button.compact { min-height: 44px; padding: 8px 16px; border-radius: 14px }
 .button.destructive { background: #be123c }
 .button.plain { min-height: 44px; padding: 0 8px; background: none; color: var(--accent) }
@@ -43,7 +44,7 @@ legend { margin-bottom: 6px }
 .split, .documents { display: grid; gap: 16px; align-items: start }
 
 .table { padding: 0; overflow-x: auto }
-table { width: 100%; border-collapse: collapse; text-align: left }
+table { width: 100%; font-size: .875rem; border-collapse: collapse; text-align: left }
 th, td { padding: 12px 10px; overflow-wrap: anywhere }
 th:first-child, td:first-child { padding-left: 20px }
 th:last-child, td:last-child { padding-right: 20px }
@@ -72,12 +73,13 @@ blockquote { margin-top: 6px; padding: 10px 14px; border-radius: 14px; backgroun
 .documents .photo { height: 340px }
 
 @media (min-width: 1000px) {
-  .console { grid-template: 1fr / 248px 1fr }
+  .console { grid-template: 1fr / 248px 1fr; box-shadow: inset 247px 0 var(--card), inset 248px 0 var(--border) }
   .sidebar { position: sticky; top: 0; flex-flow: column nowrap; height: 100dvh; padding: 20px 16px; border: solid var(--border); border-width: 0 1px 0 0 }
   .sidebar nav { flex-flow: column nowrap }
   .account { padding: 16px 4px 0; border-top: 1px solid var(--border) }
+  fieldset .error { grid-column: 1 / -1 }
   .split { grid-template-columns: 1fr minmax(320px, 40%) }
-  .documents { grid-template-columns: 1fr 1fr }
+  .documents, fieldset { grid-template-columns: 1fr 1fr }
 }
 `;
 

@@ -28,7 +28,7 @@ export const baseCss = /* css */ `
 * { box-sizing: border-box; margin: 0; padding: 0; min-width: 0 }
 body {
   background: var(--background); color: var(--text); overflow-wrap: break-word;
-  font: 500 .9375rem/1.45 system-ui, sans-serif;
+  font: 500 .9375rem/1.45 Inter, system-ui, sans-serif;
 }
 h1 { font-size: 1.5rem; font-weight: 800; line-height: 1.2; letter-spacing: -.02em }
 h2, h3 { font-size: 1rem }
@@ -44,6 +44,7 @@ svg { flex: none; width: 1.15em; height: 1.15em; fill: currentColor }
 .card { background: var(--card); border: 1px solid var(--border); border-radius: 20px; padding: 16px }
 .stack { display: grid; gap: 12px; align-content: start }
 .row { display: flex; align-items: center; gap: 12px }
+.spread { display: flex; flex-wrap: wrap; align-items: baseline; justify-content: space-between; gap: 0 12px }
 .grow { flex: 1 }
 .secondary, .caption, .label { color: var(--secondary) }
 .caption { font-size: .8125rem }
@@ -68,5 +69,6 @@ svg { flex: none; width: 1.15em; height: 1.15em; fill: currentColor }
 
 .message { display: grid; justify-items: center; gap: 12px; max-width: 26rem; margin: 40px auto 24px; text-align: center }
 .message .tinted { width: 96px; height: 96px; margin-bottom: 4px; border-radius: 50%; font-size: 38px }
+.message h2 { font-size: 1.25rem; font-weight: 800 }
 .message .button { margin-top: 8px }
 `;

@@ -14,7 +14,7 @@ export const publicSwahili: typeof publicEnglish = {
       'Kabidhi hurekodi nani alishika mzigo ukiwa safarini Tanzania. Weka namba ya mzigo uone kila makabidhiano.',
     stepsTitle: 'Inavyofanya kazi',
     photosCaption: 'Picha',
-    pinCaption: 'Namba kwa SMS',
+    pinCaption: 'Kwa SMS',
     steps: {
       register: {
         title: 'Muuzaji anasajili mzigo',

@@ -14,7 +14,7 @@ export function CloseDisputeForm({disputeId, form}: {disputeId: string; form: De
   const {outcomeError, noteError} = form;
   return (
     <PostForm action={`/staff/disputes/${disputeId}/close`} className="card stack">
-      <fieldset aria-describedby={outcomeError && 'outcome-error'}>
+      <fieldset id="decision" aria-describedby={outcomeError && 'outcome-error'}>
         <legend className="label">Outcome</legend>
         {Object.entries(outcomeLabels).map(([outcome, label], index) => (
           <label key={outcome} className="choice">

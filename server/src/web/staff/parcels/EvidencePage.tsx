@@ -100,6 +100,11 @@ export function EvidencePage({evidence, form}: Props & {form: DecisionForm}) {
           <Icon name="open-outline" />
           Public page
         </a>
+        {openDispute && (
+          <a className="button compact" href="#decision">
+            Decide
+          </a>
+        )}
       </PageHeading>
       <DisputeNotice evidence={evidence} />
       <div className="split">
@@ -118,11 +123,11 @@ export function EvidencePage({evidence, form}: Props & {form: DecisionForm}) {
           <Section title="History">
             <EvidenceTimeline evidence={evidence} />
           </Section>
+          {openDispute && <CloseDisputeForm disputeId={openDispute.id} form={form} />}
         </div>
         <div className="stack">
           <ParcelFacts evidence={evidence} />
           <SellerFacts evidence={evidence} />
-          {openDispute && <CloseDisputeForm disputeId={openDispute.id} form={form} />}
         </div>
       </div>
     </>
