@@ -62,3 +62,10 @@ test('crash', async ({app, server, capture}) => {
   await expect(app.getByText('Kabidhi ran into a problem')).toBeVisible();
   await capture('08-crash');
 });
+
+test('tab bar with unread notifications', async ({app, server, capture}) => {
+  await overrideSeller(app, server, {unreadNotificationCount: 2});
+  await app.goto('/');
+  await expect(app.getByText('No parcels yet')).toBeVisible();
+  await capture('09-tab-bar');
+});
