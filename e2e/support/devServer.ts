@@ -15,6 +15,7 @@ export type TestSeller = Tokens & {id: string; phone: string; handle: string};
 /** The /dev routes, with which a test plays the carrier, the buyer and the clock. */
 export function createDevServer(request: APIRequestContext, url: string) {
   const client = createJsonClient(request, url);
+  let clockOffsetSeconds = 0;
 
   /** The texts sent to `phone`, oldest first. */
   async function listSms(phone: string): Promise<string[]> {
@@ -37,6 +38,16 @@ export function createDevServer(request: APIRequestContext, url: string) {
     return pinPattern.exec(await waitForSms(phone, pinPattern))?.[0] ?? '';
   }
 
+  function advanceClock(advanceSeconds: number) {
+    clockOffsetSeconds += advanceSeconds;
+    return client.post<{now: string}>('/dev/clock', {advanceSeconds});
+  }
+
+  /** The worker's next test uses the same server. */
+  async function resetClock() {
+    if (clockOffsetSeconds !== 0) await advanceClock(-clockOffsetSeconds);
+  }
+
   return {
     url,
     listSms,
@@ -46,9 +57,8 @@ export function createDevServer(request: APIRequestContext, url: string) {
     replyBySms: (phone: string, text: string) => client.post('/dev/sms/reply', {phone, text}),
     setSmsFailure: (phone: string, isFailing: boolean) =>
       client.post('/dev/sms/failure', {phone, isFailing}),
-    /** The clock belongs to the worker's server, and stays advanced for that worker's next tests. */
-    advanceClock: (advanceSeconds: number) =>
-      client.post<{now: string}>('/dev/clock', {advanceSeconds}),
+    advanceClock,
+    resetClock,
   };
 }
 

@@ -35,7 +35,11 @@ export const test = baseTest.extend<TestFixtures, {serverUrl: string}>({
     await servePreview(context, serverUrl);
     await provide(context);
   },
-  server: ({request, serverUrl}, provide) => provide(createDevServer(request, serverUrl)),
+  server: async ({request, serverUrl}, provide) => {
+    const server = createDevServer(request, serverUrl);
+    await provide(server);
+    await server.resetClock();
+  },
   sellerOptions: [{plan: 'business'}, {option: true}],
   seller: async ({server, sellerOptions}, provide) =>
     provide(await server.createSeller(sellerOptions)),

@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createMemoryDevice} from '../../../dev/device/createMemoryDevice';
 import {createSeller} from '../../../test/fixtures';
+import {enterText, pressButton} from '../../../test/interactions';
 import {failWithNetworkError, renderApp, respondWithError} from '../../../test/renderApp';
 
 const UNREACHABLE_MESSAGE = "Can't reach server. Check your connection and try again.";
@@ -17,13 +18,12 @@ function renderSignIn(responses = {}) {
 }
 
 async function submitPhone(phone = '0712 345 678') {
-  fireEvent.changeText(await screen.findByLabelText('Your phone number'), phone);
-  await act(async () => fireEvent.press(screen.getByRole('button', {name: 'Send code'})));
+  await enterText('Your phone number', phone);
+  await pressButton('Send code');
 }
 
-async function enterCode(code = '481702') {
-  const input = await screen.findByLabelText('6-digit code');
-  await act(async () => fireEvent.changeText(input, code));
+function enterCode() {
+  return enterText('6-digit code', '481702');
 }
 
 describe('phone number', () => {
@@ -65,7 +65,9 @@ describe('phone number', () => {
     });
     await submitPhone();
 
-    expect(await screen.findByText('Too many codes requested. Try again in 25 min.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Too many codes requested. Try again in 25 min.'),
+    ).toBeOnTheScreen();
   });
 
   it('requests the SMS in the chosen language', async () => {
@@ -75,7 +77,10 @@ describe('phone number', () => {
     fireEvent.press(screen.getByRole('button', {name: 'Tuma namba ya kuingia'}));
 
     await screen.findByText('Andika namba ya kuingia');
-    expect(app.getRequests('POST /auth/code')[0].body).toEqual({phone: '0712345678', language: 'sw'});
+    expect(app.getRequests('POST /auth/code')[0].body).toEqual({
+      phone: '0712345678',
+      language: 'sw',
+    });
   });
 
   it("starts in the phone's language", async () => {
@@ -142,7 +147,9 @@ describe('code', () => {
   });
 
   it('restarts the timer after a resend', async () => {
-    const app = await renderSignIn({'POST /auth/code': {phone: '+255712345678', resendInSeconds: 0}});
+    const app = await renderSignIn({
+      'POST /auth/code': {phone: '+255712345678', resendInSeconds: 0},
+    });
     await submitPhone();
     app.setResponse('POST /auth/code', {phone: '+255712345678', resendInSeconds: 120});
     fireEvent.press(await screen.findByRole('button', {name: 'Resend code'}));

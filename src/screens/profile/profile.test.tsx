@@ -1,16 +1,7 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {createSeller} from '../../../test/fixtures';
+import {enterText, pressButton} from '../../../test/interactions';
 import {failWithNetworkError, renderApp, respondWithError} from '../../../test/renderApp';
-
-async function press(name) {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
-}
-
-async function type(label, text) {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
-}
 
 function renderSetup(responses = {}) {
   const newSeller = createSeller({displayName: null, handle: null, city: null, publicUrl: null});
@@ -24,10 +15,10 @@ function renderEdit(responses = {}) {
 describe('setup', () => {
   it('saves the profile, shows the public link and leads to Parcels', async () => {
     const app = await renderSetup();
-    await type('Name or shop name', ' Neema Fashion ');
-    await press('Home city, Choose');
-    await press('Mwanza');
-    await press('Save profile');
+    await enterText('Name or shop name', ' Neema Fashion ');
+    await pressButton('Home city, Choose');
+    await pressButton('Mwanza');
+    await pressButton('Save profile');
 
     expect(await screen.findByText('kabidhi.test/s/neema-fashion')).toBeOnTheScreen();
     expect(app.getRequests('PATCH /me')[0].body).toEqual({
@@ -35,30 +26,30 @@ describe('setup', () => {
       handle: 'neema-fashion',
       city: 'Mwanza',
     });
-    await press('Go to parcels');
+    await pressButton('Go to parcels');
     expect(await screen.findByRole('tab', {name: 'Parcels'})).toBeSelected();
   });
 
   it('suggests a handle from the name', async () => {
     await renderSetup();
-    await type('Name or shop name', "Zoë's Shoes & Bags!");
+    await enterText('Name or shop name', "Zoë's Shoes & Bags!");
 
     expect(screen.getByLabelText('Handle')).toHaveDisplayValue('zoes-shoes-bags');
   });
 
   it('keeps a handle that the seller typed', async () => {
     await renderSetup();
-    await type('Handle', 'viatu');
-    await type('Name or shop name', 'Neema Fashion');
+    await enterText('Handle', 'viatu');
+    await enterText('Name or shop name', 'Neema Fashion');
 
     expect(screen.getByLabelText('Handle')).toHaveDisplayValue('viatu');
   });
 
   it('accepts a typed town when the city list does not load', async () => {
     await renderSetup({'GET /cities': failWithNetworkError});
-    await press('Home city, Choose');
-    await type('Search or type a town', 'ifakara');
-    await press(/Use “Ifakara”/);
+    await pressButton('Home city, Choose');
+    await enterText('Search or type a town', 'ifakara');
+    await pressButton(/Use “Ifakara”/);
 
     expect(screen.getByRole('button', {name: 'Home city, Ifakara'})).toBeOnTheScreen();
   });
@@ -71,16 +62,16 @@ describe('edit', () => {
     ['a'.repeat(31), 'Use at most 30 characters.'],
   ])('refuses the handle "%s"', async (handle, expectedMessage) => {
     await renderEdit();
-    await type('Handle', handle);
-    await press('Save profile');
+    await enterText('Handle', handle);
+    await pressButton('Save profile');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
   it('shows a taken handle beside its field and keeps the text', async () => {
     await renderEdit({'PATCH /me': respondWithError(409, 'handle_taken', {field: 'handle'})});
-    await type('Handle', '@Zawadi');
-    await press('Save profile');
+    await enterText('Handle', '@Zawadi');
+    await pressButton('Save profile');
 
     expect(await screen.findByHintText('This handle is taken. Choose another.')).toHaveDisplayValue(
       '@Zawadi',
@@ -89,18 +80,18 @@ describe('edit', () => {
 
   it('asks before leaving with unsaved changes', async () => {
     await renderEdit();
-    await type('Name or shop name', 'Neema Shoes');
-    await press('Back');
-    await press('Keep editing');
+    await enterText('Name or shop name', 'Neema Shoes');
+    await pressButton('Back');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Name or shop name')).toHaveDisplayValue('Neema Shoes');
   });
 
   it('leaves once the changes are discarded', async () => {
     await renderEdit();
-    await type('Name or shop name', 'Neema Shoes');
-    await press('Back');
-    await press('Discard changes');
+    await enterText('Name or shop name', 'Neema Shoes');
+    await pressButton('Back');
+    await pressButton('Discard changes');
 
     expect(screen.queryByLabelText('Name or shop name')).toBeNull();
   });
