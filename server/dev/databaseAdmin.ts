@@ -19,10 +19,10 @@ async function withMaintenancePool(
   const database = createDatabase(
     replaceDatabaseName(databaseUrl, 'postgres'),
     createLogger('warn'),
+    {hasTimeouts: false},
   );
   try {
     await checkConnection(database);
-    await database.$client.query('set statement_timeout = 0');
     await operation(database.$client);
   } finally {
     await database.$client.end();

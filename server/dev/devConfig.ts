@@ -1,8 +1,10 @@
-import {loadConfig, type Config, type Environment} from '../src/config.ts';
+import {loadConfig, type Config} from '../src/config.ts';
+import type {Environment} from '../src/lib/settings.ts';
 
 export const devEnvironment = {
   DATABASE_URL: 'postgres://postgres:postgres@localhost:5432/kabidhi_dev',
   PUBLIC_URL: 'http://localhost:3000',
+  TRUSTED_PROXIES: 'none',
   LOG_LEVEL: 'warn',
   JWT_SECRET: 'development-only-jwt-secret-0123456789',
   HASH_SECRET: 'development-only-hash-secret-0123456789',

@@ -32,7 +32,7 @@ async function startDevServer(environment: NodeJS.ProcessEnv): Promise<void> {
     generateOtp: environment.DEV_RANDOM_OTP === 'true' ? undefined : () => FIXED_OTP,
   });
   await createDatabaseIfMissing(config.DATABASE_URL);
-  await migrateDatabase(dependencies.database);
+  await migrateDatabase(config.DATABASE_URL);
   const isSeeded = environment.DEV_SEED !== 'false';
   if (isSeeded) {
     await createTestReviewerIfMissing(dependencies);

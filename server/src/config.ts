@@ -1,38 +1,53 @@
-import {envSchema} from 'env-schema';
-import {Type, type Static, type TObject} from 'typebox';
+import {Type, type Static} from 'typebox';
+import {
+  defineChoiceSetting,
+  defineIntegerSetting,
+  defineTextSetting,
+  readSettings,
+  type Environment,
+} from './lib/settings.ts';
 
-export const secretSetting = Type.String({minLength: 32});
-export const httpUrlSetting = Type.String({pattern: '^https?://\\S+[^/]$'});
+export const SECRET_HINT = 'such as the output of `openssl rand -hex 32`';
 
-const configSchema = Type.Object({
-  DATABASE_URL: Type.String({pattern: '^postgres(ql)?://'}),
-  HOST: Type.String({default: '127.0.0.1'}),
-  PORT: Type.Integer({minimum: 0, maximum: 65535, default: 3000}),
-  PUBLIC_URL: httpUrlSetting,
-  TRUSTED_PROXIES: Type.String({default: ''}),
-  LOG_LEVEL: Type.Enum(['debug', 'info', 'warn', 'error', 'silent'], {default: 'info'}),
+const secretSetting = defineTextSetting(/^.{32,}$/, `32 or more random characters, ${SECRET_HINT}`);
+
+export const databaseSchema = Type.Object({
+  DATABASE_URL: defineTextSetting(/^postgres(ql)?:\/\//, 'a postgres:// URL'),
+});
+
+export const configSchema = Type.Object({
+  ...databaseSchema.properties,
+  HOST: defineTextSetting(/^\S+$/, 'the address to listen on', '127.0.0.1'),
+  PORT: defineIntegerSetting(0, 3000, 65_535),
+  // The characters and the length keep an SMS that holds a link within two GSM-7 segments.
+  PUBLIC_URL: defineTextSetting(
+    /^https?:\/\/[\w.-]{1,60}(:\d{1,5})?$/,
+    'an origin without a path or trailing slash, such as https://kabidhi.example',
+  ),
+  TRUSTED_PROXIES: defineTextSetting(
+    /^(none|([\da-fA-F]*[.:][\da-fA-F.:]+(\/[1-9]\d*)?(, *|$))+)$/,
+    '"none", or the comma-separated IP addresses or CIDR ranges of the reverse proxies',
+  ),
+  LOG_LEVEL: defineChoiceSetting(['debug', 'info', 'warn', 'error', 'silent'], 'info'),
   JWT_SECRET: secretSetting,
   HASH_SECRET: secretSetting,
-  ENCRYPTION_KEY: Type.String({pattern: '^[0-9a-fA-F]{64}$'}),
+  ENCRYPTION_KEY: defineTextSetting(/^[\da-fA-F]{64}$/, `64 hexadecimal digits, ${SECRET_HINT}`),
   SMS_WEBHOOK_SECRET: secretSetting,
   PAYMENT_WEBHOOK_SECRET: secretSetting,
-  SMS_REPLY_NUMBER: Type.String({pattern: '^\\+?\\d{3,12}$'}),
-  CODE_RESEND_SECONDS: Type.Integer({minimum: 0, default: 60}),
-  CODES_PER_PHONE_PER_HOUR: Type.Integer({minimum: 1, default: 5}),
-  SIGN_INS_PER_IP_PER_HOUR: Type.Integer({minimum: 1, default: 120}),
-  FAILED_LOOKUPS_PER_IP_PER_HOUR: Type.Integer({minimum: 1, default: 300}),
-  PRIVACY_EMAIL: Type.Optional(Type.String({pattern: '^\\S+@\\S+$'})),
-  PRO_PRICE_TZS: Type.Integer({minimum: 1, default: 10_000}),
-  BUSINESS_PRICE_TZS: Type.Integer({minimum: 1, default: 60_000}),
+  SMS_REPLY_NUMBER: defineTextSetting(
+    /^\+?\d{3,12}$/,
+    'the short code or phone number that receives SMS replies, without spaces',
+  ),
+  CODE_RESEND_SECONDS: defineIntegerSetting(0, 60),
+  CODES_PER_PHONE_PER_HOUR: defineIntegerSetting(1, 5),
+  SIGN_INS_PER_IP_PER_HOUR: defineIntegerSetting(1, 120),
+  FAILED_LOOKUPS_PER_IP_PER_HOUR: defineIntegerSetting(1, 300),
+  PRIVACY_EMAIL: Type.Optional(defineTextSetting(/^\S+@\S+$/, 'an email address')),
+  PRO_PRICE_TZS: defineIntegerSetting(1, 10_000),
+  BUSINESS_PRICE_TZS: defineIntegerSetting(1, 60_000),
 });
 
 export type Config = Static<typeof configSchema>;
-export type Environment = Record<string, string | undefined>;
-
-/** Throws an error that names each missing or invalid setting. */
-export function readSettings<Schema extends TObject>(schema: Schema, environment: Environment) {
-  return envSchema<Static<Schema>>({schema, data: environment, env: false});
-}
 
 export function loadConfig(environment: Environment): Config {
   return readSettings(configSchema, environment);

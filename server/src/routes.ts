@@ -8,6 +8,7 @@ import {contactRoutes} from './modules/contacts/contactRoutes.ts';
 import {disputeRoutes} from './modules/disputes/disputeRoutes.ts';
 import {exportRoutes} from './modules/export/exportRoutes.ts';
 import {handoverRoutes} from './modules/handover/handoverRoutes.ts';
+import {healthRoutes} from './modules/health/healthRoutes.ts';
 import {inboxRoutes} from './modules/inbox/inboxRoutes.ts';
 import {mediaRoutes} from './modules/media/mediaRoutes.ts';
 import {parcelRoutes} from './modules/parcels/parcelRoutes.ts';
@@ -43,4 +44,5 @@ export const routePlugins: RoutePlugin[] = [
   staffRoutes,
   accountDeletionRoutes,
   proofRoutes,
+  healthRoutes,
 ];

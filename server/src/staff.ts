@@ -1,10 +1,13 @@
+import './production/environment.ts';
 import {createInterface} from 'node:readline';
-import {Type} from 'typebox';
-import {readSettings} from './config.ts';
+import {databaseSchema} from './config.ts';
 import {checkConnection, createDatabase} from './db/client.ts';
+import {assertMigrated} from './db/migrate.ts';
+import {readSettings} from './lib/settings.ts';
 import {systemClock} from './lib/time.ts';
 import {createLogger} from './logger.ts';
 import {runStaffCommand} from './modules/staff/staffCommand.ts';
+import {runCommand} from './production/runCommand.ts';
 
 /** Reads one line. Without an output stream, a terminal does not echo it. */
 async function readPassword(): Promise<string> {
@@ -16,15 +19,13 @@ async function readPassword(): Promise<string> {
   return value ?? '';
 }
 
-try {
-  const {DATABASE_URL} = readSettings(Type.Object({DATABASE_URL: Type.String()}), process.env);
+await runCommand(async () => {
+  const {DATABASE_URL} = readSettings(databaseSchema, process.env);
   const database = createDatabase(DATABASE_URL, createLogger('warn'));
   await checkConnection(database);
+  await assertMigrated(database);
   const dependencies = {database, clock: systemClock};
   const output = await runStaffCommand(dependencies, process.argv.slice(2), readPassword);
   process.stdout.write(`${output}\n`);
   await database.$client.end();
-} catch (error) {
-  process.stderr.write(`${error instanceof Error ? error.message : error}\n`);
-  process.exit(1);
-}
+});

@@ -91,6 +91,7 @@ export function createAccessRules({parcel, challengeId, uploadKeys, notification
     'GET /p/:code': open('200'),
     'GET /p/:code/photos/:key': open(NOT_FOUND),
     'GET /s/:handle': open('200'),
+    'GET /health': open('200'),
     'GET /privacy': open('200'),
     'GET /social-preview.png': open('200'),
 

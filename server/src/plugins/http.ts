@@ -19,6 +19,11 @@ export async function registerHttpPlugins(app: FastifyInstance): Promise<void> {
     done();
   });
 
+  // A connection whose request ends after close() would otherwise stay open for 72 seconds.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
+
   // Logs the route pattern, because a URL can hold a signature, a parcel code or a phone number.
   app.addHook('onResponse', (request, reply, done) => {
     request.log.info({

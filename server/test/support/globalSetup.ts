@@ -5,9 +5,7 @@ import {
   replaceDatabaseName,
 } from '../../dev/databaseAdmin.ts';
 import {devEnvironment} from '../../dev/devConfig.ts';
-import {createDatabase} from '../../src/db/client.ts';
 import {migrateDatabase} from '../../src/db/migrate.ts';
-import {createLogger} from '../../src/logger.ts';
 
 /** Migrates one template database, which each test file copies. */
 export default async function createTemplateDatabase({provide}) {
@@ -16,9 +14,7 @@ export default async function createTemplateDatabase({provide}) {
     `kabidhi_template_${randomUUID().slice(0, 8)}`,
   );
   await createDatabaseIfMissing(templateUrl);
-  const database = createDatabase(templateUrl, createLogger('warn'));
-  await migrateDatabase(database);
-  await database.$client.end();
+  await migrateDatabase(templateUrl);
   provide('templateUrl', templateUrl);
   return () => dropDatabase(templateUrl);
 }

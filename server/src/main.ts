@@ -1,0 +1,43 @@
+import './production/environment.ts';
+import {buildApp} from './app.ts';
+import {checkConnection} from './db/client.ts';
+import {assertMigrated} from './db/migrate.ts';
+import {startWorker} from './jobs/worker.ts';
+import {createProductionDependencies} from './production/productionDependencies.ts';
+import {runCommand} from './production/runCommand.ts';
+
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+function waitForSignal(): Promise<NodeJS.Signals> {
+  return new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+}
+
+await runCommand(async () => {
+  const dependencies = await createProductionDependencies(process.env);
+  const {config, database, logger} = dependencies;
+  // Node's default report prints an error's properties, which can hold query parameters.
+  process.on('uncaughtException', err => {
+    logger.fatal({err}, 'Uncaught exception');
+    process.exit(1);
+  });
+  await checkConnection(database);
+  await assertMigrated(database);
+
+  const app = await buildApp(dependencies);
+  const worker = await startWorker(dependencies);
+  const signalReceived = waitForSignal();
+  await app.listen({host: config.HOST, port: config.PORT});
+
+  // A process without its worker would accept handovers and never send their SMS.
+  const signal = await Promise.race([signalReceived, worker.promise.catch(() => undefined)]);
+  if (signal) logger.info({signal}, 'Shutting down');
+  else logger.error('Shutting down, because the job worker stopped');
+
+  setTimeout(() => {
+    logger.error(`Shutdown did not finish within ${SHUTDOWN_TIMEOUT_MS} ms`);
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS);
+  await Promise.all([app.close(), signal && worker.stop()]);
+  await database.$client.end();
+  process.exit(signal ? 0 : 1);
+});
