@@ -27,6 +27,18 @@ test('create and revoke', async ({app, capture}) => {
   await capture('05-revoke');
 });
 
+test('loading and unreachable', async ({app, server, capture}) => {
+  await app.route(`${server.url}/api-keys`, () => {});
+  await app.goto('/account/api-keys');
+  await expect(app.getByRole('heading', {name: 'API keys'})).toBeVisible();
+  await capture('09-loading');
+
+  await app.route(`${server.url}/api-keys`, route => route.abort());
+  await app.reload();
+  await expect(app.getByText("Can't reach server")).toBeVisible();
+  await capture('10-unreachable');
+});
+
 const KEY_LISTS = [
   ['06-needs-business', createApiKeyList([], {isEnabled: false}), 'Part of the Business plan'],
   ['07-paused', createApiKeyList(['My website', 'Catalogue'], {isEnabled: false}), 'do not work'],

@@ -1,4 +1,5 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
+import {enterText, pressButton} from '../../../test/interactions';
 import {createApiKeyList} from '../../../test/planFixtures';
 import {failWithNetworkError, renderApp} from '../../../test/renderApp';
 
@@ -11,13 +12,9 @@ function renderApiKeys(keyList, responses = {}) {
   });
 }
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
-
 async function createKey() {
   await pressButton('Create a key');
-  await userEvent.paste(screen.getByLabelText('Key name'), 'My website');
+  await enterText('Key name', 'My website');
   await pressButton('Create key');
 }
 

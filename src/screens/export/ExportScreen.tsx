@@ -20,6 +20,7 @@ export function ExportScreen({navigation}: StackScreenProps<'Export'>) {
   const countQuery = useCountExportRowsQuery(range, refetchOptions);
   const csvExport = useCsvExport(range);
   const rowCount = countQuery.currentData?.rowCount;
+  const hasCountFailed = rowCount === undefined && countQuery.isError;
   const emptyTextKey = preset === 'all' ? 'emptyAccount' : 'empty';
 
   function selectPreset(nextPreset: Preset) {
@@ -48,17 +49,17 @@ export function ExportScreen({navigation}: StackScreenProps<'Export'>) {
     );
 
   return (
-    <Screen header={<BarHeader title={t('title')} onBack={navigation.goBack} />} footer={footer}>
+    <Screen
+      header={<BarHeader title={t('title')} onBack={navigation.goBack} />}
+      footer={!hasCountFailed && footer}>
       <RangePicker preset={preset} range={range} onPreset={selectPreset} onRange={setRange} />
-      {rowCount === undefined &&
-        (countQuery.isError ? (
-          <QueryErrorState query={countQuery} />
-        ) : (
-          <SkeletonGroup>
-            <Skeleton className="h-52 rounded-card" />
-            <Skeleton className="h-16 rounded-button" />
-          </SkeletonGroup>
-        ))}
+      {hasCountFailed && <QueryErrorState query={countQuery} />}
+      {rowCount === undefined && !hasCountFailed && (
+        <SkeletonGroup>
+          <Skeleton className="h-52 rounded-card" />
+          <Skeleton className="h-16 rounded-button" />
+        </SkeletonGroup>
+      )}
       {rowCount === 0 && (
         <EmptyState
           illustration="emptyDocument"

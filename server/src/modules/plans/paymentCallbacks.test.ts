@@ -9,6 +9,9 @@ import {
   startPayment,
 } from '../../../test/support/payments.ts';
 import {createTestServer} from '../../../test/support/testServer.ts';
+import {subscriptions} from '../../db/schema/plans.ts';
+import {sellers} from '../../db/schema/sellers.ts';
+import {updateSeller} from '../sellers/sellerQueries.ts';
 
 const server = await createTestServer();
 const DAY_SECONDS = 86_400;
@@ -103,6 +106,16 @@ test('a late callback credits a payment that was closed as unconfirmed', async (
     daysLeft: 30,
     payments: [{state: 'paid', failureReason: null}],
   });
+});
+
+test('a success after account deletion is recorded and gives no plan', async () => {
+  const {seller, payment} = await startUnansweredPayment();
+  await updateSeller(server.database, seller.id, {phone: null, deletedAt: server.clock.now()});
+
+  await confirmByCallback(payment);
+
+  expect(await server.database.select().from(subscriptions)).toMatchObject([{state: 'paid'}]);
+  expect(await server.database.select().from(sellers)).toMatchObject([{plan: 'free'}]);
 });
 
 test('a late success after a second payment for the same plan adds its 30 days', async () => {
