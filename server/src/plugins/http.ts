@@ -7,7 +7,12 @@ import {ApiError} from '../errors.ts';
 /** Security headers, compression, per-IP limits (opted into by route) and the access log. */
 export async function registerHttpPlugins(app: FastifyInstance): Promise<void> {
   await app.register(fastifyHelmet);
-  await app.register(fastifyCompress, {encodings: ['gzip'], globalDecompression: false});
+  await app.register(fastifyCompress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    // For a page of this size, a gzip stream costs more than the compression itself.
+    syncThreshold: 32 * 1024,
+  });
   await app.register(fastifyRateLimit, {
     global: false,
     errorResponseBuilder: (_request, {ttl}) =>
