@@ -19,7 +19,7 @@ test('acceptance check 7: NO leaves the status, with an event and a notification
 
   await answerQuestion(server, parcel, 'NO');
 
-  await expect(app.getByText("Waiting for the buyer's answer")).toBeHidden();
+  await expect(app.getByRole('heading', {name: "Waiting for the buyer's answer"})).toBeHidden();
   expect(await api.getParcel(parcel.id)).toMatchObject({
     status: 'registered',
     lastEventType: 'cancel_denied',
@@ -37,7 +37,7 @@ test('YES cancels a parcel in transit and tells the carrier', async ({app, api, 
 
   await answerQuestion(server, parcel, 'ndiyo');
 
-  await expect(app.getByRole('heading', {name: 'Cancelled with the buyer'})).toBeVisible();
+  await expect(app.getByRole('heading', {name: 'Cancelled by agreement'})).toBeVisible();
   expect(await server.waitForSms(parcel.carrierPhone, /cancelled/)).toContain(parcel.code);
 });
 
@@ -46,7 +46,9 @@ test('an unanswered request expires after 48 hours', async ({app, api, server}) 
 
   await server.advanceClock(2 * DAY_SECONDS);
 
-  await expect(app.getByText('Cancellation request expired')).toBeVisible();
+  await expect(app.getByRole('list', {name: 'History'})).toContainText(
+    'Cancellation request expired',
+  );
   await expect(app.getByRole('heading', {name: 'Ready for the carrier'})).toBeVisible();
 });
 

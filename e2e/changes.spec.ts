@@ -1,7 +1,8 @@
 import {DAY_SECONDS, getServerDate, selectAction} from './support/changes';
 import {pickDate} from './support/device';
 import {createPhone, expect, test} from './support/fixtures';
-import {confirmHandover, submitPin, takePhoto} from './support/handover';
+import {confirmHandover, submitPin} from './support/handover';
+import {takePhoto} from './support/registration';
 
 test('acceptance check 6: a fourth change is refused with "Change limit reached"', async ({
   app,
@@ -53,7 +54,7 @@ test("a carrier change after pickup counts with the new carrier's PIN", async ({
   await selectAction(app, 'Change carrier');
   await app.getByLabel("New carrier's phone").fill(carrierPhone);
   await app.getByRole('button', {name: 'Save'}).click();
-  await expect(app.getByText('Waiting for the new carrier')).toBeVisible();
+  await expect(app.getByRole('heading', {name: 'Waiting for the new carrier'})).toBeVisible();
   expect((await api.getParcel(parcel.id)).changeCount).toBe(0);
 
   await app.getByRole('button', {name: 'Get their PIN'}).click();
@@ -62,7 +63,7 @@ test("a carrier change after pickup counts with the new carrier's PIN", async ({
   await app.getByRole('button', {name: 'Done'}).click();
 
   await expect(app.getByText('1 of 3 used')).toBeVisible();
-  await expect(app.getByText('Waiting for the new carrier')).toBeHidden();
+  await expect(app.getByRole('heading', {name: 'Waiting for the new carrier'})).toBeHidden();
   expect((await api.getParcel(parcel.id)).carrierPhone).toBe(carrierPhone);
 });
 

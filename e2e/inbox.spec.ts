@@ -47,7 +47,7 @@ test('a reply raises one local notification, which opens the parcel', async ({
   await firstPoll;
 
   await answerQuestion(server, parcel, 'YES');
-  await expect(app.getByRole('heading', {name: 'Cancelled with the buyer'})).toBeVisible();
+  await expect(app.getByRole('heading', {name: 'Cancelled by agreement'})).toBeVisible();
   await app.getByRole('button', {name: 'Back'}).click();
   await tapNotification(app, 'Buyer agreed to cancel');
 

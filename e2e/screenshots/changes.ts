@@ -23,7 +23,7 @@ test('carrier', async ({app, api, server, capture}) => {
   await app.getByRole('button', {name: 'Keep editing'}).click();
   await app.getByLabel("New carrier's phone").fill('0688 222 014');
   await app.getByRole('button', {name: 'Save'}).click();
-  await expect(app.getByText('Waiting for the new carrier')).toBeVisible();
+  await expect(app.getByRole('heading', {name: 'Waiting for the new carrier'})).toBeVisible();
   await capture('04-carrier-pending');
 
   await app.getByRole('button', {name: 'Abandon'}).click();
@@ -100,5 +100,4 @@ test('no-show', async ({app, api, server, capture}) => {
   await selectAction(app, 'Mark no-show');
   await app.getByRole('radio', {name: "The buyer didn't come"}).click();
   await capture('16-no-show');
-  await server.advanceClock(-DAY_SECONDS);
 });

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createSeller} from '../../../test/fixtures';
 import {createInboxItem, createInboxPage} from '../../../test/inboxFixtures';
 import {pressButton} from '../../../test/interactions';
@@ -47,6 +47,19 @@ test('items stay unread when marking them fails', async () => {
 
   await screen.findByText(/Can't reach server/);
   expect(screen.getAllByRole('button', {name: /^Unread/})).toHaveLength(2);
+});
+
+test('returning to the tab shows an item that arrived since the last poll', async () => {
+  const app = await renderInbox();
+  await screen.findByText('PIN expired');
+  await act(async () => fireEvent.press(screen.getByRole('tab', {name: 'Parcels'})));
+  const item = createInboxItem({id: 9, kind: 'quota_warning'});
+  app.setResponse('GET /notifications/updates', {items: [item], latestId: 9, unreadCount: 3});
+  app.setResponse('GET /notifications', createInboxPage([item, newerItem, olderItem]));
+
+  await act(async () => fireEvent.press(screen.getByRole('tab', {name: 'Inbox'})));
+
+  expect(await screen.findByText('1 free parcel left')).toBeOnTheScreen();
 });
 
 test('the end of the list loads the next page', async () => {

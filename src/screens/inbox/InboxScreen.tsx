@@ -1,7 +1,9 @@
-import {useLinkTo} from '@react-navigation/native';
+import {useFocusEffect, useLinkTo} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, Notice, Screen, TitleHeader} from '../../components';
 import {useToast} from '../../context/ToastProvider';
+import {useInboxUpdates} from '../../features/inbox/useInboxUpdates';
 import {useNextPage} from '../../hooks/useNextPage';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useDescribeError} from '../../services/apiErrors';
@@ -31,6 +33,10 @@ export function InboxScreen() {
   const items = query.data?.pages.flatMap(page => page.items) ?? [];
   const [newestItem] = items;
   const hasUnread = Boolean(seller.data?.unreadNotificationCount);
+
+  // The bell can count an item before the next poll, such as a quota warning after a registration.
+  const {refetch: pollUpdates} = useInboxUpdates(0);
+  useFocusEffect(useCallback(() => void pollUpdates(), [pollUpdates]));
 
   function openItem(item: InboxItem) {
     if (!item.read) markRead({id: item.id});
