@@ -8,7 +8,26 @@ function getParcelTags({id}: {id: string}) {
 export const {useSendPinMutation, useResendPinMutation, useConfirmPinMutation} =
   parcelsApi.enhanceEndpoints({
     endpoints: {
-      sendPin: {invalidatesTags: (_challenge, _error, argument) => getParcelTags(argument)},
+      sendPin: {
+        // The usual send changes nothing in the parcel, and a refetch would delay the photo upload.
+        async onQueryStarted(argument, {dispatch, getState, queryFulfilled}) {
+          const result = await queryFulfilled.catch(() => undefined);
+          const {data: parcel} = parcelsApi.endpoints.getParcel.select({id: argument.id})(
+            getState(),
+          );
+          const recipientPhones = [
+            parcel?.carrierPhone,
+            parcel?.pendingCarrierPhone,
+            parcel?.buyerPhone,
+          ];
+          const isCacheCurrent =
+            result?.data.state === 'sent' &&
+            recipientPhones.includes(result.data.recipientPhone) &&
+            parcel?.attentionReason !== 'sms_failed';
+          if (!isCacheCurrent)
+            dispatch(parcelsApi.util.invalidateTags([...getParcelTags(argument)]));
+        },
+      },
       resendPin: {invalidatesTags: (_challenge, _error, argument) => getParcelTags(argument)},
       confirmPin: {
         onQueryStarted: cacheParcelResponse,
