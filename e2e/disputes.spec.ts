@@ -1,0 +1,33 @@
+import {expect, test} from './support/fixtures';
+
+test('the seller opens a dispute', async ({app, api}) => {
+  const parcel = await api.registerParcel();
+  await app.goto(`/parcels/${parcel.id}`);
+
+  await app.getByRole('button', {name: 'More'}).click();
+  await app.getByRole('button', {name: 'Open a dispute'}).click();
+  await app.getByLabel('What went wrong?').fill('The office lost it.');
+  await app.getByRole('button', {name: 'Open dispute'}).click();
+
+  await expect(app.getByText('Opened by you')).toBeVisible();
+  expect(await api.getParcel(parcel.id)).toMatchObject({
+    hasOpenDispute: true,
+    status: 'registered',
+  });
+});
+
+test("the buyer's SMS is acknowledged and reaches the seller's inbox", async ({
+  app,
+  api,
+  server,
+}) => {
+  const parcel = await api.registerParcel();
+
+  await server.replyBySms(parcel.buyerPhone, `tatizo ${parcel.code.toLowerCase()} haujafika`);
+
+  await server.waitForSms(parcel.buyerPhone, /We received your report/);
+  await app.goto('/inbox');
+  await app.getByRole('button', {name: parcel.code}).click();
+  await expect(app.getByText('Opened by the buyer')).toBeVisible();
+  await expect(app.getByText('haujafika').first()).toBeVisible();
+});

@@ -1,0 +1,30 @@
+import {captureSharedFile} from './support/device';
+import {expect, test} from './support/fixtures';
+import {confirmHandover} from './support/handover';
+
+test('the proof is shared as a PDF from the receipt', async ({app, api, server}) => {
+  const parcel = await confirmHandover({api, server}, await api.registerParcel(), 'pickup');
+  await app.goto(`/parcels/${parcel.id}/receipt/${parcel.events.at(-1).id}`);
+  await app.getByRole('button', {name: 'Share proof'}).click();
+
+  const file = await captureSharedFile(app, () =>
+    app.getByRole('button', {name: 'Share PDF'}).click(),
+  );
+
+  expect(file.fileName).toBe(`Kabidhi-${parcel.code}.pdf`);
+  expect(file.contents.toString('latin1')).toMatch(/^%PDF-[^]*\/Lang \(en\)/);
+});
+
+test('the proof is shared in Swahili from the detail screen', async ({app, api}) => {
+  const parcel = await api.registerParcel();
+  await app.goto(`/parcels/${parcel.id}`);
+  await app.getByRole('button', {name: 'More'}).click();
+  await app.getByRole('button', {name: 'Share proof'}).click();
+  await app.getByRole('radio', {name: 'Kiswahili'}).click();
+
+  const file = await captureSharedFile(app, () =>
+    app.getByRole('button', {name: 'Share PDF'}).click(),
+  );
+
+  expect(file.contents.toString('latin1')).toMatch(/^%PDF-[^]*\/Lang \(sw\)/);
+});
