@@ -4,11 +4,11 @@ import {reviewVerification, submitVerification} from './support/verification';
 
 test('verification: submit, reject, resubmit, approve, badge', async ({
   app,
-  context,
+  browser,
   server,
   seller,
 }) => {
-  const consolePage = await context.newPage();
+  const consolePage = await browser.newPage();
   await signInReviewer(consolePage, server);
   await app.goto('/account');
   await app.getByRole('button', {name: /^Identity verification/}).click();
@@ -21,6 +21,7 @@ test('verification: submit, reject, resubmit, approve, badge', async ({
   await submitVerification(app);
 
   await reviewVerification(consolePage, seller.handle);
+  await consolePage.close();
   await app.goto('/inbox');
   await app.getByRole('button', {name: /Your identity is verified/}).click();
   await expect(app.getByRole('heading', {name: 'Your identity is verified'})).toBeVisible();

@@ -3,7 +3,7 @@ import {getWrongPin} from '../support/handover';
 
 test('consequences', async ({app, context, capture}) => {
   await app.goto('/account/delete');
-  const lastRow = app.getByText(/^(As coded records|Kama rekodi)/);
+  const lastRow = app.getByText(/^(So nobody takes|Ili mtu)/);
   await expect(lastRow).toBeVisible();
   await capture('01-what-goes');
 

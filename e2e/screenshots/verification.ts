@@ -38,8 +38,8 @@ test('form', async ({app, context, capture}) => {
   await capture('07-discard');
 });
 
-test('review', async ({app, context, server, seller, capture}) => {
-  const consolePage = await context.newPage();
+test('review', async ({app, browser, server, seller, capture}) => {
+  const consolePage = await browser.newPage();
   await signInReviewer(consolePage, server);
   await app.goto('/account/verification');
   await submitVerification(app);
@@ -54,6 +54,7 @@ test('review', async ({app, context, server, seller, capture}) => {
   await app.getByRole('button', {name: 'Submit again'}).click();
   await submitVerification(app);
   await reviewVerification(consolePage, seller.handle);
+  await consolePage.close();
   await app.reload();
   await expect(app.getByRole('heading', {name: 'Your identity is verified'})).toBeVisible();
   await capture('10-verified');

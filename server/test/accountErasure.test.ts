@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {readdir} from 'node:fs/promises';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {releasePhoto} from '../src/modules/disputes/releasedPhotos.ts';
-import {rejectVerification} from '../src/modules/verification/reviewVerification.ts';
+import {findSellerVerification} from '../src/modules/verification/verificationQueries.ts';
 import {deleteAccount} from './support/accountDeletion.ts';
 import {closeParcelDispute, reportProblem, reviewDispute} from './support/disputes.ts';
 import {
@@ -12,8 +12,9 @@ import {
   sendPin,
 } from './support/handover.ts';
 import {createPhoto, registerParcel} from './support/parcels.ts';
+import {signInReviewer} from './support/staff.ts';
 import {createTestServer} from './support/testServer.ts';
-import {reviewVerification, submitVerification} from './support/verification.ts';
+import {submitVerification} from './support/verification.ts';
 
 const PHONES = {
   seller: '+255712000001',
@@ -23,8 +24,8 @@ const PHONES = {
   secondCarrier: '+255713000005',
   payer: '+255765000006',
 };
-/** Every text that the seller, a buyer or a reviewer writes below starts with "private". */
-const PERSONAL_DATA = /private[ -]\w+|\+255\d{9}|\d{4} ••• \d{3}/g;
+/** A text written below, each of which starts with "private", one of PHONES, or a masked phone. */
+const PERSONAL_DATA = /private[ -]\w+|\+255\d{3}00000[1-6]|\d{4} ••• \d{3}/g;
 
 const server = await createTestServer();
 let seller;
@@ -73,13 +74,22 @@ async function createOpenParcel() {
   await post(`/parcels/${parcel.id}/cancel-request`);
 }
 
-async function useEveryFeature() {
+/** Writes audit entries about the seller. */
+async function rejectInConsole() {
+  const reviewer = await signInReviewer(server);
+  const {id, selfieKey} = await findSellerVerification(server.database, seller.id);
+  await reviewer.get(`/staff/verifications/${id}`);
+  await reviewer.get(`/staff/images/${selfieKey}/photo`);
+  await reviewer.post(`/staff/verifications/${id}/reject`, {reason: 'private reason'});
+}
+
+async function createDataInEveryTable() {
   await createDeliveredParcel();
   await createOpenParcel();
   await registerPrivateParcel();
   await createPhoto(seller);
   await submitVerification(seller);
-  await reviewVerification(server, seller, rejectVerification, 'private reason');
+  await rejectInConsole();
   await post('/plans/pay', {plan: 'business', payerPhone: PHONES.payer});
   await post('/api-keys', {id: randomUUID(), name: 'private key'});
   await server.anonymous.post('/auth/code', {phone: PHONES.seller});
@@ -112,7 +122,7 @@ async function listStoredPhotoKeys() {
 }
 
 test('no table and no stored file holds personal data after deletion', async () => {
-  await useEveryFeature();
+  await createDataInEveryTable();
   expect(Object.keys(await findPersonalData()).toSorted()).toEqual([
     'public.api_keys',
     'public.cancel_requests',
@@ -145,6 +155,14 @@ describe('an open dispute', () => {
   test("keeps only its photos and its opener's phone", async () => {
     expect(await findPersonalData()).toEqual({'public.disputes': [PHONES.buyer]});
     expect(await listStoredPhotoKeys()).toEqual(expect.arrayContaining(parcel.photoKeys));
+  });
+
+  test('still opens in the console, with its photo', async () => {
+    const reviewer = await signInReviewer(server);
+
+    const page = await reviewer.get(`/staff/parcels/${parcel.code}`);
+
+    expect(page.body).toContain(`/staff/images/${parcel.photoKeys[0]}`);
   });
 
   test('sends its outcome to the opener', async () => {

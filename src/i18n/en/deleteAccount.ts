@@ -10,7 +10,7 @@ export const deleteAccount = {
     },
     parcels: {
       title: 'Parcels with no handover',
-      subtitle: 'Parcels on their way can no longer be confirmed',
+      subtitle: 'And those on their way can no longer be confirmed',
     },
     details: {
       title: 'All photos, notes and numbers',
@@ -19,7 +19,7 @@ export const deleteAccount = {
     plan: {title: 'Your plan', subtitle: 'Days that are left are not refunded'},
     records: {
       title: 'The record of each handover',
-      subtitle: 'Code, destination, status and times stay public, without your name',
+      subtitle: 'Code, destination, value, status and times, without your name',
     },
     disputes: {
       title: 'Evidence in an open dispute',
@@ -27,13 +27,14 @@ export const deleteAccount = {
     },
     payments: {title: 'Payment amounts and dates', subtitle: "Without the payer's number"},
     reservations: {
-      title: 'Your handle and used free parcels',
-      subtitle: 'As coded records, so nobody takes your handle and the free parcels do not reset',
+      title: 'Your number and handle, scrambled',
+      subtitle: 'So nobody takes your handle, and the free parcels do not reset',
     },
   },
   offline: 'Deleting your account needs a connection.',
   sendCode: 'Send me the code',
   codeTitle: 'Confirm with the code',
+  finalWarning: 'Your photos, notes and public page will be erased for good.',
   confirm: 'Delete my account',
   keep: 'Keep my account',
   deleted: 'Your account is deleted.',

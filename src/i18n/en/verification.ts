@@ -14,6 +14,8 @@ export const verification = {
     privacy: 'Read the privacy notice',
   },
   form: {
+    title: 'Add your details',
+    message: 'Only Kabidhi reviewers see them.',
     idNumber: 'NIDA number',
     idNumberHint: '20 digits. It is not saved on this phone.',
     idNumberRequired: 'Enter your NIDA number.',

@@ -12,7 +12,7 @@ export const deleteAccount: typeof english = {
     },
     parcels: {
       title: 'Mizigo ambayo haijakabidhiwa',
-      subtitle: 'Mizigo iliyo njiani haitaweza kuthibitishwa tena',
+      subtitle: 'Na iliyo njiani haitaweza kuthibitishwa tena',
     },
     details: {
       title: 'Picha, maelezo na namba zote',
@@ -21,7 +21,7 @@ export const deleteAccount: typeof english = {
     plan: {title: 'Mpango wako', subtitle: 'Siku zilizobaki hazirudishiwi pesa'},
     records: {
       title: 'Rekodi ya kila makabidhiano',
-      subtitle: 'Namba ya mzigo, unakokwenda, hali na muda hubaki wazi, bila jina lako',
+      subtitle: 'Namba ya mzigo, unakokwenda, thamani, hali na muda, bila jina lako',
     },
     disputes: {
       title: 'Ushahidi wa mgogoro ulio wazi',
@@ -29,14 +29,14 @@ export const deleteAccount: typeof english = {
     },
     payments: {title: 'Kiasi na tarehe za malipo', subtitle: 'Bila namba ya mlipaji'},
     reservations: {
-      title: 'Jina la ukurasa na mizigo ya bure uliyotumia',
-      subtitle:
-        'Kama rekodi zilizofichwa, ili mtu asichukue jina lako na mizigo ya bure isianze upya',
+      title: 'Namba na jina la ukurasa, kwa msimbo',
+      subtitle: 'Ili mtu asichukue jina lako na mizigo ya bure isianze upya',
     },
   },
   offline: 'Kufuta akaunti kunahitaji mtandao.',
   sendCode: 'Nitumie namba',
   codeTitle: 'Thibitisha kwa namba',
+  finalWarning: 'Picha, maelezo na ukurasa wako wa umma vitafutwa moja kwa moja.',
   confirm: 'Futa akaunti yangu',
   keep: 'Baki na akaunti',
   deleted: 'Akaunti yako imefutwa.',

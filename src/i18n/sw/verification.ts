@@ -2,7 +2,7 @@ import type {verification as english} from '../en/verification';
 
 export const verification: typeof english = {
   intro: {
-    title: 'Waonyeshe wanunuzi wewe ni nani',
+    title: 'Jitambulishe kwa wanunuzi',
     message:
       'Uhakiki ni bure na wa hiari. Huongeza beji ya Amehakikiwa kwenye kurasa zako za umma.',
     needed: 'Unachohitaji',
@@ -16,6 +16,8 @@ export const verification: typeof english = {
     privacy: 'Soma taarifa ya faragha',
   },
   form: {
+    title: 'Weka taarifa zako',
+    message: 'Wakaguzi wa Kabidhi pekee huziona.',
     idNumber: 'Namba ya NIDA',
     idNumberHint: 'Tarakimu 20. Haihifadhiwi kwenye simu hii.',
     idNumberRequired: 'Weka namba yako ya NIDA.',
@@ -36,7 +38,7 @@ export const verification: typeof english = {
   },
   pending: {
     title: 'Taarifa zako zinakaguliwa',
-    message: 'Majibu yatakuja kwenye taarifa zako. Unaweza kuendelea kutuma mizigo.',
+    message: 'Tutakujulisha majibu. Unaweza kuendelea kutuma mizigo.',
   },
   verified: {
     title: 'Utambulisho wako umehakikiwa',

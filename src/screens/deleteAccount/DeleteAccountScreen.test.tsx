@@ -1,4 +1,5 @@
 import {act, screen, userEvent} from '@testing-library/react-native';
+import {pressButton} from '../../../test/interactions';
 import {renderApp, respondWithError} from '../../../test/renderApp';
 
 function renderDeletion(responses = {}) {
@@ -6,10 +7,6 @@ function renderDeletion(responses = {}) {
     initialUrl: '/account/delete',
     responses: {'POST /me/deletion-code': {resendInSeconds: 60}, 'DELETE /me': null, ...responses},
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 async function enterCode() {

@@ -1,5 +1,6 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {createEvent, createParcel, PARCEL_ID} from '../../../test/fixtures';
+import {pressButton} from '../../../test/interactions';
 import {failWithNetworkError, renderApp} from '../../../test/renderApp';
 
 const ROUTE = 'POST /parcels/:id/disputes';
@@ -16,10 +17,6 @@ function renderDetail(parcel, responses = {}) {
     initialUrl: `/parcels/${PARCEL_ID}`,
     responses: {'GET /parcels/:id': parcel, ...responses},
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 async function submitReason(reason, responder = {}) {

@@ -1,13 +1,10 @@
 import {act, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {createParcel, PARCEL_ID} from '../../../test/fixtures';
+import {pressButton} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import {DownloadError} from '../../device/DownloadError';
 
 const FILE = {uri: 'file:///proof.pdf', fileName: 'proof.pdf', mimeType: 'application/pdf'};
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
 
 async function openSheet() {
   const app = await renderApp({

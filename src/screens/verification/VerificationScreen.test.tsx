@@ -1,4 +1,5 @@
 import {screen, userEvent, waitFor} from '@testing-library/react-native';
+import {pressButton} from '../../../test/interactions';
 import {failWithNetworkError, renderApp} from '../../../test/renderApp';
 
 const ID_NUMBER = '19900131-14101-00002-27';
@@ -19,10 +20,6 @@ function renderVerification(verification = NONE, options = {}) {
     responses: {'GET /verification': verification, 'POST /media': () => ({key: keys.shift()})},
     ...options,
   });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', {name}));
 }
 
 async function giveConsent() {

@@ -1,4 +1,5 @@
 import {useFormik} from 'formik';
+import {useRevalidationOnLanguageChange} from '../../hooks/useRevalidationOnLanguageChange';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
 import {useFormError} from '../../services/apiErrors';
 import {useSubmitVerificationMutation} from '../../services/verificationApi';
@@ -49,6 +50,7 @@ export function useVerificationForm() {
       }
     },
   });
+  useRevalidationOnLanguageChange(form);
 
   const hasSubmitted = form.submitCount > 0;
   return {

@@ -30,7 +30,7 @@ export const disputeSms: Record<Language, DisputeSms> = {
     opened: ({code, url}) =>
       `Kabidhi: We received your report about parcel ${code}. A reviewer will check it and you will get the outcome by SMS. ${url}`,
     alreadyOpen: ({code, url}) =>
-      `Kabidhi: A problem with parcel ${code} is already being reviewed. Follow it here: ${url}`,
+      `Kabidhi: A problem with parcel ${code} is already being reviewed, so this message was not added. You can report again when that review ends: ${url}`,
     unknownCode: ({replyNumber}) =>
       `Kabidhi: We could not find your parcel. Send PROBLEM, the parcel code from our earlier SMS, and what happened to ${replyNumber}.`,
     closed: ({code, outcome}) =>
@@ -40,7 +40,7 @@ export const disputeSms: Record<Language, DisputeSms> = {
     opened: ({code, url}) =>
       `Kabidhi: Tumepokea taarifa yako kuhusu mzigo ${code}. Mkaguzi ataichunguza na utapata uamuzi kwa SMS. ${url}`,
     alreadyOpen: ({code, url}) =>
-      `Kabidhi: Tatizo la mzigo ${code} tayari linachunguzwa. Fuatilia hapa: ${url}`,
+      `Kabidhi: Tatizo la mzigo ${code} tayari linachunguzwa, hivyo ujumbe huu haujaongezwa. Unaweza kuripoti tena uchunguzi ukiisha: ${url}`,
     unknownCode: ({replyNumber}) =>
       `Kabidhi: Hatujaupata mzigo wako. Tuma TATIZO, namba ya mzigo iliyo kwenye SMS yetu, na kilichotokea kwenda ${replyNumber}.`,
     closed: ({code, outcome}) =>

@@ -8,6 +8,7 @@ test.each([
   '  tatizo\nMWZ7K4Q ',
   'TATIZOMWZ-7K4Q',
   'PROBLEMS MWZ – 7K4Q',
+  'Matatizo MWZ-7K4Q',
   'MWZ-7K4Q tatizo',
   'tatizo https://kabidhi.example/p/MWZ-7K4Q',
 ])('reads the code in %j', text => {

@@ -5,9 +5,12 @@ import {MAX_DISPUTE_NOTE_LENGTH} from './disputeNote.ts';
 const MAX_CANDIDATE_COUNT = 5;
 
 const NEGATION = String.raw`\b(?:hakuna|hamna|haina|hauna|sina|bila|no|not a|without)\s+`;
-const KEYWORD = new RegExp(String.raw`(?<!\p{L}|${NEGATION})(?:tatizo|problem)(?:s\b)?`, 'iu');
+const KEYWORD = new RegExp(
+  String.raw`(?<!\p{L}|${NEGATION})(?:matatizo|tatizo|problem)(?:s\b)?`,
+  'iu',
+);
 const CODE = new RegExp(
-  String.raw`(?:\S+/p/|\b)([A-Z01]{3}[\s._\p{Pd}]{0,3}[${SUFFIX_ALPHABET}]{4})\b`,
+  String.raw`(?:(?<!\S)\S+/p/|\b)([A-Z01]{3}[\s._\p{Pd}]{0,3}[${SUFFIX_ALPHABET}]{4})\b`,
   'giu',
 );
 const LEADING_PUNCTUATION = /^[\s.,:;!\p{Pd}]+/u;
@@ -36,7 +39,7 @@ export function parseProblemReport(input: string): ReportCandidate[] | null {
 
   // Inside a sentence ("nina tatizo na ...") the keyword is also a word of the note.
   const isCommand = !/\p{L}/u.test(text.slice(0, keyword.index).replace(CODE, ''));
-  const body = text.replace(KEYWORD, isCommand ? ' ' : '$& ');
+  const body = isCommand ? text.replace(KEYWORD, ' ') : text;
   return [...body.matchAll(CODE)].slice(0, MAX_CANDIDATE_COUNT).flatMap(([match, typedCode]) => {
     const code = parseParcelCode(typedCode ?? '');
     return code ? [{code, note: extractNote(body.replace(match, ' '))}] : [];

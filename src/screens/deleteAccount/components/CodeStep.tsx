@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {BarHeader, Button, PIN_LENGTH, Screen} from '../../../components';
+import {BarHeader, Button, Notice, PIN_LENGTH, Screen} from '../../../components';
 import {useToast} from '../../../context/ToastProvider';
 import {signedOut} from '../../../features/auth/authSlice';
 import {useAppDispatch} from '../../../hooks/useAppStore';
@@ -49,6 +49,7 @@ export function CodeStep(props: CodeStepProps) {
       <CodeEntry title={t('codeTitle')} phone={seller.phone} verification={verification}>
         <Button variant="text" label={t('keep')} onPress={navigation.goBack} />
       </CodeEntry>
+      <Notice tone="warning" title={t('warningTitle')} message={t('finalWarning')} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import {useNavigation, usePreventRemove, type NavigationAction} from '@react-nav
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type ScrollView} from 'react-native';
-import {Button, ConfirmSheet, Notice, TextField} from '../../../components';
+import {Button, ConfirmSheet, Notice, Text, TextField} from '../../../components';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {ErrorNotice} from '../../errors/ErrorNotice';
 import {PhotoPicker} from '../../photos';
@@ -46,9 +46,15 @@ export function DocumentsStep() {
       }>
       {!isOnline && <Notice tone="warning" icon="cloud-offline" message={t('form.offline')} />}
       <View className="gap-5">
+        <View className="mt-1 gap-1">
+          <Text role="heading" variant="heading">
+            {t('form.title')}
+          </Text>
+          <Text color="secondary">{t('form.message')}</Text>
+        </View>
         <TextField
           label={t('form.idNumber')}
-          placeholder="19900131-00000-00000-00"
+          placeholder="19900131-…"
           hint={t('form.idNumberHint')}
           keyboardType="number-pad"
           autoComplete="off"

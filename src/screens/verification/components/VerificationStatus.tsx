@@ -1,6 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, KeyValueRow, Notice, RowGroup, Text} from '../../../components';
+import {
+  Button,
+  Card,
+  Icon,
+  KeyValueRow,
+  ListRow,
+  Notice,
+  RowGroup,
+  Text,
+} from '../../../components';
 import type {Verification} from '../../../services/generatedApi';
 import {useSeller} from '../../../services/sellersApi';
 import {formatDateTime} from '../../../utils/dates';
@@ -14,6 +23,12 @@ const APPEARANCES = {
   verified: {icon: 'shield-checkmark', tone: 'success'},
   rejected: {icon: 'alert-circle', tone: 'danger'},
 } as const;
+
+const DOCUMENTS = [
+  {name: 'idNumber', icon: 'id-card-outline'},
+  {name: 'selfie', icon: 'person-outline'},
+  {name: 'licence', icon: 'document-text-outline'},
+] as const;
 
 type VerificationStatusProps = {
   verification: Verification & {state: keyof typeof APPEARANCES};
@@ -54,6 +69,18 @@ export function VerificationStatus({verification, onResubmit}: VerificationStatu
           <PublicLink url={seller.publicUrl} />
         </Card>
       ) : null}
+      {state === 'pending' && (
+        <RowGroup>
+          {DOCUMENTS.map(({name, icon}) => (
+            <ListRow
+              key={name}
+              icon={icon}
+              title={t(`form.${name}`)}
+              trailing={<Icon name="checkmark-circle" color="success" />}
+            />
+          ))}
+        </RowGroup>
+      )}
       <RowGroup>
         {submittedAt ? (
           <KeyValueRow label={t('submittedAt')} value={formatDateTime(submittedAt)} />
