@@ -67,7 +67,7 @@ test('closing the sheet during the download shares nothing', async () => {
   const {download, controls} = await openSheet();
   let finishDownload;
   download.mockReturnValue(new Promise(resolve => (finishDownload = resolve)));
-  await pressButton('Share PDF');
+  await userEvent.press(screen.getByRole('button', {name: 'Share PDF'}));
   await screen.findByText('Preparing the PDF…');
 
   await pressButton('Close');
