@@ -4,6 +4,7 @@ import {useNextPage} from './useNextPage';
 function reachEndDuring(activity) {
   const query = {
     hasNextPage: true,
+    isError: false,
     isFetching: false,
     isFetchingNextPage: false,
     fetchNextPage: jest.fn(),
@@ -26,6 +27,12 @@ test('an end reached while the next page loads requests no further page', () => 
   const {fetchNextPage, settle} = reachEndDuring({isFetching: true, isFetchingNextPage: true});
 
   settle();
+
+  expect(fetchNextPage).toHaveBeenCalledTimes(0);
+});
+
+test('an end reached after a failure does not retry', () => {
+  const {fetchNextPage} = reachEndDuring({isError: true});
 
   expect(fetchNextPage).toHaveBeenCalledTimes(0);
 });

@@ -2,6 +2,7 @@ import {useEffect, useState} from 'react';
 
 interface InfiniteQuery {
   hasNextPage: boolean;
+  isError: boolean;
   isFetching: boolean;
   isFetchingNextPage: boolean;
   fetchNextPage: () => unknown;
@@ -12,7 +13,7 @@ interface InfiniteQuery {
  * refetch is kept until that refetch settles.
  */
 export function useNextPage(query: InfiniteQuery): () => void {
-  const {hasNextPage, isFetching, isFetchingNextPage, fetchNextPage} = query;
+  const {hasNextPage, isError, isFetching, isFetchingNextPage, fetchNextPage} = query;
   const [isRequested, setIsRequested] = useState(false);
 
   useEffect(() => {
@@ -21,5 +22,6 @@ export function useNextPage(query: InfiniteQuery): () => void {
     if (hasNextPage) fetchNextPage();
   }, [isRequested, isFetching, hasNextPage, fetchNextPage]);
 
-  return () => setIsRequested(hasNextPage && !isFetchingNextPage);
+  // An error footer changes the list's length, which reports the end again and would retry forever.
+  return () => setIsRequested(hasNextPage && !isFetchingNextPage && !isError);
 }

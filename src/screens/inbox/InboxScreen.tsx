@@ -62,7 +62,12 @@ export function InboxScreen() {
     if (!query.isError) return <InboxSkeleton rowCount={1} />;
     return (
       <Notice tone="warning" message={t('loadMoreError')}>
-        <Button variant="secondary" isCompact label={t('common:retry')} onPress={loadNextPage} />
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('common:retry')}
+          onPress={query.fetchNextPage}
+        />
       </Notice>
     );
   }

@@ -65,7 +65,10 @@ export function ParcelsScreen({navigation}: TabScreenProps<'Parcels'>) {
   function renderFooter() {
     if (parcels.length === 0 || (isLoaded && !query.hasNextPage)) return null;
     return (
-      <ListFooter hasFailed={query.isError} onRetry={isLoaded ? loadNextPage : query.refetch} />
+      <ListFooter
+        hasFailed={query.isError}
+        onRetry={isLoaded ? query.fetchNextPage : query.refetch}
+      />
     );
   }
 
