@@ -93,6 +93,6 @@ test('a database failure shows the error page', async () => {
 
   const {status, body} = await server.anonymous.get('/p/MWZ-7K4Q');
 
-  expect(status).toBe(500);
+  expect(status).toBe(503);
   expect(readText(body)).toContain('Something went wrong');
 });

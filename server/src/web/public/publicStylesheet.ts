@@ -32,7 +32,8 @@ footer a { margin: 0 12px }
 .profile { justify-items: center; gap: 6px; padding: 24px 16px; text-align: center; overflow-wrap: anywhere }
 .profile > .tinted { width: 72px; height: 72px; margin-bottom: 6px; border-radius: 22px; font-size: 30px }
 .profile .badges { justify-content: center; margin-top: 6px }
-.counts { display: grid; grid-template-columns: 1fr 1fr; gap: 12px }
+.counts { display: grid; grid-template-columns: repeat(2, minmax(min-content, 1fr)); gap: 12px }
+.counts p { min-width: min-content }
 .counts b { display: block; font-size: min(1.75rem, 9vw); font-weight: 800; line-height: 1.2 }
 .meanings { gap: 16px }
 .meanings .badge { margin-top: 6px }

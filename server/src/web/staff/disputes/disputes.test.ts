@@ -119,3 +119,14 @@ test('a second decision is refused and leaves no audit entry', async () => {
   expect(text).toContain('Already decided');
   expect(await listAuditActions(server)).toEqual(['signed_in', 'dispute_closed']);
 });
+
+test("a deleted account's open dispute still shows its photos and can be closed", async () => {
+  await seller.post('/me/deletion-code', {});
+  await seller.delete('/me', {code: server.readOtp(seller.phone)});
+
+  const {text} = await reviewer.get(`/staff/parcels/${parcel.code}`);
+
+  expect(text).toContain('The seller deleted their account');
+  expect(await reviewer.get(`/staff/images/${pickupKey}/photo`)).toMatchObject({status: 200});
+  expect(await closeDispute()).toMatchObject({location: '/staff/disputes?notice=closed'});
+});
