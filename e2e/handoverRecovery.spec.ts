@@ -1,4 +1,4 @@
-import {expect, test} from './support/fixtures';
+import {createPhone, expect, test} from './support/fixtures';
 import {openHandover, submitPin} from './support/handover';
 import {takePhoto} from './support/registration';
 
@@ -103,4 +103,41 @@ test('a handover started offline finishes after reconnecting', async ({
   await submitPin(app, await server.readPin(parcel.carrierPhone));
 
   await expect(app.getByRole('heading', {name: 'Pickup confirmed'})).toBeVisible();
+});
+
+test('correcting a wrong number sends a new PIN and keeps the photo', async ({
+  app,
+  api,
+  server,
+}) => {
+  const parcel = await api.registerParcel();
+  const carrierPhone = createPhone();
+  await openHandover(app, parcel, 'pickup');
+  await takePhoto(app);
+
+  await app.getByRole('button', {name: 'Wrong number?'}).click();
+  await app.getByLabel("New carrier's phone").fill(carrierPhone);
+  await app.getByRole('button', {name: 'Save'}).click();
+  await submitPin(app, await server.readPin(carrierPhone));
+
+  await expect(app.getByRole('heading', {name: 'Pickup confirmed'})).toBeVisible();
+  expect((await api.getParcel(parcel.id)).carrierPhone).toBe(carrierPhone);
+});
+
+test('going back in mid-handover loses nothing and sends no new SMS', async ({
+  app,
+  api,
+  server,
+}) => {
+  const parcel = await api.registerParcel();
+  await app.goto(`/parcels/${parcel.id}`);
+  await app.getByRole('button', {name: 'Hand to carrier'}).click();
+  await takePhoto(app);
+
+  await app.goBack();
+  await app.getByRole('button', {name: 'Hand to carrier'}).click();
+  await submitPin(app, await server.readPin(parcel.carrierPhone));
+
+  await expect(app.getByRole('heading', {name: 'Pickup confirmed'})).toBeVisible();
+  expect(await server.listSms(parcel.carrierPhone)).toHaveLength(1);
 });
