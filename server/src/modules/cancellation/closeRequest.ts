@@ -3,6 +3,7 @@ import {cancelRequests} from '../../db/schema/cancellation.ts';
 import {parcels} from '../../db/schema/parcels.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {maskPhone} from '../../lib/phone.ts';
+import {processRows} from '../../lib/processRows.ts';
 import {addSeconds, DAY_SECONDS} from '../../lib/time.ts';
 import {createNotification} from '../inbox/createNotification.ts';
 import {isOpen, openStatuses} from '../parcels/parcelRules.ts';
@@ -54,12 +55,12 @@ export async function closeStaleCancelRequests(dependencies: Dependencies): Prom
         or(lte(cancelRequests.expiresAt, clock.now()), notInArray(parcels.status, openStatuses)),
       ),
     );
-  for (const request of staleRequests) {
-    await database.transaction(async transaction => {
+  await processRows(staleRequests, request =>
+    database.transaction(async transaction => {
       const locked = await lockRequest(transaction, dependencies, request);
       if (locked) await closeRequestIfStale(locked);
-    });
-  }
+    }),
+  );
 }
 
 export async function deleteOldCancelRequests({database, clock}: Dependencies): Promise<void> {

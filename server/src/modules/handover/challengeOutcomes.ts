@@ -4,6 +4,7 @@ import {parcels} from '../../db/schema/parcels.ts';
 import type {Seller} from '../../db/schema/sellers.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {maskPhone} from '../../lib/phone.ts';
+import {processRows} from '../../lib/processRows.ts';
 import {addSeconds} from '../../lib/time.ts';
 import {createNotification} from '../inbox/createNotification.ts';
 import {appendEvent, lockParcel, updateParcel, type LockedParcel} from '../parcels/parcelStore.ts';
@@ -78,11 +79,11 @@ export async function recordPinTimeouts(dependencies: Dependencies): Promise<voi
       ),
     );
 
-  for (const {challengeId, ...reference} of dueChallenges) {
-    await database.transaction(async transaction => {
+  await processRows(dueChallenges, ({challengeId, ...reference}) =>
+    database.transaction(async transaction => {
       const locked = await lockParcel(transaction, dependencies, reference);
       const challenge = await getChallenge(locked, challengeId);
       await recordExpiry(locked, await recordStalledSend(locked, challenge));
-    });
-  }
+    }),
+  );
 }

@@ -72,4 +72,29 @@ describe('media cleanup', () => {
 
     expect(await countStored(key)).toEqual({rowCount: 1, fileCount: 2});
   });
+
+  it('deletes the other photos when storage refuses one', async () => {
+    const seller = await server.createSeller();
+    const keys = [await uploadPhoto(server, seller), await uploadPhoto(server, seller)];
+    for (const key of keys) await deleteMedia(server.database, eq(media.key, key));
+    vi.spyOn(server.mediaStorage, 'delete').mockRejectedValueOnce(new Error('Access denied'));
+
+    await expect(deleteQueuedMediaFiles(server.dependencies)).rejects.toThrow('Access denied');
+
+    expect(await countStored(keys[1])).toEqual({rowCount: 0, fileCount: 0});
+  });
+
+  it('keeps the files of a photo that is uploaded again during the run', async () => {
+    const seller = await server.createSeller();
+    const fields = {uploadId: randomUUID()};
+    const keys = [await uploadPhoto(server, seller), await uploadPhoto(server, seller, fields)];
+    for (const key of keys) await deleteMedia(server.database, eq(media.key, key));
+    vi.spyOn(server.mediaStorage, 'delete').mockImplementationOnce(() =>
+      uploadPhoto(server, seller, fields),
+    );
+
+    await deleteQueuedMediaFiles(server.dependencies);
+
+    expect(await countStored(keys[1])).toEqual({rowCount: 1, fileCount: 2});
+  });
 });

@@ -3,11 +3,12 @@ import type {Executor} from '../../db/client.ts';
 import {media} from '../../db/schema/media.ts';
 import {mediaDeletions} from '../../db/schema/mediaDeletions.ts';
 import type {Dependencies} from '../../dependencies.ts';
+import {processRows} from '../../lib/processRows.ts';
 import {addSeconds, DAY_SECONDS} from '../../lib/time.ts';
 import {deleteMediaFiles} from './mediaFiles.ts';
 
 export const UNATTACHED_RETENTION_SECONDS = 7 * DAY_SECONDS;
-const DELETION_BATCH_SIZE = 20;
+const MAX_DELETIONS_PER_RUN = 10_000;
 
 /**
  * Deletes the `media` rows that match every condition, and queues their files for
@@ -20,14 +21,14 @@ export async function deleteMedia(executor: Executor, ...conditions: [SQL, ...SQ
 }
 
 export async function deleteQueuedMediaFiles({database, mediaStorage}: Dependencies) {
-  let batch;
-  do {
-    batch = await database.select().from(mediaDeletions).limit(DELETION_BATCH_SIZE);
-    for (const {key} of batch) {
-      await deleteMediaFiles(mediaStorage, key);
-      await database.delete(mediaDeletions).where(eq(mediaDeletions.key, key));
-    }
-  } while (batch.length === DELETION_BATCH_SIZE);
+  const rows = await database.select().from(mediaDeletions).limit(MAX_DELETIONS_PER_RUN);
+  await processRows(rows, async ({key}) => {
+    const isKey = eq(mediaDeletions.key, key);
+    // Uploading the same photo again removes its key from the queue.
+    if ((await database.$count(mediaDeletions, isKey)) === 0) return;
+    await deleteMediaFiles(mediaStorage, key);
+    await database.delete(mediaDeletions).where(isKey);
+  });
 }
 
 export async function deleteUnattachedUploads({database, clock}: Dependencies) {

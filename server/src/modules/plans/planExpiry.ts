@@ -3,6 +3,7 @@ import type {Transaction} from '../../db/client.ts';
 import type {Notification} from '../../db/schema/messages.ts';
 import {sellers} from '../../db/schema/sellers.ts';
 import type {Dependencies} from '../../dependencies.ts';
+import {processRows} from '../../lib/processRows.ts';
 import {addSeconds, DAY_SECONDS, toLocalDate} from '../../lib/time.ts';
 import {createNotification} from '../inbox/createNotification.ts';
 import {updateSeller} from '../sellers/sellerQueries.ts';
@@ -62,7 +63,7 @@ export async function expirePlans({database, clock}: Dependencies): Promise<void
     .select({id: sellers.id})
     .from(sellers)
     .where(needsExpiryNotification(now));
-  for (const {id} of dueSellers) {
-    await database.transaction(transaction => recordExpiry(transaction, id, now));
-  }
+  await processRows(dueSellers, ({id}) =>
+    database.transaction(transaction => recordExpiry(transaction, id, now)),
+  );
 }

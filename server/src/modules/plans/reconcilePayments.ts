@@ -1,9 +1,9 @@
 import {eq} from 'drizzle-orm';
-import fastq from 'fastq';
 import {subscriptions, type Subscription} from '../../db/schema/plans.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../errors.ts';
 import type {PaymentStatus} from '../../gateways/paymentGateway.ts';
+import {processRows} from '../../lib/processRows.ts';
 import {addSeconds, DAY_SECONDS} from '../../lib/time.ts';
 import {listPayments, updatePayment} from './paymentQueries.ts';
 import {settlePayment, type PaymentResult} from './settlePayment.ts';
@@ -69,9 +69,7 @@ export async function reconcilePendingPayments(dependencies: Dependencies): Prom
     .from(subscriptions)
     .where(eq(subscriptions.state, 'pending'))
     .orderBy(subscriptions.checkedAt);
-  const queue = fastq.promise(
-    (payment: Subscription) => reconcilePayment(dependencies, payment),
-    QUERY_CONCURRENCY,
-  );
-  await Promise.all(pendingPayments.map(payment => queue.push(payment)));
+  await processRows(pendingPayments, payment => reconcilePayment(dependencies, payment), {
+    concurrency: QUERY_CONCURRENCY,
+  });
 }
