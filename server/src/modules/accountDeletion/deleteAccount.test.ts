@@ -1,4 +1,4 @@
-import {beforeEach, describe, expect, test} from 'vitest';
+import {beforeEach, describe, expect, test, vi} from 'vitest';
 import {deleteAccount} from '../../../test/support/accountDeletion.ts';
 import {reportProblem} from '../../../test/support/disputes.ts';
 import {confirmCollection, confirmPickup} from '../../../test/support/handover.ts';
@@ -7,6 +7,8 @@ import {expectGsm7} from '../../../test/support/sms.ts';
 import {createTestServer} from '../../../test/support/testServer.ts';
 import {createSession} from '../auth/sessions.ts';
 import {listEvents} from '../parcels/parcelStore.ts';
+import {findOrCreateSeller} from '../sellers/findOrCreateSeller.ts';
+import {lockSeller} from '../sellers/sellerQueries.ts';
 import {deletionCodeSms} from './deletionSms.ts';
 
 const server = await createTestServer();
@@ -17,6 +19,15 @@ beforeEach(async () => {
 });
 
 const getPublicPage = parcel => server.anonymous.get(`/p/${parcel.code}?lang=en`);
+
+function waitUntilBlocked(transactionCount) {
+  return vi.waitUntil(async () => {
+    const {rowCount} = await server.database.$client.query(
+      `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+    );
+    return rowCount === transactionCount;
+  }, 10_000);
+}
 
 describe('the code', () => {
   test.each(['en', 'sw'])('fits one SMS segment in %s', language => {
@@ -58,6 +69,22 @@ describe('after deletion', () => {
 
     expect((await returningSeller.get('/me')).body.quota).toMatchObject({used: 1, remaining: 2});
     expect((await returningSeller.get('/parcels')).body.items).toEqual([]);
+  });
+
+  test('a sign-in that races the deletion does not reset the free quota', async () => {
+    await registerParcel(seller);
+
+    const operations = await server.database.transaction(async transaction => {
+      await lockSeller(transaction, seller.id);
+      const deletion = deleteAccount(server, seller);
+      await waitUntilBlocked(1);
+      const signIn = findOrCreateSeller(server.dependencies, seller.phone);
+      await waitUntilBlocked(2);
+      return [signIn, deletion];
+    });
+
+    const [returningSeller] = await Promise.all(operations);
+    expect(returningSeller).toMatchObject({handle: null, lifetimeParcels: 1});
   });
 
   test('the handle stays reserved', async () => {

@@ -5,26 +5,31 @@ import {deletedPhones, sellers, type Seller} from '../../db/schema/sellers.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {createKeyedHash} from '../../lib/secrets.ts';
 import {toMonthKey} from '../../lib/time.ts';
+import {updateSeller} from './sellerQueries.ts';
 
 export function hashSellerPhone(config: Config, phone: string): string {
   return createKeyedHash(config.HASH_SECRET, 'seller_phone', phone);
 }
 
-export async function findOrCreateSeller(
+export function findOrCreateSeller(
   {config, database, clock}: Dependencies,
   phone: string,
 ): Promise<Seller> {
   const now = clock.now();
-  const [deletedAccount] = await database
-    .select()
-    .from(deletedPhones)
-    .where(eq(deletedPhones.phoneHash, hashSellerPhone(config, phone)));
-  const lifetimeParcels = deletedAccount?.lifetimeParcels ?? 0;
-  return getOnlyRow(
-    await database
-      .insert(sellers)
-      .values({phone, lifetimeParcels, monthKey: toMonthKey(now), createdAt: now})
-      .onConflictDoUpdate({target: sellers.phone, set: {phone}})
-      .returning(),
-  );
+  return database.transaction(async transaction => {
+    const seller = getOnlyRow(
+      await transaction
+        .insert(sellers)
+        .values({phone, monthKey: toMonthKey(now), createdAt: now})
+        .onConflictDoUpdate({target: sellers.phone, set: {phone}})
+        .returning(),
+    );
+    // Read after the insert, which waits for a concurrent deletion of this phone's account.
+    const [deletedAccount] = await transaction
+      .select()
+      .from(deletedPhones)
+      .where(eq(deletedPhones.phoneHash, hashSellerPhone(config, phone)));
+    if (!deletedAccount || deletedAccount.lifetimeParcels <= seller.lifetimeParcels) return seller;
+    return updateSeller(transaction, seller.id, {lifetimeParcels: deletedAccount.lifetimeParcels});
+  });
 }
