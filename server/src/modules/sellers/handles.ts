@@ -39,10 +39,18 @@ const RESERVED_WORDS = [
   'trusted',
 ];
 
+const LOOKALIKE_LETTERS: Record<string, string> = {0: 'o', 1: 'i', l: 'i', 3: 'e', 4: 'a', 5: 's'};
+
+/** Gives the same result for names that read alike, such as "polisi" and "p0li5i". */
+function foldLookalikes(name: string): string {
+  return name.replace(/./g, character => LOOKALIKE_LETTERS[character] ?? character);
+}
+
 function isReserved(handle: string): boolean {
   const compactHandle = handle.replaceAll('-', '');
+  const foldedHandle = foldLookalikes(compactHandle);
   return (
-    RESERVED_SUBSTRINGS.some(substring => compactHandle.includes(substring)) ||
+    RESERVED_SUBSTRINGS.some(substring => foldedHandle.includes(foldLookalikes(substring))) ||
     [compactHandle, ...handle.split('-')].some(word => RESERVED_WORDS.includes(word))
   );
 }

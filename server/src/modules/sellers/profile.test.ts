@@ -27,6 +27,8 @@ test.each([
   ['a'.repeat(31), 'handle_invalid'],
   ['m-pesa-tz', 'handle_reserved'],
   ['kabidhi1', 'handle_reserved'],
+  ['kabldh1', 'handle_reserved'],
+  ['mpe5a', 'handle_reserved'],
   ['tra-ofisi', 'handle_reserved'],
 ])('the handle %s is refused with %s', async (handle, code) => {
   const seller = await server.createSeller();
