@@ -8,6 +8,8 @@ test.each([
   '+255 (0) 712 345 678',
   '0712-345-678',
   '0712.345.678',
+  '0712\u2212345\u2212678',
+  '\u061c0712\uff0d345\u00ad678',
   '\u202a+255\u202f712\u00a0345\u2011678\u202c',
 ])('parses %j as +255712345678', input => {
   expect(parsePhone(input)).toEqual({isValid: true, phone: '+255712345678'});

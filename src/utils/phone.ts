@@ -5,7 +5,8 @@ export type PhoneResult = {isValid: true; phone: string} | {isValid: false; erro
 const COUNTRY_CODE = '255';
 const NATIONAL_LENGTH = 9;
 // Includes the Unicode dashes and the format characters that chat apps add to a copied number.
-const SEPARATORS = /[\s().\-\u2010-\u2015\u2212\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+const SEPARATORS =
+  /[\s().\-\u00ad\u061c\u2010-\u2015\u2212\ufe58\ufe63\uff0d\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 
 /** Strips separators, the country code and the trunk prefix from a complete or partial number. */
 export function getNationalDigits(input: string): string {

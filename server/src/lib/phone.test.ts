@@ -9,6 +9,8 @@ test.each([
   '+255 (0) 712 345 678',
   '0712-345-678',
   '0712.345.678',
+  '0712\u2212345\u2212678',
+  '\u061c0712\uff0d345\u00ad678',
   '\u202a+255\u00a0712\u202f345\u2011678\u202c',
 ])('%j parses to E.164', input => {
   expect(parsePhone(input)).toEqual({phone: '+255712345678'});
@@ -18,6 +20,8 @@ test.each([
   ['022 211 0000', 'phone_landline'],
   ['+254 712 345 678', 'phone_foreign'],
   ['254712345678', 'phone_foreign'],
+  ['971501234567', 'phone_foreign'],
+  ['0812', 'phone_invalid'],
   ['0712 345 67', 'phone_too_short'],
   ['0712 345 6789', 'phone_too_long'],
   ['0812 345 678', 'phone_invalid'],

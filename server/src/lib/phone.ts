@@ -1,7 +1,7 @@
 import {ApiError, type ErrorCode} from '../errors.ts';
 
 /** Spaces, punctuation, dashes and the invisible direction marks of a pasted number. */
-const SEPARATORS = /[\s().\p{Pd}\p{Cf}]/gu;
+const SEPARATORS = /[\s().\u2212\p{Pd}\p{Cf}]/gu;
 
 export type ParsedPhone = {phone: string} | {errorCode: ErrorCode};
 
@@ -11,12 +11,12 @@ export function parsePhone(input: string): ParsedPhone {
   if (/^(\+|00)(?!255)/.test(compact)) return {errorCode: 'phone_foreign'};
 
   const nationalDigits = compact.replace(/^(\+255|00255|255)?0?/, '');
-  if (nationalDigits.startsWith('2')) {
-    return {errorCode: nationalDigits.length > 10 ? 'phone_foreign' : 'phone_landline'};
+  if (/^[^67]/.test(nationalDigits)) {
+    if (nationalDigits.length > 10) return {errorCode: 'phone_foreign'};
+    return {errorCode: nationalDigits.startsWith('2') ? 'phone_landline' : 'phone_invalid'};
   }
   if (nationalDigits.length < 9) return {errorCode: 'phone_too_short'};
   if (nationalDigits.length > 9) return {errorCode: 'phone_too_long'};
-  if (!/^[67]/.test(nationalDigits)) return {errorCode: 'phone_invalid'};
   return {phone: `+255${nationalDigits}`};
 }
 
