@@ -10,7 +10,7 @@ import {deleteStalePinSends} from '../modules/handover/hourlyLimit.ts';
 import {deleteQueuedMediaFiles, deleteUnattachedUploads} from '../modules/media/deleteMedia.ts';
 import {expirePlans} from '../modules/plans/planExpiry.ts';
 import {reconcilePendingPayments} from '../modules/plans/reconcilePayments.ts';
-import {deleteOldSmsReceipts} from '../modules/sms/receiveSms.ts';
+import {deleteOldSmsReceipts} from '../modules/sms/receipts.ts';
 import {requeueStalledSms} from '../modules/sms/smsQueue.ts';
 import {deleteExpiredStaffSessions} from '../modules/staff/staffSessions.ts';
 import {deleteExpiredVerificationImages} from '../modules/verification/retention.ts';

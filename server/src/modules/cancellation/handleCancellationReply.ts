@@ -1,4 +1,5 @@
 import {eq} from 'drizzle-orm';
+import type {Transaction} from '../../db/client.ts';
 import {cancelRequests, type CancelRequest} from '../../db/schema/cancellation.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {voidChallenges} from '../handover/challengeStore.ts';
@@ -11,17 +12,6 @@ import {
   type LockedRequest,
 } from './lockedRequest.ts';
 import {parseReply, type ParsedReply} from './parseReply.ts';
-
-/** Selects the requests that a reply concerns. An answer counts only beside exactly one code. */
-function matchRequests(requests: CancelRequest[], {answer, replyCodes}: ParsedReply) {
-  const namedRequests = requests.filter(({replyCode}) => replyCodes.includes(replyCode));
-  if (namedRequests.length > 0) {
-    return {targets: namedRequests, answer: namedRequests.length === 1 ? answer : null};
-  }
-  const openRequests = requests.filter(({state}) => state === 'awaiting_buyer');
-  const isLateAnswer = openRequests.length === 0 && answer !== null;
-  return {targets: isLateAnswer ? requests.slice(-1) : openRequests, answer: null};
-}
 
 async function cancelParcel(dependencies: Dependencies, locked: LockedRequest): Promise<void> {
   const {status, carrierPhone} = locked.parcel;
@@ -54,22 +44,55 @@ async function applyAnswer(
   }
 }
 
-export const handleCancellationReply: InboundSmsHandler = async (
-  transaction,
-  dependencies,
-  {phone, text},
-) => {
-  const requests = await transaction
+function listBuyerRequests(transaction: Transaction, phone: string): Promise<CancelRequest[]> {
+  return transaction
     .select()
     .from(cancelRequests)
     .where(eq(cancelRequests.buyerPhone, phone))
     .orderBy(cancelRequests.id);
-  const {targets, answer} = matchRequests(requests, parseReply(text));
+}
 
+/** Resolves to whether the reply concerned any request. */
+async function answerRequests(
+  transaction: Transaction,
+  dependencies: Dependencies,
+  requests: CancelRequest[],
+  answer: ParsedReply['answer'],
+): Promise<boolean> {
   // A fixed lock order prevents a deadlock between two replies that concern the same sellers.
-  for (const request of targets.toSorted((a, b) => a.sellerId.localeCompare(b.sellerId))) {
+  for (const request of requests.toSorted((a, b) => a.sellerId.localeCompare(b.sellerId))) {
     const locked = await lockRequest(transaction, dependencies, request);
     if (locked) await applyAnswer(dependencies, await closeRequestIfStale(locked), answer);
   }
-  return targets.length > 0;
+  return requests.length > 0;
+}
+
+/** Handles a text with one of the sender's reply codes. An answer counts beside exactly one code. */
+export const handleCancellationReply: InboundSmsHandler = async (
+  transaction,
+  dependencies,
+  sms,
+) => {
+  const {answer, replyCodes} = parseReply(sms.text);
+  const requests = (await listBuyerRequests(transaction, sms.phone)).filter(({replyCode}) =>
+    replyCodes.includes(replyCode),
+  );
+  return answerRequests(transaction, dependencies, requests, requests.length === 1 ? answer : null);
+};
+
+/** Explains the format for each open request or, after a late answer, the last request's result. */
+export const handleUnmatchedCancellationReply: InboundSmsHandler = async (
+  transaction,
+  dependencies,
+  sms,
+) => {
+  const requests = await listBuyerRequests(transaction, sms.phone);
+  const openRequests = requests.filter(({state}) => state === 'awaiting_buyer');
+  const isLateAnswer = openRequests.length === 0 && parseReply(sms.text).answer !== null;
+  return answerRequests(
+    transaction,
+    dependencies,
+    isLateAnswer ? requests.slice(-1) : openRequests,
+    null,
+  );
 };

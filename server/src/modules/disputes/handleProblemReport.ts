@@ -1,17 +1,18 @@
-import {and, desc, eq, isNull} from 'drizzle-orm';
+import {and, desc, eq, isNull, or} from 'drizzle-orm';
 import type {Transaction} from '../../db/client.ts';
 import {pinChallenges} from '../../db/schema/handover.ts';
 import {parcels, type DisputeParty} from '../../db/schema/parcels.ts';
 import {sellers} from '../../db/schema/sellers.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {getParcelUrl} from '../../lib/publicUrls.ts';
-import {hasOpenDispute} from '../parcels/parcelRules.ts';
 import {lockParcel} from '../parcels/parcelStore.ts';
 import {lockSellerRow} from '../sellers/sellerQueries.ts';
 import type {InboundSmsHandler} from '../sms/inboundSms.ts';
+import {queueExplanation} from '../sms/receipts.ts';
 import {queueSms} from '../sms/smsQueue.ts';
+import {findOpenDispute} from './disputeQueries.ts';
 import {disputeSms} from './disputeSms.ts';
-import {openDispute} from './openDispute.ts';
+import {joinDispute, openDispute} from './openDispute.ts';
 import {parseProblemReport, type ReportCandidate} from './parseProblemReport.ts';
 
 /** Returns undefined unless `phone` is, or was, a buyer or carrier of the parcel with `code`. */
@@ -57,12 +58,20 @@ async function applyReport(
   if (!reporter) return true;
 
   const locked = await lockParcel(transaction, dependencies, reporter);
-  const isAlreadyOpen = hasOpenDispute(locked.events);
-  if (!isAlreadyOpen)
-    await openDispute(locked, {openedBy: reporter.party, openerPhone: phone, note});
-  const formatSms = disputeSms[locked.seller.smsLanguage][isAlreadyOpen ? 'alreadyOpen' : 'opened'];
-  const text = formatSms({code, url: getParcelUrl(dependencies.config, code)});
-  await queueSms(transaction, {sellerId: reporter.sellerId, phone, text});
+  const {party, sellerId, parcelId} = reporter;
+  const templates = disputeSms[locked.seller.smsLanguage];
+  const values = {code, url: getParcelUrl(dependencies.config, code)};
+  const dispute = await findOpenDispute(transaction, parcelId);
+  if (dispute && dispute.openedBy !== 'seller') {
+    const text = templates.alreadyOpen(values);
+    await queueExplanation(transaction, dependencies, {sellerId, phone, text});
+    return true;
+  }
+
+  const report = {openedBy: party, openerPhone: phone, note};
+  if (dispute) await joinDispute(locked, dispute.id, report);
+  else await openDispute(locked, report);
+  await queueSms(transaction, {sellerId, phone, text: templates.opened(values)});
   return true;
 }
 
@@ -73,10 +82,10 @@ export const handleProblemReport: InboundSmsHandler = async (transaction, depend
   return false;
 };
 
-/** Tells a buyer whose code is missing or mistyped how to report. Other numbers get no answer. */
+/** Explains the format to a buyer or carrier whose code is missing or wrong, and to nobody else. */
 export const handleUnmatchedProblemReport: InboundSmsHandler = async (
   transaction,
-  {config},
+  dependencies,
   {phone, text},
 ) => {
   if (!parseProblemReport(text)) return false;
@@ -84,14 +93,15 @@ export const handleUnmatchedProblemReport: InboundSmsHandler = async (
     .select({id: sellers.id, smsLanguage: sellers.smsLanguage})
     .from(parcels)
     .innerJoin(sellers, eq(sellers.id, parcels.sellerId))
-    .where(eq(parcels.buyerPhone, phone))
+    .where(or(eq(parcels.buyerPhone, phone), eq(parcels.carrierPhone, phone)))
     .orderBy(desc(parcels.sequence))
     .limit(1);
   if (!seller) return false;
-  await queueSms(transaction, {
+  const replyNumber = dependencies.config.SMS_REPLY_NUMBER;
+  await queueExplanation(transaction, dependencies, {
     sellerId: seller.id,
     phone,
-    text: disputeSms[seller.smsLanguage].unknownCode({replyNumber: config.SMS_REPLY_NUMBER}),
+    text: disputeSms[seller.smsLanguage].unknownCode({replyNumber}),
   });
   return true;
 };

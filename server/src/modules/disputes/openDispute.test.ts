@@ -156,4 +156,63 @@ describe('by SMS', () => {
 
     expect((await getLastEvent()).type).toBe('cancel_denied');
   });
+
+  test('explains the format to a carrier', async () => {
+    await reportProblem(server, CARRIER_PHONE, 'TATIZO');
+
+    expect(server.listSms(CARRIER_PHONE)).toEqual([expect.stringContaining('Send PROBLEM')]);
+  });
+
+  test('explains the format to a buyer who also has a cancellation request', async () => {
+    await seller.post(`/parcels/${parcel.id}/cancel-request`);
+    await server.deliverQueuedSms();
+
+    await reportProblem(server, BUYER_PHONE, 'TATIZO sio mzigo wangu');
+
+    expect(server.listSms(BUYER_PHONE).at(-1)).toContain('Send PROBLEM');
+  });
+
+  test('stops answering a phone that repeats each answer', async () => {
+    for (let count = 0; count < 6; count++) {
+      await reportProblem(server, BUYER_PHONE, server.listSms(BUYER_PHONE).at(-1) ?? 'TATIZO');
+    }
+
+    expect(server.listSms(BUYER_PHONE)).toHaveLength(3);
+  });
+
+  test('answers three repeats of a report in a day', async () => {
+    for (let count = 0; count < 6; count++) {
+      await reportProblem(server, BUYER_PHONE, `TATIZO ${parcel.code}`);
+    }
+
+    const answers = server.listSms(BUYER_PHONE);
+    expect(answers.filter(text => text.includes('already being reviewed'))).toHaveLength(3);
+  });
+
+  test('explains the format again on the next day', async () => {
+    for (let count = 0; count < 4; count++) await reportProblem(server, BUYER_PHONE, 'TATIZO');
+    server.clock.advance(24 * 60 * 60);
+
+    await reportProblem(server, BUYER_PHONE, 'TATIZO');
+
+    expect(server.listSms(BUYER_PHONE)).toHaveLength(4);
+  });
+});
+
+describe("a buyer's report during the seller's dispute", () => {
+  beforeEach(async () => {
+    await seller.post(`/parcels/${parcel.id}/disputes`, {reason: 'The bus is late'});
+    await reportProblem(server, BUYER_PHONE, `PROBLEM ${parcel.code} I never got it`);
+  });
+
+  test('is added to the history', async () => {
+    expect((await getLastEvent()).data).toEqual({openedBy: 'buyer', note: 'I never got it'});
+  });
+
+  test('receives the outcome of that dispute', async () => {
+    await closeParcelDispute(server, parcel);
+    await server.deliverQueuedSms();
+
+    expect(server.listSms(BUYER_PHONE).at(-1)).toContain('Outcome:');
+  });
 });

@@ -1,3 +1,4 @@
+import {eq} from 'drizzle-orm';
 import {disputes} from '../../db/schema/disputes.ts';
 import type {DisputeParty} from '../../db/schema/parcels.ts';
 import type {Seller} from '../../db/schema/sellers.ts';
@@ -19,15 +20,11 @@ interface NewDispute {
   note?: string;
 }
 
-export async function openDispute<Owner extends Seller>(
+async function recordReport<Owner extends Seller>(
   locked: LockedParcel<Owner>,
   {openedBy, openerPhone, note}: NewDispute,
 ): Promise<LockedParcel<Owner>> {
   const {transaction, seller, parcel, now} = locked;
-  assertActionAllowed('open_dispute', locked);
-  await transaction
-    .insert(disputes)
-    .values({sellerId: seller.id, parcelId: parcel.id, openedBy, openerPhone, openedAt: now});
   await createNotification(transaction, {
     sellerId: seller.id,
     kind: 'dispute_opened',
@@ -41,6 +38,36 @@ export async function openDispute<Owner extends Seller>(
     actorPhoneMasked: openedBy === 'seller' ? null : maskPhone(openerPhone),
     data: {openedBy, note},
   });
+}
+
+export async function openDispute<Owner extends Seller>(
+  locked: LockedParcel<Owner>,
+  report: NewDispute,
+): Promise<LockedParcel<Owner>> {
+  const {transaction, seller, parcel, now} = locked;
+  const {openedBy, openerPhone} = report;
+  assertActionAllowed('open_dispute', locked);
+  await transaction
+    .insert(disputes)
+    .values({sellerId: seller.id, parcelId: parcel.id, openedBy, openerPhone, openedAt: now});
+  return recordReport(locked, report);
+}
+
+/**
+ * Makes a buyer or carrier the opener of the seller's dispute. Otherwise a seller could keep their
+ * report from the reviewer by opening a dispute first.
+ */
+export async function joinDispute(
+  locked: LockedParcel<Seller>,
+  disputeId: string,
+  report: NewDispute,
+) {
+  const {openedBy, openerPhone} = report;
+  await locked.transaction
+    .update(disputes)
+    .set({openedBy, openerPhone})
+    .where(eq(disputes.id, disputeId));
+  return recordReport(locked, report);
 }
 
 /** Repeating the request that opened the current dispute returns the parcel unchanged. */

@@ -1,24 +1,22 @@
-import {lt} from 'drizzle-orm';
-import {inboundSmsReceipts} from '../../db/schema/inboundSms.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {parsePhone} from '../../lib/phone.ts';
-import {createKeyedHash} from '../../lib/secrets.ts';
-import {addSeconds, DAY_SECONDS} from '../../lib/time.ts';
-import {handleCancellationReply} from '../cancellation/handleCancellationReply.ts';
+import {
+  handleCancellationReply,
+  handleUnmatchedCancellationReply,
+} from '../cancellation/handleCancellationReply.ts';
 import {
   handleProblemReport,
   handleUnmatchedProblemReport,
 } from '../disputes/handleProblemReport.ts';
 import type {InboundSmsHandler} from './inboundSms.ts';
+import {insertReceipt} from './receipts.ts';
 
-/** Gateways retry a webhook for up to two days. */
-export const RECEIPT_RETENTION_SECONDS = 7 * DAY_SECONDS;
-
-/** The order matters, because the last two answer unrecognised text with a help SMS. */
+/** The handlers that require a parcel code or reply code precede those that only explain. */
 const handlers: InboundSmsHandler[] = [
   handleProblemReport,
   handleCancellationReply,
   handleUnmatchedProblemReport,
+  handleUnmatchedCancellationReply,
 ];
 
 /** Stores the receipt and the effect in one transaction, so a message applies exactly once. */
@@ -26,27 +24,14 @@ export async function receiveSms(
   dependencies: Dependencies,
   {id, from, text}: {id: string; from: string; text: string},
 ): Promise<void> {
-  const {config, database, clock} = dependencies;
   const sender = parsePhone(from);
   if ('errorCode' in sender) return;
   const {phone} = sender;
 
-  await database.transaction(async transaction => {
-    const {rowCount} = await transaction
-      .insert(inboundSmsReceipts)
-      .values({
-        messageHash: createKeyedHash(config.HASH_SECRET, 'inbound_sms', phone, id),
-        receivedAt: clock.now(),
-      })
-      .onConflictDoNothing();
-    if (rowCount === 0) return;
+  await dependencies.database.transaction(async transaction => {
+    if (!(await insertReceipt(transaction, dependencies, ['inbound_sms', phone, id]))) return;
     for (const handleSms of handlers) {
       if (await handleSms(transaction, dependencies, {phone, text})) return;
     }
   });
-}
-
-export async function deleteOldSmsReceipts({database, clock}: Dependencies): Promise<void> {
-  const cutoff = addSeconds(clock.now(), -RECEIPT_RETENTION_SECONDS);
-  await database.delete(inboundSmsReceipts).where(lt(inboundSmsReceipts.receivedAt, cutoff));
 }

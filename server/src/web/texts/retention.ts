@@ -3,7 +3,7 @@ import {CODE_RETENTION_SECONDS} from '../../modules/auth/oneTimeCodes.ts';
 import {SESSION_IDLE_SECONDS} from '../../modules/auth/sessions.ts';
 import {REQUEST_RETENTION_SECONDS} from '../../modules/cancellation/closeRequest.ts';
 import {UNATTACHED_RETENTION_SECONDS} from '../../modules/media/deleteMedia.ts';
-import {RECEIPT_RETENTION_SECONDS} from '../../modules/sms/receiveSms.ts';
+import {RECEIPT_RETENTION_SECONDS} from '../../modules/sms/receipts.ts';
 import {QUEUE_RETENTION_HOURS} from '../../modules/sms/smsQueue.ts';
 import {VERIFICATION_IMAGE_RETENTION_DAYS} from '../../modules/verification/retention.ts';
 
