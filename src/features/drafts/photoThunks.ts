@@ -12,6 +12,7 @@ import {
   type DraftPhoto,
 } from './photoDraftsSlice';
 import {selectDraftPhotos} from './photoSelectors';
+import {isVerificationDraft} from './verificationDrafts';
 
 /** Resizes the photos at `uris` into the draft, and resolves to the count that was unreadable. */
 export function addDraftPhotos(
@@ -53,7 +54,8 @@ export function discardDraftPhotos(draftId: string): AppThunk {
   };
 }
 
-export function uploadDraftPhoto({id, fileName, source}: DraftPhoto): AppThunk<Promise<void>> {
+export function uploadDraftPhoto(draftPhoto: DraftPhoto): AppThunk<Promise<void>> {
+  const {id, draftId, fileName, source} = draftPhoto;
   return async (dispatch, getState, {device}) => {
     dispatch(uploadStarted(id));
     try {
@@ -62,7 +64,9 @@ export function uploadDraftPhoto({id, fileName, source}: DraftPhoto): AppThunk<P
       const {key} = await dispatch(
         mediaApi.endpoints.uploadPhoto.initiate({file, source, uploadId: id}, {track: false}),
       ).unwrap();
-      if (getState().photoDrafts.photos.some(photo => photo.id === id)) {
+      const isInDraft = getState().photoDrafts.photos.some(photo => photo.id === id);
+      // Identity documents must not outlive their draft on the phone.
+      if (isInDraft && !isVerificationDraft(draftId)) {
         // A photo that misses the cache is downloaded later, so the upload still succeeds.
         await device.photoCache.save(key, uri).catch(device.reportError);
       }

@@ -78,6 +78,15 @@ test('submitting sends the details, shows the pending state and discards the dra
   expect(app.store.getState().photoDrafts.photos).toEqual([]);
 });
 
+test('the selfie and the licence stay out of the photo cache', async () => {
+  const {device} = await renderVerification();
+
+  await fillForm();
+
+  expect(await device.photoCache.findUri('selfie-key')).toBeNull();
+  expect(await device.photoCache.findUri('licence-key')).toBeNull();
+});
+
 test('a network error keeps the form', async () => {
   const app = await renderVerification();
   await fillForm();

@@ -1,13 +1,11 @@
 import {useFormik} from 'formik';
+import {LICENCE_DRAFT_ID, SELFIE_DRAFT_ID} from '../../features/drafts/verificationDrafts';
 import {useRevalidationOnLanguageChange} from '../../hooks/useRevalidationOnLanguageChange';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
 import {useFormError} from '../../services/apiErrors';
 import {useSubmitVerificationMutation} from '../../services/verificationApi';
 import {useDraftPhotos} from '../photos';
 import {removeSeparators, verificationSchema} from './validation';
-
-export const SELFIE_DRAFT_ID = 'verification-selfie';
-export const LICENCE_DRAFT_ID = 'verification-licence';
 
 export function useVerificationPhotos() {
   const selfie = useDraftPhotos(SELFIE_DRAFT_ID);

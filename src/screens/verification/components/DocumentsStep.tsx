@@ -3,10 +3,11 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type ScrollView} from 'react-native';
 import {Button, ConfirmSheet, Notice, Text, TextField} from '../../../components';
+import {LICENCE_DRAFT_ID, SELFIE_DRAFT_ID} from '../../../features/drafts/verificationDrafts';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {ErrorNotice} from '../../errors/ErrorNotice';
 import {PhotoPicker} from '../../photos';
-import {LICENCE_DRAFT_ID, SELFIE_DRAFT_ID, useVerificationForm} from '../useVerificationForm';
+import {useVerificationForm} from '../useVerificationForm';
 import {findIdNumberError} from '../validation';
 import {VerificationLayout} from './VerificationLayout';
 
