@@ -2,7 +2,7 @@ import {sql} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import {createTestServer} from '../../../test/support/testServer.ts';
 import {queuedSms} from '../../db/schema/messages.ts';
-import {queueSms} from './smsQueue.ts';
+import {deliverSms, queueSms, requeueStalledSms} from './smsQueue.ts';
 
 const sms = {sellerId: null, phone: '+255754111218', text: 'On its way.'};
 const server = await createTestServer();
@@ -61,3 +61,38 @@ test('an SMS whose job a killed process still locks is sent', async () => {
 
   expect(server.listSms(sms.phone)).toEqual(['On its way.']);
 });
+
+test('an SMS that waited in a backlog is not requeued while the gateway is answering', async () => {
+  await commitSms();
+  const [{id}] = await server.database
+    .update(queuedSms)
+    .set({scheduledAt: sql`now() - interval '3 minutes'`})
+    .returning();
+  await server.database.execute(sql`delete from graphile_worker._private_jobs`);
+  const smsSender = {send: () => requeueStalledSms(server.dependencies)};
+
+  await deliverSms({...server.dependencies, smsSender}, id);
+
+  expect((await server.database.execute(sql`table graphile_worker.jobs`)).rows).toEqual([]);
+});
+
+test.each([
+  {age: '10 minutes', waitTime: '4 minutes', expectedJobCount: 0},
+  {age: '10 minutes', waitTime: '6 minutes', expectedJobCount: 1},
+  {age: '20 hours', waitTime: '61 minutes', expectedJobCount: 1},
+])(
+  'an SMS of $age whose attempts ran out $waitTime ago has $expectedJobCount jobs',
+  async ({age, waitTime, expectedJobCount}) => {
+    await commitSms();
+    await server.database.execute(sql`update graphile_worker._private_jobs set attempts = 3`);
+    await server.database.update(queuedSms).set({
+      createdAt: sql`now() - ${age}::interval`,
+      scheduledAt: sql`now() - ${waitTime}::interval`,
+    });
+
+    await requeueStalledSms(server.dependencies);
+
+    const {rowCount} = await server.database.execute(sql`table graphile_worker.jobs`);
+    expect(rowCount).toBe(expectedJobCount);
+  },
+);

@@ -8,7 +8,8 @@ export const QUEUE_RETENTION_HOURS = 48;
 
 async function addDeliveryJob(transaction: Transaction, smsId: string): Promise<void> {
   await transaction.execute(
-    sql`select graphile_worker.add_job(${DELIVER_SMS_TASK}, to_json(${smsId}::text), job_key := ${smsId})`,
+    sql`select graphile_worker.add_job(${DELIVER_SMS_TASK}, to_json(${smsId}::text),
+      job_key := ${smsId}, job_key_mode := 'preserve_run_at', max_attempts := 3)`,
   );
 }
 
@@ -22,15 +23,24 @@ export async function queueSms(
 }
 
 export async function deliverSms({database, smsSender}: Dependencies, smsId: string) {
-  const [sms] = await database.select().from(queuedSms).where(eq(queuedSms.id, smsId));
+  // The new scheduledAt keeps requeueStalledSms from duplicating an attempt that is in progress.
+  const [sms] = await database
+    .update(queuedSms)
+    .set({scheduledAt: sql`now()`})
+    .where(eq(queuedSms.id, smsId))
+    .returning();
   if (!sms) return;
   await smsSender.send(sms.phone, sms.text);
   await database.delete(queuedSms).where(eq(queuedSms.id, smsId));
 }
 
+/** Equals the age at the latest attempt, so the delay doubles from 1 minute up to 1 hour. */
+const retryDelay = sql`least(interval '1 hour',
+  greatest(interval '1 minute', ${queuedSms.scheduledAt} - ${queuedSms.createdAt}))`;
+
 /**
- * Gives each SMS that has waited 2 minutes a new job, because the job of a killed process stays
- * locked for 4 hours. Discards an SMS after 48 hours, when its content is out of date.
+ * Gives a waiting SMS a new job, because its job has used its attempts, or belongs to a killed
+ * process and stays locked for 4 hours. Discards an SMS after 48 hours, when it is out of date.
  */
 export async function requeueStalledSms({database, logger}: Dependencies): Promise<void> {
   await database.transaction(async transaction => {
@@ -44,8 +54,10 @@ export async function requeueStalledSms({database, logger}: Dependencies): Promi
     const stalledMessages = await transaction
       .update(queuedSms)
       .set({scheduledAt: sql`now()`})
-      .where(lt(queuedSms.scheduledAt, sql`now() - interval '2 minutes'`))
+      .where(lt(queuedSms.scheduledAt, sql`now() - ${retryDelay}`))
       .returning({id: queuedSms.id});
     for (const {id} of stalledMessages) await addDeliveryJob(transaction, id);
   });
+  await database.execute(sql`select graphile_worker.complete_jobs(array(
+    select id from graphile_worker.jobs where attempts >= max_attempts and locked_at is null))`);
 }
