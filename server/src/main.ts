@@ -20,6 +20,9 @@ await runCommand(async () => {
     logger.fatal({err}, 'Uncaught exception');
     process.exit(1);
   });
+  // graphile-worker does not await the storing of a job's result, which fails during an outage.
+  // No work is lost: requeueStalledSms and the next cron run replace the job that stays locked.
+  process.on('unhandledRejection', err => logger.error({err}, 'Unhandled rejection'));
   await checkConnection(database);
   await assertMigrated(database);
 

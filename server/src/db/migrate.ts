@@ -8,12 +8,12 @@ import {createLogger} from '../logger.ts';
 import {checkConnection, createDatabase, type Database} from './client.ts';
 
 const UNDEFINED_TABLE = '42P01';
-const defaultMigrationsFolder = fileURLToPath(new URL('../../migrations', import.meta.url));
+const defaultMigrationsDirectory = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 /** Concurrent calls run one after the other, and no statement has a time limit. */
 export async function migrateDatabase(
   databaseUrl: string,
-  migrationsFolder = defaultMigrationsFolder,
+  migrationsDirectory = defaultMigrationsDirectory,
 ): Promise<void> {
   const database = createDatabase(databaseUrl, createLogger('warn'), {hasTimeouts: false});
   await checkConnection(database);
@@ -23,7 +23,7 @@ export async function migrateDatabase(
     // A migration that waits for a table lock blocks every later query on that table.
     await client.query(`set lock_timeout = '10s'`);
     await runMigrations({pgPool: database.$client});
-    await migrate(drizzle({client}), {migrationsFolder});
+    await migrate(drizzle({client}), {migrationsFolder: migrationsDirectory});
   } finally {
     client.release();
     await database.$client.end();
@@ -45,7 +45,7 @@ async function getLatestMigrationTime(database: Database): Promise<number> {
 /** Accepts a newer schema, so that the previous release can restart during a deployment. */
 export async function assertMigrated(database: Database): Promise<void> {
   const latestTime = await getLatestMigrationTime(database);
-  const migrations = readMigrationFiles({migrationsFolder: defaultMigrationsFolder});
+  const migrations = readMigrationFiles({migrationsFolder: defaultMigrationsDirectory});
   if (migrations.some(({folderMillis}) => folderMillis > latestTime)) {
     throw new Error('The database at DATABASE_URL has pending migrations. Run `npm run migrate`.');
   }

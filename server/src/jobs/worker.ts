@@ -25,8 +25,6 @@ export function startWorker(dependencies: Dependencies) {
   return run({
     ...createWorkerOptions(dependencies),
     concurrency: 4,
-    // Only batched results are retried. Unbatched, a PostgreSQL outage is an unhandled rejection.
-    preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
     parsedCronItems: parseCronItems(
       periodicOperations.map(({name}) => ({
         task: name,

@@ -81,5 +81,3 @@ export function loadProductionConfig(environment: Environment) {
   if (problems.length > 0) throw new SettingsError(problems);
   return config;
 }
-
-export type ProductionConfig = ReturnType<typeof loadProductionConfig>;
