@@ -1,10 +1,10 @@
 import {failWithNetworkError, respondWithError} from '../../test/createFakeApi';
 import {createTestStore} from '../../test/createTestStore';
 import {createSeller} from '../../test/fixtures';
-import {endSession} from './authApi';
+import {endSession, startSession} from './authApi';
 import {sellersApi} from './sellersApi';
 
-const {getSeller, listCities} = sellersApi.endpoints;
+const {getSeller, listCities, updateSeller} = sellersApi.endpoints;
 
 function requireToken(accessToken, body) {
   return request =>
@@ -17,6 +17,7 @@ function createStoreWithExpiredToken(responses = {}) {
   return createTestStore({
     responses: {
       'GET /me': requireToken('access-2', createSeller()),
+      'PATCH /me': requireToken('access-2', createSeller()),
       'GET /cities': requireToken('access-2', {items: []}),
       ...responses,
     },
@@ -87,6 +88,51 @@ it('discards tokens that arrive after sign-out', async () => {
 
   expect(store.getState().auth).toMatchObject({isSignedIn: false, accessToken: null});
   expect(await device.keychain.getRefreshToken()).toBeNull();
+});
+
+describe('after another seller signs in during a request', () => {
+  /** The sellers change while the server prepares `respond`'s answer to `route`. */
+  async function switchSellerDuring(route, respond) {
+    const app = await createStoreWithExpiredToken();
+    const handledResponse = new Promise(resolve =>
+      app.setResponse(route, async () => {
+        await app.store.dispatch(endSession());
+        await app.store.dispatch(
+          startSession({accessToken: 'next-access', refreshToken: 'next-refresh'}),
+        );
+        setImmediate(resolve);
+        return respond();
+      }),
+    );
+    const result = await app.store.dispatch(updateSeller.initiate({sellerChanges: {}}));
+    await handledResponse;
+    return {...app, result};
+  }
+
+  it("the first seller's response is discarded", async () => {
+    const {result} = await switchSellerDuring('PATCH /me', createSeller);
+
+    expect(result.error.name).toBe('AbortError');
+  });
+
+  it("the request is not repeated with the next seller's token", async () => {
+    const {getRequests} = await switchSellerDuring(
+      'PATCH /me',
+      respondWithError(401, 'unauthorized'),
+    );
+
+    expect(getRequests('PATCH /me')).toMatchObject([{authorization: 'Bearer access-1'}]);
+  });
+
+  it.each([
+    ['succeeds', () => ({accessToken: 'access-2', refreshToken: 'refresh-2'})],
+    ['is refused', respondWithError(401, 'unauthorized')],
+  ])("a refresh that %s leaves the next seller's tokens", async (_outcome, respond) => {
+    const {store, device} = await switchSellerDuring('POST /auth/refresh', respond);
+
+    expect(store.getState().auth.accessToken).toBe('next-access');
+    expect(await device.keychain.getRefreshToken()).toBe('next-refresh');
+  });
 });
 
 it('fails with network_error when no response arrives in 20 seconds', async () => {

@@ -4,16 +4,23 @@ import type {ApiError} from './apiErrors';
 import type {RefreshTokensApiArg, RefreshTokensApiResponse} from './generatedApi';
 import {getDependencies, sendRequest, type RequestResult} from './sendRequest';
 
-const SIGNED_OUT_ERROR: ApiError = {code: 'unauthorized', message: 'No refresh token is stored'};
+const SIGNED_OUT_ERROR: ApiError = {code: 'unauthorized', message: 'The session has ended'};
 
-/** The refresh in progress, if any. It resolves to its error, or to undefined on success. */
-let pendingRefresh: Promise<ApiError | undefined> | undefined;
+/** The refreshes in progress, by session number. Each resolves to its error, if it has one. */
+const pendingRefreshes = new Map<number, Promise<ApiError | undefined>>();
 
 function getAuthState(queryApi: BaseQueryApi): AuthState {
   return (queryApi.getState() as {auth: AuthState}).auth;
 }
 
-async function refreshTokens(queryApi: BaseQueryApi): Promise<ApiError | undefined> {
+function hasSessionEnded(queryApi: BaseQueryApi, sessionNumber: number): boolean {
+  return getAuthState(queryApi).sessionNumber !== sessionNumber;
+}
+
+async function refreshTokens(
+  queryApi: BaseQueryApi,
+  sessionNumber: number,
+): Promise<ApiError | undefined> {
   const {keychain} = getDependencies(queryApi).device;
   const refreshToken = await keychain.getRefreshToken();
   if (refreshToken === null) {
@@ -25,23 +32,26 @@ async function refreshTokens(queryApi: BaseQueryApi): Promise<ApiError | undefin
   // Other requests wait on this one, so it must outlive an abort of the request that started it.
   const sharedApi = {...queryApi, signal: new AbortController().signal};
   const result = await sendRequest({url: '/auth/refresh', method: 'POST', body}, sharedApi, null);
+  // Sign-out aborts every other request, and the next seller may have signed in since.
+  if (hasSessionEnded(queryApi, sessionNumber)) return SIGNED_OUT_ERROR;
   if (result.error) {
     if (result.error.code === 'unauthorized') queryApi.dispatch(signedOut());
     return result.error;
   }
-  if (!getAuthState(queryApi).isSignedIn) return SIGNED_OUT_ERROR;
 
   const tokens = result.data as RefreshTokensApiResponse;
   await keychain.setRefreshToken(tokens.refreshToken);
+  if (hasSessionEnded(queryApi, sessionNumber)) return SIGNED_OUT_ERROR;
   queryApi.dispatch(accessTokenIssued(tokens.accessToken));
   return undefined;
 }
 
-function refreshTokensOnce(queryApi: BaseQueryApi): Promise<ApiError | undefined> {
-  pendingRefresh ??= refreshTokens(queryApi).finally(() => {
-    pendingRefresh = undefined;
-  });
-  return pendingRefresh;
+function refreshTokensOnce(queryApi: BaseQueryApi, sessionNumber: number) {
+  const refresh =
+    pendingRefreshes.get(sessionNumber) ??
+    refreshTokens(queryApi, sessionNumber).finally(() => pendingRefreshes.delete(sessionNumber));
+  pendingRefreshes.set(sessionNumber, refresh);
+  return refresh;
 }
 
 /** Calls `send` with the access token, and renews that token when it is absent or expired. */
@@ -49,7 +59,7 @@ export async function withAccessToken<Data>(
   queryApi: BaseQueryApi,
   send: (accessToken: string | null) => Promise<RequestResult<Data>>,
 ): Promise<RequestResult<Data>> {
-  const {isSignedIn, accessToken} = getAuthState(queryApi);
+  const {isSignedIn, accessToken, sessionNumber} = getAuthState(queryApi);
   if (!isSignedIn) return send(null);
 
   if (accessToken !== null) {
@@ -59,7 +69,7 @@ export async function withAccessToken<Data>(
 
   // Another request may have renewed the token while this one was in flight.
   if (getAuthState(queryApi).accessToken === accessToken) {
-    const error = await refreshTokensOnce(queryApi);
+    const error = await refreshTokensOnce(queryApi, sessionNumber);
     if (error) return {error};
   }
   return send(getAuthState(queryApi).accessToken);

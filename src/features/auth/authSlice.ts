@@ -4,20 +4,23 @@ export interface AuthState {
   isSignedIn: boolean;
   /** Kept in memory only. After a restart, the first request refreshes it. */
   accessToken: string | null;
+  /** Changes on sign-out, so that one seller's token refresh never completes for the next. */
+  sessionNumber: number;
 }
 
-const initialState: AuthState = {isSignedIn: false, accessToken: null};
+const initialState: AuthState = {isSignedIn: false, accessToken: null, sessionNumber: 0};
 
 export const authSlice = createSlice({
   name: 'auth',
   initialState,
   reducers: {
-    accessTokenIssued: (_state, action: PayloadAction<string>) => ({
+    accessTokenIssued: (state, action: PayloadAction<string>) => ({
+      ...state,
       isSignedIn: true,
       accessToken: action.payload,
     }),
     /** Every slice that holds the seller's data resets on this action. */
-    signedOut: () => initialState,
+    signedOut: state => ({...initialState, sessionNumber: state.sessionNumber + 1}),
   },
 });
 
