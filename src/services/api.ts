@@ -9,6 +9,8 @@ export const api = createApi({
   extractRehydrationInfo: extractPersistedCache,
   // A screen shows cached data at once and refreshes it in the background.
   refetchOnMountOrArgChange: true,
+  // The default waits for every pending request, and a photo upload can take a minute.
+  invalidationBehavior: 'immediately',
 });
 
 /**

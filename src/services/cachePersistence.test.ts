@@ -2,9 +2,11 @@ import {failWithNetworkError} from '../../test/createFakeApi';
 import {createTestStore} from '../../test/createTestStore';
 import {createParcel, createParcelPage} from '../../test/fixtures';
 import {endSession} from './authApi';
-import {cacheParcel, parcelsApi} from './parcelsApi';
+import {cacheParcel} from './parcelsApi';
+import {registrationApi} from './registrationApi';
 
-const {getParcel, getSeller, listParcelPages, updateSeller} = parcelsApi.endpoints;
+const {getParcel, getSeller, listParcelPages, registerParcel, updateSeller} =
+  registrationApi.endpoints;
 
 async function restart(app) {
   await app.persistor.flush();
@@ -100,10 +102,13 @@ it('discards a cache of another version', async () => {
 });
 
 it('ignores a parcel that arrives after sign-out', async () => {
-  const {store} = await createTestStore();
-  await store.dispatch(endSession());
+  const {store, setResponse} = await createTestStore();
+  setResponse('POST /parcels', async () => {
+    await store.dispatch(endSession());
+    return createParcel();
+  });
 
-  store.dispatch(cacheParcel(createParcel()));
+  await store.dispatch(registerParcel.initiate({newParcel: {}}));
 
   expect(listEndpointNames(store.getState())).toEqual([]);
 });

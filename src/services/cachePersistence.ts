@@ -8,7 +8,7 @@ type Queries = CacheState['queries'];
 const PERSIST_KEY = 'cache';
 /** Increment when a persisted response changes shape; older caches are then discarded. */
 const CACHE_VERSION = 1;
-const MAX_LIST_PAGES = 2;
+export const PERSISTED_PAGE_COUNT = 2;
 const MAX_ENTRIES_BY_ENDPOINT = {
   getSeller: 1,
   listCities: 1,
@@ -27,8 +27,8 @@ function truncatePages(data: unknown): unknown {
   if (!(data instanceof Object && 'pages' in data && 'pageParams' in data)) return data;
   if (!Array.isArray(data.pages) || !Array.isArray(data.pageParams)) return data;
   return {
-    pages: data.pages.slice(0, MAX_LIST_PAGES),
-    pageParams: data.pageParams.slice(0, MAX_LIST_PAGES),
+    pages: data.pages.slice(0, PERSISTED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, PERSISTED_PAGE_COUNT),
   };
 }
 

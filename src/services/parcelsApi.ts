@@ -1,75 +1,95 @@
-import type {UnknownAction} from '@reduxjs/toolkit';
-import type {AuthState} from '../features/auth/authSlice';
+import type {ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
 import {OFFLINE_RETENTION_SECONDS, refetchOptions} from './api';
-import type {ListParcelsApiArg, ParcelDetail, ParcelPage} from './generatedApi';
-import {sellersApi} from './sellersApi';
+import type {ParcelDetail, ParcelPage} from './generatedApi';
+import {parcelListApi, type ApiState} from './parcelListApi';
 
-export type ParcelFilters = Omit<ListParcelsApiArg, 'cursor'>;
+type ApiDispatch = ThunkDispatch<ApiState, unknown, UnknownAction>;
 
-export const parcelsApi = sellersApi
-  .enhanceEndpoints({
-    addTagTypes: ['Parcel', 'ParcelList'],
-    endpoints: {
-      getParcel: {
-        providesTags: (_parcel, _error, {id}) => [{type: 'Parcel', id}],
-        keepUnusedDataFor: OFFLINE_RETENTION_SECONDS,
-      },
-    },
-  })
-  .injectEndpoints({
-    endpoints: build => ({
-      listParcelPages: build.infiniteQuery<ParcelPage, ParcelFilters, string | null>({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: lastPage => lastPage.nextCursor,
-        },
-        query: ({queryArg, pageParam}) => ({
-          url: '/parcels',
-          params: {...queryArg, cursor: pageParam ?? undefined},
-        }),
-        providesTags: ['ParcelList'],
-        keepUnusedDataFor: OFFLINE_RETENTION_SECONDS,
-      }),
-    }),
-  });
+const taggedApi = parcelListApi.enhanceEndpoints({addTagTypes: ['Parcel']});
 
-export function useParcel(
-  parcelId: string,
-  options: {pollingInterval?: number; skip?: boolean} = {},
-) {
-  return parcelsApi.useGetParcelQuery({id: parcelId}, {...refetchOptions, ...options});
-}
-
-export function useParcelList({status, search}: ParcelFilters) {
-  return parcelsApi.useListParcelPagesInfiniteQuery(
-    {status, search: search || undefined},
-    refetchOptions,
-  );
-}
-
-/** A thunk that stores a mutation's parcel as its detail, and refreshes the lists and the seller. */
-export function cacheParcel(parcel: ParcelDetail) {
-  return (dispatch: (action: UnknownAction) => unknown, getState: () => {auth: AuthState}) => {
-    // A response can arrive after sign-out has cleared the cache.
-    if (!getState().auth.isSignedIn) return;
-    dispatch(
-      parcelsApi.util.upsertQueryEntries([
-        {endpointName: 'getParcel', arg: {id: parcel.id}, value: parcel},
-      ]),
-    );
-    dispatch(parcelsApi.util.invalidateTags(['ParcelList', 'Seller']));
+function updateListPages(updatePage: (page: ParcelPage) => void) {
+  return (dispatch: ApiDispatch, getState: () => ApiState) => {
+    const {selectCachedArgsForQuery, updateQueryData} = taggedApi.util;
+    for (const filters of selectCachedArgsForQuery(getState(), 'listParcelPages')) {
+      dispatch(updateQueryData('listParcelPages', filters, ({pages}) => pages.forEach(updatePage)));
+    }
   };
 }
 
-interface ParcelMutationLifecycle {
-  dispatch: (thunk: ReturnType<typeof cacheParcel>) => unknown;
-  queryFulfilled: Promise<{data: ParcelDetail}>;
+/** Copies the fields that can change to the parcel's cards, also on pages that are not refetched. */
+function updateListItems(parcel: ParcelDetail) {
+  return updateListPages(({items}) => {
+    for (const item of items.filter(({id}) => id === parcel.id)) {
+      item.buyerPhoneMasked = parcel.buyerPhoneMasked;
+      item.status = parcel.status;
+      item.condition = parcel.condition;
+      item.noShowReason = parcel.noShowReason;
+      item.custodyState = parcel.custodyState;
+      item.attentionReason = parcel.attentionReason;
+      item.lastEventType = parcel.lastEventType;
+      item.lastEventAt = parcel.lastEventAt;
+    }
+  });
+}
+
+/** Removes a deleted parcel's detail and cards from the cache, and so from storage. */
+export function evictParcel(id: string) {
+  return (dispatch: ApiDispatch) => {
+    dispatch(
+      taggedApi.util.patchQueryData('getParcel', {id}, [
+        {op: 'replace', path: [], value: undefined},
+      ]),
+    );
+    dispatch(
+      updateListPages(({items}) => {
+        const index = items.findIndex(item => item.id === id);
+        if (index !== -1) items.splice(index, 1);
+      }),
+    );
+  };
+}
+
+export const parcelsApi = taggedApi.enhanceEndpoints({
+  endpoints: {
+    getParcel: {
+      providesTags: (_parcel, _error, {id}) => [{type: 'Parcel', id}],
+      keepUnusedDataFor: OFFLINE_RETENTION_SECONDS,
+      async onQueryStarted({id}, {dispatch, queryFulfilled, getCacheEntry}) {
+        await queryFulfilled.catch(() => undefined);
+        const {data, error, isSuccess} = getCacheEntry();
+        if (isSuccess && data) dispatch(updateListItems(data));
+        else if (error?.code === 'not_found') dispatch(evictParcel(id));
+      },
+    },
+  },
+});
+
+export function useParcel(parcelId: string, options: {skip?: boolean} = {}) {
+  return parcelsApi.useGetParcelQuery({id: parcelId}, {...refetchOptions, ...options});
+}
+
+/** Stores a mutation's parcel as its detail, and refreshes the lists and the seller. */
+export function cacheParcel(parcel: ParcelDetail) {
+  return (dispatch: ApiDispatch) => {
+    dispatch(
+      parcelsApi.util.upsertQueryEntries(
+        [{endpointName: 'getParcel', arg: {id: parcel.id}, value: parcel}],
+        // A slow request that started before the mutation would restore the old parcel.
+        {ignoreEarlierFetches: true},
+      ),
+    );
+    dispatch(updateListItems(parcel));
+    dispatch(parcelsApi.util.invalidateTags(['ParcelList', 'Seller']));
+  };
 }
 
 /** The `onQueryStarted` of a mutation that returns the updated parcel. */
 export async function cacheParcelResponse(
   _argument: unknown,
-  {dispatch, queryFulfilled}: ParcelMutationLifecycle,
+  {
+    dispatch,
+    queryFulfilled,
+  }: {dispatch: ApiDispatch; queryFulfilled: Promise<{data: ParcelDetail}>},
 ) {
   const result = await queryFulfilled.catch(() => undefined);
   if (result) dispatch(cacheParcel(result.data));

@@ -1,10 +1,13 @@
 import {cacheParcelResponse, parcelsApi} from './parcelsApi';
 
-export const {useRegisterParcelMutation} = parcelsApi.enhanceEndpoints({
+export const registrationApi = parcelsApi.enhanceEndpoints({
   endpoints: {
     registerParcel: {
       onQueryStarted: cacheParcelResponse,
-      invalidatesTags: (_parcel, error) => (error?.code === 'quota_reached' ? ['Seller'] : []),
+      // A refusal can mean that the quota is used up, and a lost response that the parcel exists.
+      invalidatesTags: (_parcel, error) => (error && !error.field ? ['ParcelList', 'Seller'] : []),
     },
   },
 });
+
+export const {useRegisterParcelMutation} = registrationApi;

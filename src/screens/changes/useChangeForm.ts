@@ -1,4 +1,5 @@
 import {useFormik, type FormikValues} from 'formik';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AnyObjectSchema} from 'yup';
 import {useToast} from '../../context/ToastProvider';
@@ -25,6 +26,8 @@ export function useChangeForm<Values extends FormikValues>({
 }: ChangeFormOptions<Values>) {
   const {t} = useTranslation('changes');
   const {showToast} = useToast();
+  // Read once, because the refetch after a lost response already includes the change.
+  const [initialEventCount] = useState(parcel.events.length);
   const {formError, showError, clearError} = useFormError();
 
   const formik = useFormik<Values>({
@@ -35,7 +38,7 @@ export function useChangeForm<Values extends FormikValues>({
       try {
         const updatedParcel = await saveValues(values);
         showToast(
-          updatedParcel.events.length > parcel.events.length
+          updatedParcel.events.length > initialEventCount
             ? {tone: 'success', message: getSuccessMessage(updatedParcel)}
             : {tone: 'accent', message: t('unchanged')},
         );

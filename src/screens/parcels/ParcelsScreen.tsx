@@ -2,10 +2,12 @@ import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, EmptyState, Fab, IconButton, Screen, SearchField} from '../../components';
+import {useAppDispatch} from '../../hooks/useAppStore';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useNextPage} from '../../hooks/useNextPage';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import type {TabScreenProps} from '../../navigation/types';
+import {dropDeepPages} from '../../services/parcelListApi';
 import {useSeller} from '../../services/sellersApi';
 import {QueryErrorState} from '../errors/QueryErrorState';
 import {DraftHint} from './components/DraftHint';
@@ -22,6 +24,7 @@ const MAX_SEARCH_LENGTH = 200;
 
 export function ParcelsScreen({navigation}: TabScreenProps<'Parcels'>) {
   const {t} = useTranslation('parcels');
+  const dispatch = useAppDispatch();
   const seller = useSeller();
   const [status, setStatus] = useState<StatusFilter>();
   const [searchText, setSearchText] = useState('');
@@ -100,6 +103,7 @@ export function ParcelsScreen({navigation}: TabScreenProps<'Parcels'>) {
         key={`${status}:${search}`}
         parcels={parcels}
         onOpen={openParcel}
+        onStartReached={() => dispatch(dropDeepPages({status, search}))}
         onEndReached={loadNextPage}
         refreshControl={refreshControl}
         ListHeaderComponent={status || search ? null : <DraftHint onPress={openRegister} />}

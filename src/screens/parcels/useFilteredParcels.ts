@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import type {ParcelSummary} from '../../services/generatedApi';
-import {useParcelList, type ParcelFilters} from '../../services/parcelsApi';
+import {useParcelList, type ParcelFilters} from '../../services/parcelListApi';
 import {parseParcelCode} from '../../utils/parcelCode';
 
 export type StatusFilter = ParcelFilters['status'];
@@ -9,15 +9,13 @@ function compactCode(text: string): string {
   return text.toUpperCase().replace(/[\s-]/g, '');
 }
 
-function matchesFilters(parcel: ParcelSummary, {status, search = ''}: ParcelFilters): boolean {
-  const matchesStatus =
-    status === 'needs_attention'
-      ? parcel.attentionReason !== null
-      : !status || parcel.status === status;
-  return (
-    matchesStatus &&
-    compactCode(parcel.code).includes(compactCode(parseParcelCode(search) ?? search))
-  );
+function matchesStatus(parcel: ParcelSummary, status: StatusFilter): boolean {
+  if (status === 'needs_attention') return parcel.attentionReason !== null;
+  return !status || parcel.status === status;
+}
+
+function matchesSearch({code}: ParcelSummary, search = ''): boolean {
+  return compactCode(code).includes(compactCode(parseParcelCode(search) ?? search));
 }
 
 /**
@@ -30,9 +28,11 @@ export function useFilteredParcels({status, search}: ParcelFilters) {
   const pages = query.currentData?.pages;
 
   const parcels = useMemo(() => {
-    if (pages) return pages.flatMap(page => page.items);
-    const cachedParcels = unfilteredPages?.flatMap(page => page.items) ?? [];
-    return cachedParcels.filter(parcel => matchesFilters(parcel, {status, search}));
+    const cachedParcels = (pages ?? unfilteredPages ?? []).flatMap(page => page.items);
+    // A parcel's status can change after the server has put it on a page.
+    return cachedParcels.filter(
+      parcel => matchesStatus(parcel, status) && (pages || matchesSearch(parcel, search)),
+    );
   }, [pages, unfilteredPages, status, search]);
 
   return {

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState} from '../../../components';
-import type {ParcelFilters} from '../../../services/parcelsApi';
+import type {ParcelFilters} from '../../../services/parcelListApi';
 
 function getVariant({search, status}: ParcelFilters) {
   if (search) return 'search';

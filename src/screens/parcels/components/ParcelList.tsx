@@ -10,6 +10,7 @@ type ParcelListProps = Pick<
   | 'ListHeaderComponent'
   | 'ListEmptyComponent'
   | 'ListFooterComponent'
+  | 'onStartReached'
   | 'onEndReached'
   | 'refreshControl'
 > & {
@@ -37,6 +38,7 @@ export function ParcelList({parcels, onOpen, ...listProps}: ParcelListProps) {
       initialNumToRender={8}
       // Five screens of cards stay mounted, which also bounds the thumbnails that download at once.
       windowSize={5}
+      onStartReachedThreshold={1}
       onEndReachedThreshold={1.5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
