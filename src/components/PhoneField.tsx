@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
-import {formatPhone} from '../utils/phone';
+import {formatPhone, normalizePhone} from '../utils/phone';
 import {Chip} from './Chip';
 import {TextField, type TextFieldProps} from './TextField';
 
@@ -12,6 +12,14 @@ export type PhoneFieldProps = TextFieldProps & {
   suggestions?: PhoneSuggestion[];
   onSelectSuggestion?: (suggestion: PhoneSuggestion) => void;
 };
+
+/** Groups a complete number, so that a wrong digit is easy to see. Other text stays as typed. */
+function getDisplayText({value, prefix}: Pick<TextFieldProps, 'value' | 'prefix'>): string {
+  const phone = normalizePhone(value);
+  if (!phone) return value;
+  // A country code prefix replaces the leading zero.
+  return formatPhone(phone).slice(prefix ? 1 : 0);
+}
 
 export function PhoneField({
   suggestions = [],
@@ -28,7 +36,12 @@ export function PhoneField({
 
   return (
     <View className={`gap-1 ${className}`}>
-      <TextField keyboardType="phone-pad" autoCorrect={false} {...fieldProps} />
+      <TextField
+        keyboardType="phone-pad"
+        autoCorrect={false}
+        {...fieldProps}
+        value={getDisplayText(fieldProps)}
+      />
       {suggestions.length > 0 && (
         <ScrollView
           horizontal
