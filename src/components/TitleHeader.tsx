@@ -6,14 +6,14 @@ type TitleHeaderProps = {title: string; subtitle?: ReactNode; trailing?: ReactNo
 
 export function TitleHeader({title, subtitle, trailing}: TitleHeaderProps) {
   return (
-    <View className="min-h-[68px] flex-row items-center gap-2 px-4 py-2">
-      <View className="flex-1">
-        <Text role="heading" variant="title">
+    <View className="px-4 py-2">
+      <View className="min-h-11 flex-row items-center gap-2">
+        <Text role="heading" variant="title" className="flex-1">
           {title}
         </Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {trailing}
       </View>
-      {trailing}
+      {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
     </View>
   );
 }

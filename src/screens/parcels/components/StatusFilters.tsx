@@ -1,3 +1,4 @@
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {Chip} from '../../../components';
@@ -16,6 +17,12 @@ type StatusFiltersProps = {
 export function StatusFilters({selectedStatus, counts, onSelect}: StatusFiltersProps) {
   const {t} = useTranslation('parcels');
   const totalCount = counts && STATUSES.reduce((sum, status) => sum + counts[status], 0);
+  const scrollRef = useRef<ScrollView>(null);
+
+  // A search also selects "All", whose chip may be scrolled out of view.
+  useEffect(() => {
+    if (!selectedStatus) scrollRef.current?.scrollTo({x: 0});
+  }, [selectedStatus]);
 
   function renderChip(status: StatusFilter, label: string, count: number | undefined) {
     return (
@@ -31,6 +38,7 @@ export function StatusFilters({selectedStatus, counts, onSelect}: StatusFiltersP
 
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label={t('filters')}
