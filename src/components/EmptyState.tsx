@@ -1,9 +1,8 @@
 import type {ReactNode} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {Illustration, type IllustrationName} from '../assets/illustrations/Illustration';
 import {Text} from './Text';
-
-const SHORT_WINDOW_HEIGHT = 680;
+import {useIsShortWindow} from './useIsShortWindow';
 
 type EmptyStateProps = {
   illustration: IllustrationName;
@@ -14,7 +13,7 @@ type EmptyStateProps = {
 };
 
 export function EmptyState({illustration, title, message, children}: EmptyStateProps) {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   return (
     <View
       className={`grow items-center justify-center ${isShortWindow ? 'py-2' : 'px-4 pb-10 pt-4'}`}>

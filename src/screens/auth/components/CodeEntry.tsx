@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Notice, PinInput, Text} from '../../../components';
+import {Button, Notice, PinInput, StepHeading, Text} from '../../../components';
 import {useDescribeError} from '../../../services/apiErrors';
 import {formatDuration} from '../../../utils/duration';
 import {formatPhone, keepPhonesUnbroken} from '../../../utils/phone';
@@ -25,14 +25,11 @@ export function CodeEntry({title, phone, verification, children}: CodeEntryProps
 
   return (
     <>
-      <View className="mb-2 mt-3 gap-2">
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
-        <Text color="secondary">
-          {keepPhonesUnbroken(t('verify.sentTo', {phone: formatPhone(phone)}))}
-        </Text>
-      </View>
+      <StepHeading
+        icon="chatbubble-ellipses"
+        title={title}
+        message={keepPhonesUnbroken(t('verify.sentTo', {phone: formatPhone(phone)}))}
+      />
       <PinInput
         autoFocus
         hasSmsAutofill

@@ -1,9 +1,8 @@
 import {useFormik} from 'formik';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {object} from 'yup';
-import {Button, Notice, Screen, Text} from '../../../components';
+import {Button, Notice, Screen, StepHeading} from '../../../components';
 import {
   getHandoverDraftId,
   handoverEdited,
@@ -58,12 +57,7 @@ export function CarrierPhoneStep({parcel, control, header}: CarrierPhoneStepProp
           onPress={formik.submitForm}
         />
       }>
-      <View className="gap-1 pb-2 pt-1">
-        <Text role="heading" variant="heading">
-          {t('carrierPhone.title')}
-        </Text>
-        <Text color="secondary">{t('carrierPhone.message')}</Text>
-      </View>
+      <StepHeading icon="bus" title={t('carrierPhone.title')} message={t('carrierPhone.message')} />
       <ContactPhoneField
         label={t('carrierPhone.label')}
         placeholder="0712 345 678"
