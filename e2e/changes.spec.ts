@@ -57,7 +57,7 @@ test("a carrier change after pickup counts with the new carrier's PIN", async ({
   await expect(app.getByRole('heading', {name: 'Waiting for the new carrier'})).toBeVisible();
   expect((await api.getParcel(parcel.id)).changeCount).toBe(0);
 
-  await app.getByRole('button', {name: 'Get their PIN'}).click();
+  await app.getByRole('button', {name: 'Hand to new carrier'}).click();
   await takePhoto(app);
   await submitPin(app, await server.readPin(carrierPhone));
   await app.getByRole('button', {name: 'Done'}).click();

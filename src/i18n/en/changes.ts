@@ -25,8 +25,7 @@ export const changes = {
   pendingCarrier: {
     title: 'Waiting for the new carrier',
     message: 'The current carrier holds the parcel until the new one confirms by PIN.',
-    confirm: 'Get their PIN',
-    abandon: 'Abandon',
+    abandon: 'Abandon this change',
   },
   abandon: {
     title: 'Abandon this change?',
@@ -59,7 +58,7 @@ export const changes = {
     yes: 'The parcel is cancelled for good.',
     yesInTransit: 'The parcel is cancelled for good, and we tell the carrier.',
     noTitle: 'If they say no',
-    no: 'The parcel goes ahead. The same happens after 48 hours with no answer.',
+    no: 'The delivery continues. The same happens after 48 hours with no answer.',
     confirm: 'Ask the buyer',
     sent: 'We are asking the buyer by SMS',
   },
@@ -67,7 +66,8 @@ export const changes = {
     title: "Waiting for the buyer's answer",
     timeLeft: '{{duration}} left',
     timeUp: 'The time to answer has ended',
-    message: 'We asked {{phone}} by SMS whether to cancel. Unless they say yes, it goes ahead.',
+    message:
+      'We asked {{phone}} by SMS whether to cancel. Unless they say yes, the delivery continues.',
   },
   noShow: {
     field: 'What happened',

@@ -42,7 +42,7 @@ export const detail = {
   },
   summary: {
     title: 'Parcel details',
-    line: '{{amount}} · Buyer\u00a0{{phone}}',
+    buyer: 'Buyer {{phone}}',
     callBuyer: 'Call the buyer',
     callCarrier: 'Call the carrier',
     callNewCarrier: 'Call the new carrier',
@@ -67,7 +67,7 @@ export const detail = {
     pin_resent: 'PIN sent again',
     sms_failed: 'SMS was not sent',
     carrier_change_started: 'Carrier change started',
-    carrier_change_abandoned: 'Carrier change dropped',
+    carrier_change_abandoned: 'Carrier change abandoned',
     carrier_changed: 'Carrier changed',
     office_changed: 'Office changed',
     eta_changed: 'ETA changed',

@@ -24,7 +24,7 @@ export const auth: typeof english = {
     resendIn: 'Tuma tena baada ya {{wait}}',
     resend: 'Tuma tena',
     resent: 'Tumetuma namba mpya.',
-    changeNumber: 'Badilisha namba ya simu',
+    changeNumber: 'Badili namba ya simu',
     lockedTitle: 'Namba hii imefungwa kwa muda',
   },
 };

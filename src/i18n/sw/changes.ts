@@ -27,8 +27,7 @@ export const changes: typeof english = {
   pendingCarrier: {
     title: 'Tunasubiri msafirishaji mpya',
     message: 'Mzigo uko kwa msafirishaji wa sasa hadi mpya atoe namba ya uthibitisho.',
-    confirm: 'Thibitisha',
-    abandon: 'Acha',
+    abandon: 'Acha badiliko hili',
   },
   abandon: {
     title: 'Uache badiliko hili?',

@@ -65,10 +65,10 @@ export const register: typeof english = {
     confirm: 'Futa',
   },
   replace: {
-    title: 'Ubadilishe rasimu yako?',
+    title: 'Ubadili rasimu yako?',
     message:
       'Una mzigo ambao hujamaliza kuusajili. Kuanza mwingine kutaondoa maelezo na picha zake.',
-    confirm: 'Badilisha rasimu',
+    confirm: 'Badili rasimu',
   },
   quota: {
     free: {
@@ -78,7 +78,7 @@ export const register: typeof english = {
     },
     pro: {
       title: 'Umetumia mizigo {{limit}} ya mwezi huu',
-      message: 'Hamia Business ili usajili zaidi sasa, au subiri hadi {{date}}.',
+      message: 'Hamia mpango wa Biashara ili usajili zaidi sasa, au subiri hadi {{date}}.',
       action: 'Angalia mipango',
     },
     business: {

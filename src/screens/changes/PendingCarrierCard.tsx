@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Button, Text} from '../../components';
 import type {ParcelAction, ParcelDetail} from '../../services/generatedApi';
 import {formatPhone} from '../../utils/phone';
@@ -22,25 +21,12 @@ export function PendingCarrierCard({parcel, carrierPhone, onSelect}: PendingCarr
       status={formatPhone(carrierPhone)}>
       <Text variant="caption">{t('pendingCarrier.message')}</Text>
       <ErrorNotice error={refusal && {code: refusal.reason}} />
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          isCompact
-          variant="secondary"
-          label={t('pendingCarrier.abandon')}
-          onPress={() => onSelect('abandon_carrier_change')}
-          className="grow"
-        />
-        {!refusal && (
-          <Button
-            isCompact
-            variant="secondary"
-            icon="shield-checkmark"
-            label={t('pendingCarrier.confirm')}
-            onPress={() => onSelect('confirm_carrier_change')}
-            className="grow"
-          />
-        )}
-      </View>
+      <Button
+        isCompact
+        variant="secondary"
+        label={t('pendingCarrier.abandon')}
+        onPress={() => onSelect('abandon_carrier_change')}
+      />
     </PendingCard>
   );
 }

@@ -1,9 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Button} from '../../../components';
 import type {ParcelDetail} from '../../../services/generatedApi';
 import {getPrimaryAction} from './actionMenu';
 import {ACTIONS, type DetailAction} from './actionTable';
+
+// In a narrower window, or with a longer label, the label needs the icon's space.
+const MIN_WIDTH_FOR_ICON = 340;
+const MAX_LABEL_LENGTH_FOR_ICON = 20;
 
 type ActionBarProps = {
   parcel: ParcelDetail;
@@ -13,7 +17,11 @@ type ActionBarProps = {
 
 export function ActionBar({parcel, onSelect, onShowMore}: ActionBarProps) {
   const {t} = useTranslation(['detail', 'common']);
+  const {width, fontScale} = useWindowDimensions();
   const action = getPrimaryAction(parcel);
+  const label = action ? t(`action.${action}`) : '';
+  const hasIcon =
+    width / fontScale >= MIN_WIDTH_FOR_ICON && label.length <= MAX_LABEL_LENGTH_FOR_ICON;
   return (
     <View className="flex-row gap-2.5">
       <Button
@@ -24,8 +32,8 @@ export function ActionBar({parcel, onSelect, onShowMore}: ActionBarProps) {
       />
       {action && (
         <Button
-          icon={ACTIONS[action].icon}
-          label={t(`action.${action}`)}
+          icon={hasIcon ? ACTIONS[action].icon : undefined}
+          label={label}
           onPress={() => onSelect(action)}
           className="flex-1"
         />

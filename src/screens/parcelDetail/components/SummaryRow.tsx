@@ -9,22 +9,27 @@ import {Photo} from '../../photos';
 export function SummaryRow({parcel, onPress}: {parcel: ParcelDetail; onPress: () => void}) {
   const {t} = useTranslation('detail');
   const [photoKey] = parcel.photoKeys;
-  const summary = t('summary.line', {
-    amount: formatAmount(parcel.declaredValueTzs),
-    phone: parcel.buyerPhoneMasked,
-  });
+  const amount = formatAmount(parcel.declaredValueTzs);
+  const buyer = t('summary.buyer', {phone: keepPhonesUnbroken(parcel.buyerPhoneMasked)});
   return (
     <Pressable
       role="button"
-      aria-label={`${t('summary.title')}, ${parcel.description}, ${summary}`}
+      aria-label={[t('summary.title'), parcel.description, amount, buyer].join(', ')}
       onPress={onPress}
-      className="flex-row items-center gap-3 rounded-card border border-border bg-card p-3 active:bg-muted">
+      className="flex-row items-center gap-2.5 rounded-card border border-border bg-card p-3 pr-2 active:bg-muted">
       {photoKey && <Photo photoKey={photoKey} className="h-12 w-12 rounded-input" />}
       <View className="flex-1">
         <Text weight="bold" numberOfLines={2}>
           {parcel.description}
         </Text>
-        <Text variant="caption">{keepPhonesUnbroken(summary)}</Text>
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text variant="caption" weight="semibold" color="foreground">
+            {amount}
+          </Text>
+          <Text variant="caption" className="shrink">
+            {buyer}
+          </Text>
+        </View>
       </View>
       <Icon name="chevron-forward" size={18} color="secondary" />
     </Pressable>

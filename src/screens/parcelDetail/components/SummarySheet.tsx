@@ -14,6 +14,7 @@ import type {ParcelDetail} from '../../../services/generatedApi';
 import {formatAmount} from '../../../utils/amount';
 import {formatDate, formatDateTime} from '../../../utils/dates';
 import {formatPhone, keepPhonesUnbroken} from '../../../utils/phone';
+import {ACTIONS} from '../actions/actionTable';
 import {PhotoStrip} from './PhotoStrip';
 
 type SummarySheetProps = {parcel: ParcelDetail; onShowSticker: () => void; onClose: () => void};
@@ -61,7 +62,7 @@ export function SummarySheet({parcel, onShowSticker, onClose}: SummarySheetProps
       </RowGroup>
       <Button
         variant="secondary"
-        icon="qr-code-outline"
+        icon={ACTIONS.show_sticker.icon}
         label={t('action.show_sticker')}
         onPress={onShowSticker}
       />
