@@ -36,7 +36,7 @@ export const handover: typeof english = {
   resend: 'Tuma tena',
   resendIn: 'Tuma tena: {{duration}}',
   resendPin: 'Tuma tena',
-  sendPin: 'Tuma namba ya uthibitisho',
+  sendPin: 'Tuma SMS',
   sendNewPin: 'Tuma namba mpya',
   callBuyer: 'Mpigie mnunuzi',
   callCarrier: 'Mpigie msafirishaji',

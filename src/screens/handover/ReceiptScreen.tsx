@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, Screen} from '../../components';
 import {useAppDispatch} from '../../hooks/useAppStore';
 import type {StackScreenProps} from '../../navigation/types';
-import {parcelsApi} from '../../services/parcelsApi';
+import {parcelsApi, useParcel} from '../../services/parcelsApi';
 import {QueryErrorState} from '../errors/QueryErrorState';
 import {ShareProofButton} from '../proof/ShareProofButton';
 import {Receipt} from './components/Receipt';
@@ -11,19 +11,14 @@ import {ReceiptSkeleton} from './components/ReceiptSkeleton';
 import {discardFinishedDrafts} from './draftLifecycle';
 import {getEventPurpose} from './purposes';
 
-// The confirmation has just returned the parcel, so another request would be redundant.
-const MAX_CACHE_AGE_SECONDS = 60;
-
 export function ReceiptScreen({navigation, route}: StackScreenProps<'Receipt'>) {
   const {t} = useTranslation(['handover', 'common']);
   const {parcelId, eventId} = route.params;
   const dispatch = useAppDispatch();
-  const query = parcelsApi.useGetParcelQuery(
-    {id: parcelId},
-    {refetchOnMountOrArgChange: MAX_CACHE_AGE_SECONDS},
-  );
-  const parcel = query.currentData;
+  const {currentData: parcel} = parcelsApi.endpoints.getParcel.useQueryState({id: parcelId});
   const event = parcel?.events.find(({id}) => id === eventId);
+  // Events never change, so only a receipt that is not cached needs a request.
+  const query = useParcel(parcelId, {skip: event !== undefined});
   const purpose = event && getEventPurpose(event);
 
   useEffect(() => {

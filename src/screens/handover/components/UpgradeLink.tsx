@@ -13,7 +13,7 @@ export function UpgradeLink() {
     <Button
       variant="text"
       label={t('upgrade')}
-      className="-mb-2"
+      className="-mb-2 shrink"
       onPress={() => navigation.navigate('Tabs', {screen: 'Plan'}, {pop: true})}
     />
   );
