@@ -1,11 +1,7 @@
-import {randomUUID} from 'node:crypto';
 import {subscribe} from 'node:diagnostics_channel';
 import {beforeEach, expect, test} from 'vitest';
 import openApi from '../openapi.json' with {type: 'json'};
-import {createAccessRules} from './routeAccessRules.ts';
-import {reportProblem} from './support/disputes.ts';
-import {startHandover} from './support/handover.ts';
-import {BUYER_PHONE, createPhoto, registerParcel} from './support/parcels.ts';
+import {createRouteFixture} from './support/routeFixture.ts';
 import {createTestServer} from './support/testServer.ts';
 
 // Unlike the OpenAPI file, this hook also sees the pages and the other undocumented routes.
@@ -21,30 +17,14 @@ const OWNER_SECRET = /Owner secret|\+255754111218|0754 (111|•••) 218/;
 let owner;
 let parcel;
 let rules;
+let buildRequest;
 
 beforeEach(async () => {
-  owner = await server.createSeller({plan: 'business', displayName: 'Owner secret'});
-  parcel = await registerParcel(owner, {description: 'Owner secret'});
-  const {challengeId} = await startHandover(server, owner, parcel);
-  await reportProblem(server, BUYER_PHONE, `PROBLEM ${parcel.code} Owner secret`);
-  const apiKeyId = randomUUID();
-  await owner.post('/api-keys', {id: apiKeyId, name: 'Owner secret'});
-  const notificationId = (await owner.get('/notifications')).body.items[0].id;
-  const uploadKeys = [await createPhoto(owner), await createPhoto(owner)];
-  rules = createAccessRules({parcel, challengeId, uploadKeys, notificationId, apiKeyId});
+  ({owner, parcel, rules, buildRequest} = await createRouteFixture(server));
 });
 
 function sendRequest(route, accessToken) {
-  const [method, path] = route.split(' ');
-  const {body, id = parcel.id} = rules[route];
-  const {code, photoKeys} = parcel;
-  const parameters = {id, code, key: photoKeys[0], handle: owner.handle, variant: 'photo'};
-  return server.app.inject({
-    method,
-    url: path.replace(/:(\w+)/g, (_match, name) => parameters[name]),
-    headers: accessToken ? {authorization: `Bearer ${accessToken}`} : {},
-    payload: body,
-  });
+  return server.app.inject(buildRequest(route, accessToken));
 }
 
 async function readOwnerState() {
