@@ -12,7 +12,6 @@ const drawings = {...goodsDrawings, ...evidenceDrawings};
 export type GoodsPictureName = keyof typeof goodsDrawings;
 export type ProductPictureName = keyof typeof drawings;
 
-export const GOODS_PICTURE_NAMES = Object.keys(goodsDrawings) as GoodsPictureName[];
 export const PRODUCT_PICTURE_NAMES = Object.keys(drawings) as ProductPictureName[];
 
 /** Renders the drawing `name` on a studio backdrop as a square JPEG. */

@@ -28,7 +28,7 @@ export function createDiskMediaStorage(directory: string): MediaStorage {
       try {
         return await readFile(resolveFilePath(path));
       } catch (error) {
-        if ((error as NodeJS.ErrnoException).code === 'ENOENT') {
+        if (error instanceof Error && 'code' in error && error.code === 'ENOENT') {
           return null;
         }
         throw error;

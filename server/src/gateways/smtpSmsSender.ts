@@ -3,6 +3,11 @@ import type {SmsSender} from './smsSender.ts';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 
+interface SmtpError {
+  code?: string;
+  responseCode?: number;
+}
+
 export interface SmtpSmsSenderOptions {
   smtpUrl: string;
   fromAddress: string;
@@ -30,7 +35,7 @@ export function createSmtpSmsSender({
         .replaceAll('{digits}', phone.replace('+', ''));
       const failure = await transport.sendMail({from: fromAddress, to, subject, text, signal}).then(
         () => null,
-        (error: unknown) =>
+        (error: SmtpError) =>
           signal.aborted ? `timeout after ${timeoutMs} ms` : describeSmtpError(error),
       );
       if (failure !== null) {
@@ -41,7 +46,6 @@ export function createSmtpSmsSender({
 }
 
 /** Uses codes only, because an SMTP reply can quote the recipient's phone or the message text. */
-function describeSmtpError(error: unknown): string {
-  const {code = 'EUNKNOWN', responseCode} = error as {code?: string; responseCode?: number};
+function describeSmtpError({code = 'EUNKNOWN', responseCode}: SmtpError): string {
   return responseCode === undefined ? code : `${code}, SMTP status ${responseCode}`;
 }

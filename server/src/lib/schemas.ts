@@ -29,6 +29,7 @@ export function defineBody<Properties extends TProperties>(properties: Propertie
   return Type.Object(properties, {additionalProperties: false});
 }
 
+export const NullableText = allowNull(Type.String());
 export const Uuid = Type.String({pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$'});
 export const Instant = Type.String({format: 'date-time'});
 export const CalendarDate = Type.String({format: 'date', pattern: '^2'});

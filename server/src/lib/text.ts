@@ -27,3 +27,8 @@ export function cleanRequiredText(input: string, field: string): string {
   if (!text) throw new ApiError('text_required', {field});
   return text;
 }
+
+/** Counts code points, as the `maxLength` of a route schema does. */
+export function assertMaxLength(text: string, field: string, maxLength: number): void {
+  if ([...text].length > maxLength) throw new ApiError('text_too_long', {field, maxLength});
+}

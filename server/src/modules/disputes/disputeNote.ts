@@ -1,5 +1,5 @@
 import {ApiError} from '../../errors.ts';
-import {cleanMultilineText} from '../../lib/text.ts';
+import {assertMaxLength, cleanMultilineText} from '../../lib/text.ts';
 
 export const MAX_DISPUTE_NOTE_LENGTH = 500;
 
@@ -7,8 +7,6 @@ export const MAX_DISPUTE_NOTE_LENGTH = 500;
 export function cleanDisputeNote(input: string, field: string): string {
   const note = cleanMultilineText(input);
   if (!note) throw new ApiError('text_required', {field});
-  if ([...note].length > MAX_DISPUTE_NOTE_LENGTH) {
-    throw new ApiError('text_too_long', {field, maxLength: MAX_DISPUTE_NOTE_LENGTH});
-  }
+  assertMaxLength(note, field, MAX_DISPUTE_NOTE_LENGTH);
   return note;
 }

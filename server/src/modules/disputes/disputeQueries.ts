@@ -7,7 +7,7 @@ import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../errors.ts';
 import {lockParcel} from '../parcels/parcelStore.ts';
 
-export const isOpenDispute = isNull(disputes.closedAt);
+const isOpenDispute = isNull(disputes.closedAt);
 
 /** Oldest first. */
 export function listOpenDisputes(executor: Executor, {limit = 50, offset = 0} = {}) {

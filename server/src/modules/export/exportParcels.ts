@@ -3,6 +3,7 @@ import type {Database} from '../../db/client.ts';
 import {events, parcels, type ParcelEvent} from '../../db/schema/parcels.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../errors.ts';
+import {toCursorPage} from '../../lib/paging.ts';
 import {getParcelUrl} from '../../lib/publicUrls.ts';
 import {addDays, getLocalMidnight} from '../../lib/time.ts';
 import type {DateRange, ExportPage, ExportQuery} from './exportSchemas.ts';
@@ -49,7 +50,7 @@ export async function getExportPage(
     .where(and(createRangeFilter(sellerId, range), gt(parcels.sequence, Number(cursor ?? 0))))
     .orderBy(parcels.sequence)
     .limit(PAGE_SIZE + 1);
-  const pageRows = rows.slice(0, PAGE_SIZE);
+  const {items: pageRows, nextCursor} = toCursorPage(rows, PAGE_SIZE, ({sequence}) => sequence);
   const eventsByParcelId = await listEventsByParcelId(
     database,
     pageRows.map(({id}) => id),
@@ -65,6 +66,6 @@ export async function getExportPage(
         events: parcelEvents.map(({type, at}) => ({type, at: at.toISOString()})),
       };
     }),
-    nextCursor: rows.length > PAGE_SIZE ? String(pageRows.at(-1)?.sequence) : null,
+    nextCursor,
   };
 }

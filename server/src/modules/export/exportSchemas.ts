@@ -7,10 +7,9 @@ import {
   defineEnum,
   defineSchema,
   Instant,
+  NullableText,
 } from '../../lib/schemas.ts';
 import {EventTypeSchema, ParcelModeSchema, ParcelStatusSchema} from '../parcels/parcelSchemas.ts';
-
-const NullableText = allowNull(Type.String());
 
 /** Registration dates in Dar es Salaam. Both ends are inclusive; an absent end is unbounded. */
 export const DateRangeSchema = Type.Object({

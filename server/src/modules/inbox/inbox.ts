@@ -2,6 +2,7 @@ import {and, desc, eq, gt, lt, lte, not, type SQL} from 'drizzle-orm';
 import type {Executor} from '../../db/client.ts';
 import {notifications} from '../../db/schema/messages.ts';
 import {ApiError} from '../../errors.ts';
+import {toCursorPage} from '../../lib/paging.ts';
 import type {InboxItem, InboxPage, InboxUpdates} from './inboxSchemas.ts';
 
 const PAGE_SIZE = 20;
@@ -36,10 +37,8 @@ export async function listNotifications(
 ): Promise<InboxPage> {
   const isBeforeCursor = cursor ? lt(notifications.id, Number(cursor)) : undefined;
   const rows = await selectNewest(executor, sellerId, PAGE_SIZE + 1, isBeforeCursor);
-  const items = rows.slice(0, PAGE_SIZE);
   return {
-    items,
-    nextCursor: rows.length > PAGE_SIZE ? String(items.at(-1)?.id) : null,
+    ...toCursorPage(rows, PAGE_SIZE, ({id}) => id),
     unreadCount: await countUnread(executor, sellerId),
   };
 }

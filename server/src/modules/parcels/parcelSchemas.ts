@@ -17,6 +17,7 @@ import {
   defineEnum,
   defineSchema,
   Instant,
+  NullableText,
   PhoneInput,
   Uuid,
 } from '../../lib/schemas.ts';
@@ -48,7 +49,6 @@ export const EventTypeSchema = defineSchema('EventType', defineEnum(eventTypeEnu
 export const OfficeInput = Type.String({maxLength: 60});
 
 const ParcelActionSchema = defineSchema('ParcelAction', defineEnum(parcelActions));
-const NullableText = allowNull(Type.String());
 
 const EventDataSchema = defineSchema(
   'EventData',
@@ -93,7 +93,7 @@ const CustodyNodeSchema = defineSchema(
   }),
 );
 
-export const attentionReasons = [
+const attentionReasons = [
   'sms_failed',
   'cancel_pending',
   'carrier_change_pending',

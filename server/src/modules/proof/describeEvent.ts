@@ -1,8 +1,8 @@
 import type {ParcelEvent} from '../../db/schema/parcels.ts';
+import {formatDate} from '../../lib/dates.ts';
 import {getLocalMidnight} from '../../lib/time.ts';
-import {getDisplayEventType} from '../../web/components/appearance.ts';
-import {formatDate} from '../../web/dates.ts';
-import {parcelTexts} from '../../web/texts/parcelTexts.ts';
+import {getDisplayEventType} from '../parcels/displayTypes.ts';
+import {parcelTexts} from '../parcels/parcelTexts.ts';
 import type {Proof} from './proof.ts';
 
 export function getEventTitle({language}: Proof, event: ParcelEvent): string {

@@ -17,7 +17,7 @@ export interface PublicProfile {
 }
 
 /** Returns null for a deleted seller and for one without a profile. */
-export function toPublicProfile(seller: Seller): PublicProfile | null {
+function toPublicProfile(seller: Seller): PublicProfile | null {
   if (seller.deletedAt || !seller.handle || !seller.city) return null;
   return {
     handle: seller.handle,

@@ -4,7 +4,8 @@ import {parcels} from '../../db/schema/parcels.ts';
 import {sellers} from '../../db/schema/sellers.ts';
 import {auditEntries, reviewers} from '../../db/schema/staff.ts';
 import type {Dependencies} from '../../dependencies.ts';
-import {STAFF_PAGE_SIZE, toCursorPage} from './paging.ts';
+import {toCursorPage} from '../../lib/paging.ts';
+import {STAFF_PAGE_SIZE} from './paging.ts';
 
 export type NewAuditEntry = Omit<typeof auditEntries.$inferInsert, 'at'>;
 
@@ -57,7 +58,7 @@ export async function listAuditEntries(
     )
     .orderBy(desc(auditEntries.id))
     .limit(STAFF_PAGE_SIZE + 1);
-  return toCursorPage(rows, ({id}) => id);
+  return toCursorPage(rows, STAFF_PAGE_SIZE, ({id}) => id);
 }
 
 export type AuditPage = Awaited<ReturnType<typeof listAuditEntries>>;

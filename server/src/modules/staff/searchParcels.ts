@@ -2,10 +2,11 @@ import {and, desc, eq, isNull, lt, type SQL} from 'drizzle-orm';
 import {parcels} from '../../db/schema/parcels.ts';
 import {handleReservations, sellers} from '../../db/schema/sellers.ts';
 import type {Dependencies} from '../../dependencies.ts';
+import {toCursorPage} from '../../lib/paging.ts';
 import {parsePhone} from '../../lib/phone.ts';
 import {parseParcelCode} from '../parcels/parcelCode.ts';
 import {hashHandle, normalizeHandle} from '../sellers/handles.ts';
-import {STAFF_PAGE_SIZE, toCursorPage} from './paging.ts';
+import {STAFF_PAGE_SIZE} from './paging.ts';
 
 /** One indexed condition for each reading of `input`: a code, a phone, a current or former handle. */
 function listConditions({config, database}: Dependencies, input: string): SQL[] {
@@ -52,7 +53,7 @@ export async function searchParcels(dependencies: Dependencies, input: string, c
   const rows = [...rowsById.values()].sort(
     (first, second) => second.parcel.sequence - first.parcel.sequence,
   );
-  return toCursorPage(rows, ({parcel}) => parcel.sequence);
+  return toCursorPage(rows, STAFF_PAGE_SIZE, ({parcel}) => parcel.sequence);
 }
 
 export type SearchResults = Awaited<ReturnType<typeof searchParcels>>;

@@ -3,7 +3,7 @@ import {consumeOneTimeCode, sendOneTimeCode} from '../auth/oneTimeCodes.ts';
 import {recordAuditEntry} from './auditLog.ts';
 import {createStaffSession, type SessionReviewer} from './staffSessions.ts';
 
-export function formatStaffSignInSms(code: string): string {
+function formatStaffSignInSms(code: string): string {
   return `${code} is your Kabidhi staff console code. If you are not signing in, someone knows your password: report it.`;
 }
 

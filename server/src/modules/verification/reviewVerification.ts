@@ -3,7 +3,7 @@ import type {Transaction} from '../../db/client.ts';
 import {verifications, type Verification} from '../../db/schema/verifications.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../errors.ts';
-import {cleanRequiredText} from '../../lib/text.ts';
+import {assertMaxLength, cleanRequiredText} from '../../lib/text.ts';
 import {createNotification} from '../inbox/createNotification.ts';
 import {lockSellerRow, updateSeller} from '../sellers/sellerQueries.ts';
 import {decryptIdNumber} from './idNumber.ts';
@@ -61,9 +61,7 @@ export async function rejectVerification(
   typedReason: string,
 ): Promise<void> {
   const reason = cleanRequiredText(typedReason, 'reason');
-  if ([...reason].length > MAX_REJECTION_REASON_LENGTH) {
-    throw new ApiError('text_too_long', {field: 'reason', maxLength: MAX_REJECTION_REASON_LENGTH});
-  }
+  assertMaxLength(reason, 'reason', MAX_REJECTION_REASON_LENGTH);
   await recordReview(transaction, dependencies, verificationId, {state: 'rejected', reason});
 }
 

@@ -1,7 +1,7 @@
+import {formatDayAndMonth} from '../../lib/dates.ts';
 import type {Language} from '../../lib/language.ts';
 import type {CustodyNode} from '../../modules/parcels/custody.ts';
-import {formatDayAndMonth} from '../dates.ts';
-import {parcelTexts} from '../texts/parcelTexts.ts';
+import {parcelTexts} from '../../modules/parcels/parcelTexts.ts';
 import type {Tone} from './appearance.ts';
 import {Icon} from './Icon.tsx';
 import {IconBox} from './tinted.tsx';

@@ -1,5 +1,5 @@
 import type {Language} from '../../lib/language.ts';
-import {parcelTexts} from '../texts/parcelTexts.ts';
+import {parcelTexts} from '../../modules/parcels/parcelTexts.ts';
 import {Badge} from './tinted.tsx';
 
 export const badgeAppearances = {

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {toLocalTime} from '../../lib/time.ts';
-import {eventAppearances, type DisplayEventType} from './appearance.ts';
+import {type DisplayEventType} from '../../modules/parcels/displayTypes.ts';
+import {eventAppearances} from './appearance.ts';
 import {IconBox} from './tinted.tsx';
 
 interface Props {

@@ -1,4 +1,4 @@
-import type {Condition, EventType, ParcelStatus} from '../../db/schema/parcels.ts';
+import type {DisplayEventType, DisplayStatus} from '../../modules/parcels/displayTypes.ts';
 import type {IconName} from './Icon.tsx';
 
 export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger';
@@ -6,24 +6,6 @@ export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger';
 export interface Appearance {
   icon: IconName;
   tone: Tone;
-}
-
-/** A status or event type, with a delivery split by its condition. */
-export type DisplayStatus = ParcelStatus | 'delivered_damaged';
-export type DisplayEventType = EventType | 'collection_damaged';
-
-export function getDisplayStatus(parcel: {
-  status: ParcelStatus;
-  condition: Condition | null;
-}): DisplayStatus {
-  return parcel.condition === 'damaged' ? 'delivered_damaged' : parcel.status;
-}
-
-export function getDisplayEventType(
-  type: EventType,
-  condition: Condition | null,
-): DisplayEventType {
-  return type === 'collection_confirmed' && condition === 'damaged' ? 'collection_damaged' : type;
 }
 
 export const statusAppearances: Record<DisplayStatus, Appearance> = {

@@ -1,10 +1,11 @@
 import type {Language} from '../../lib/language.ts';
-import {getDisplayStatus, statusAppearances} from '../components/appearance.ts';
+import {getDisplayStatus} from '../../modules/parcels/displayTypes.ts';
+import {parcelTexts} from '../../modules/parcels/parcelTexts.ts';
+import {statusAppearances} from '../components/appearance.ts';
 import {CustodyChain} from '../components/CustodyChain.tsx';
 import {Icon} from '../components/Icon.tsx';
 import {SellerBadges} from '../components/SellerBadges.tsx';
 import {Avatar, Notice} from '../components/tinted.tsx';
-import {parcelTexts} from '../texts/parcelTexts.ts';
 import {publicTexts} from '../texts/publicTexts.ts';
 import {PublicLayout} from './PublicLayout.tsx';
 import type {PublicParcel} from './publicParcel.ts';

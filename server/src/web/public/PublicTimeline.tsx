@@ -1,9 +1,9 @@
 import type {EventType} from '../../db/schema/parcels.ts';
+import {formatDate, formatDateTime} from '../../lib/dates.ts';
 import type {Language} from '../../lib/language.ts';
-import {getDisplayEventType} from '../components/appearance.ts';
+import {getDisplayEventType} from '../../modules/parcels/displayTypes.ts';
+import {parcelTexts} from '../../modules/parcels/parcelTexts.ts';
 import {TimelineRow} from '../components/TimelineRow.tsx';
-import {formatDate, formatDateTime} from '../dates.ts';
-import {parcelTexts} from '../texts/parcelTexts.ts';
 import {publicTexts} from '../texts/publicTexts.ts';
 import type {PublicParcel} from './publicParcel.ts';
 

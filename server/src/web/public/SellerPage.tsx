@@ -1,7 +1,9 @@
 import type {Config} from '../../config.ts';
+import {formatMonthAndYear} from '../../lib/dates.ts';
 import type {Language} from '../../lib/language.ts';
 import {getSellerUrl} from '../../lib/publicUrls.ts';
 import {getLocalMidnight} from '../../lib/time.ts';
+import {parcelTexts} from '../../modules/parcels/parcelTexts.ts';
 import type {PublicProfile} from '../../modules/sellers/publicProfile.ts';
 import {
   TRUSTED_MAX_DAMAGED_PERCENT,
@@ -9,8 +11,6 @@ import {
 } from '../../modules/sellers/reputation.ts';
 import {badgeAppearances, SellerBadges} from '../components/SellerBadges.tsx';
 import {Avatar, Badge, IconBox} from '../components/tinted.tsx';
-import {formatMonthAndYear} from '../dates.ts';
-import {parcelTexts} from '../texts/parcelTexts.ts';
 import {publicTexts} from '../texts/publicTexts.ts';
 import {PublicLayout} from './PublicLayout.tsx';
 import {SOCIAL_IMAGE} from './socialImage.tsx';

@@ -1,10 +1,11 @@
 import type {ReactNode} from 'react';
 import type {Parcel} from '../../db/schema/parcels.ts';
-import {getDisplayStatus, statusAppearances} from '../components/appearance.ts';
+import {getDisplayStatus} from '../../modules/parcels/displayTypes.ts';
+import {parcelTexts} from '../../modules/parcels/parcelTexts.ts';
+import {statusAppearances} from '../components/appearance.ts';
 import {Icon} from '../components/Icon.tsx';
 import {Logo} from '../components/Logo.tsx';
 import {Badge} from '../components/tinted.tsx';
-import {parcelTexts} from '../texts/parcelTexts.ts';
 
 export function StaffBrand() {
   return (

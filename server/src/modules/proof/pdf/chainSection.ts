@@ -1,8 +1,8 @@
+import {formatDateTime} from '../../../lib/dates.ts';
 import {maskPhone} from '../../../lib/phone.ts';
-import {formatDateTime} from '../../../web/dates.ts';
-import {parcelTexts} from '../../../web/texts/parcelTexts.ts';
 import {buildCustodyChain, type CustodyNode} from '../../parcels/custody.ts';
 import {isOpen} from '../../parcels/parcelRules.ts';
+import {parcelTexts} from '../../parcels/parcelTexts.ts';
 import type {Proof} from '../proof.ts';
 import {COLORS, PAGE, type Canvas, type TextBlock} from './canvas.ts';
 import {drawStateMark} from './graphics.ts';

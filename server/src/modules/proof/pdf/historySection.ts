@@ -1,5 +1,5 @@
 import type {ParcelEvent} from '../../../db/schema/parcels.ts';
-import {formatDateTime} from '../../../web/dates.ts';
+import {formatDateTime} from '../../../lib/dates.ts';
 import {isCarrierHandover} from '../../parcels/custody.ts';
 import {getEventTitle, listEventFacts} from '../describeEvent.ts';
 import type {Proof} from '../proof.ts';

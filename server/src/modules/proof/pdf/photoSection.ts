@@ -1,4 +1,4 @@
-import {formatDateTime} from '../../../web/dates.ts';
+import {formatDateTime} from '../../../lib/dates.ts';
 import {getEventTitle} from '../describeEvent.ts';
 import type {Proof} from '../proof.ts';
 import type {ProofPhoto} from '../proofPhotos.ts';

@@ -1,5 +1,5 @@
 import {buffer} from 'node:stream/consumers';
-import {formatDateTime} from '../../../web/dates.ts';
+import {formatDateTime} from '../../../lib/dates.ts';
 import type {Proof} from '../proof.ts';
 import {createCanvas, PAGE, type Canvas} from './canvas.ts';
 import {drawLogo} from './graphics.ts';

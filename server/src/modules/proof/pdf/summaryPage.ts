@@ -1,10 +1,10 @@
+import {formatDate} from '../../../lib/dates.ts';
 import {maskPhone} from '../../../lib/phone.ts';
 import {getLocalMidnight} from '../../../lib/time.ts';
-import {getDisplayStatus} from '../../../web/components/appearance.ts';
-import {formatDate} from '../../../web/dates.ts';
-import {parcelTexts} from '../../../web/texts/parcelTexts.ts';
 import {getCustodyState} from '../../parcels/custody.ts';
+import {getDisplayStatus} from '../../parcels/displayTypes.ts';
 import {hasOpenDispute} from '../../parcels/parcelRules.ts';
+import {parcelTexts} from '../../parcels/parcelTexts.ts';
 import type {Proof} from '../proof.ts';
 import {PAGE, type Canvas, type TextBlock} from './canvas.ts';
 import {drawCustodyChain} from './chainSection.ts';

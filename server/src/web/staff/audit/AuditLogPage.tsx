@@ -1,9 +1,9 @@
 import type {AuditAction} from '../../../db/schema/staff.ts';
+import {formatDateTime} from '../../../lib/dates.ts';
 import type {AuditPage} from '../../../modules/staff/auditLog.ts';
 import type {Appearance} from '../../components/appearance.ts';
 import {Message} from '../../components/Message.tsx';
 import {Badge} from '../../components/tinted.tsx';
-import {formatDateTime} from '../../dates.ts';
 import {PageHeading, ParcelLink} from '../parts.tsx';
 import {formatSeller} from '../staffTexts.ts';
 import {CursorPager, Table} from '../Table.tsx';

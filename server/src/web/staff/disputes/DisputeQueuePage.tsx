@@ -1,6 +1,6 @@
+import {formatDateTime} from '../../../lib/dates.ts';
 import type {listOpenDisputes} from '../../../modules/disputes/disputeQueries.ts';
 import {Message} from '../../components/Message.tsx';
-import {formatDateTime} from '../../dates.ts';
 import {PageHeading, StatusBadge} from '../parts.tsx';
 import {formatAge, formatAmount, formatSeller, partyLabels} from '../staffTexts.ts';
 import {QueuePager, Table} from '../Table.tsx';

@@ -1,3 +1,4 @@
+import {formatDate, formatDateTime} from '../../../lib/dates.ts';
 import {formatPhone} from '../../../lib/phone.ts';
 import {getLocalMidnight} from '../../../lib/time.ts';
 import {buildCustodyChain} from '../../../modules/parcels/custody.ts';
@@ -6,7 +7,6 @@ import {CustodyChain} from '../../components/CustodyChain.tsx';
 import {Icon} from '../../components/Icon.tsx';
 import {SellerBadges} from '../../components/SellerBadges.tsx';
 import {Notice} from '../../components/tinted.tsx';
-import {formatDate, formatDateTime} from '../../dates.ts';
 import {CloseDisputeForm, type DecisionForm} from '../disputes/CloseDisputeForm.tsx';
 import {Facts, PageHeading, Section, StatusBadge} from '../parts.tsx';
 import {formatAmount, formatSeller, partyLabels} from '../staffTexts.ts';

@@ -1,10 +1,10 @@
 import type {NoShowReason, ParcelEvent, PinPurpose} from '../../../db/schema/parcels.ts';
+import {formatDate} from '../../../lib/dates.ts';
+import {getDisplayEventType} from '../../../modules/parcels/displayTypes.ts';
+import {parcelTexts} from '../../../modules/parcels/parcelTexts.ts';
 import type {ParcelEvidence} from '../../../modules/staff/parcelEvidence.ts';
-import {getDisplayEventType} from '../../components/appearance.ts';
 import {TimelineRow} from '../../components/TimelineRow.tsx';
 import {Badge} from '../../components/tinted.tsx';
-import {formatDate} from '../../dates.ts';
-import {parcelTexts} from '../../texts/parcelTexts.ts';
 import {outcomeLabels, partyLabels} from '../staffTexts.ts';
 
 const PURPOSE_LABELS: Record<PinPurpose, string> = {

@@ -1,10 +1,10 @@
 import type {Media} from '../../../db/schema/media.ts';
+import {formatDateTime} from '../../../lib/dates.ts';
+import {getDisplayEventType} from '../../../modules/parcels/displayTypes.ts';
+import {parcelTexts} from '../../../modules/parcels/parcelTexts.ts';
 import type {ParcelEvidence} from '../../../modules/staff/parcelEvidence.ts';
-import {getDisplayEventType} from '../../components/appearance.ts';
 import {Icon} from '../../components/Icon.tsx';
 import {Notice} from '../../components/tinted.tsx';
-import {formatDateTime} from '../../dates.ts';
-import {parcelTexts} from '../../texts/parcelTexts.ts';
 import {Facts, PageHeading, Section} from '../parts.tsx';
 import {PostForm} from '../PostForm.tsx';
 

@@ -1,10 +1,10 @@
 import type {ErrorCode} from '../../../errors.ts';
+import {formatDate} from '../../../lib/dates.ts';
 import {maskPhone, parsePhone} from '../../../lib/phone.ts';
 import type {SearchResults} from '../../../modules/staff/searchParcels.ts';
 import {Field} from '../../components/Field.tsx';
 import {Icon} from '../../components/Icon.tsx';
 import {Message} from '../../components/Message.tsx';
-import {formatDate} from '../../dates.ts';
 import {PageHeading, ParcelLink, StatusBadge} from '../parts.tsx';
 import {formatSeller} from '../staffTexts.ts';
 import {CursorPager, Table} from '../Table.tsx';

@@ -1,11 +1,11 @@
 import type {Seller} from '../../../db/schema/sellers.ts';
 import type {Verification} from '../../../db/schema/verifications.ts';
+import {formatDate, formatDateTime} from '../../../lib/dates.ts';
 import {formatPhone} from '../../../lib/phone.ts';
 import {MAX_REJECTION_REASON_LENGTH} from '../../../modules/verification/reviewVerification.ts';
 import {Field} from '../../components/Field.tsx';
 import {Icon} from '../../components/Icon.tsx';
 import {Notice} from '../../components/tinted.tsx';
-import {formatDate, formatDateTime} from '../../dates.ts';
 import {Facts, PageHeading, Section} from '../parts.tsx';
 import {PostForm} from '../PostForm.tsx';
 import {formatSeller} from '../staffTexts.ts';

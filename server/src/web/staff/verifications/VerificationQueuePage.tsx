@@ -1,7 +1,7 @@
+import {formatDateTime} from '../../../lib/dates.ts';
 import type {listPendingVerifications} from '../../../modules/verification/verificationQueries.ts';
 import {Message} from '../../components/Message.tsx';
 import {Avatar} from '../../components/tinted.tsx';
-import {formatDateTime} from '../../dates.ts';
 import {PageHeading} from '../parts.tsx';
 import {formatAge, formatSeller} from '../staffTexts.ts';
 import {QueuePager, Table} from '../Table.tsx';

@@ -1,5 +1,5 @@
-import type {Language} from '../lib/language.ts';
-import {toLocalDate, toLocalTime} from '../lib/time.ts';
+import type {Language} from './language.ts';
+import {toLocalDate, toLocalTime} from './time.ts';
 
 const MONTH_NAMES: Record<Language, string[]> = {
   en: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' '),

@@ -1,5 +1,5 @@
 import type {Language} from '../../lib/language.ts';
-import type {DisplayEventType, DisplayStatus} from '../components/appearance.ts';
+import type {DisplayEventType, DisplayStatus} from './displayTypes.ts';
 
 const en = {
   statuses: {
