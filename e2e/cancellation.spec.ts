@@ -1,4 +1,5 @@
-import {answerQuestion, DAY_SECONDS, selectAction} from './support/changes';
+import {answerQuestion, selectAction} from './support/changes';
+import {DAY_SECONDS} from './support/clock';
 import {expect, test} from './support/fixtures';
 import {confirmHandover} from './support/handover';
 

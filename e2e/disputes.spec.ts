@@ -1,11 +1,11 @@
+import {selectAction} from './support/changes';
 import {expect, test} from './support/fixtures';
 
 test('the seller opens a dispute', async ({app, api}) => {
   const parcel = await api.registerParcel();
   await app.goto(`/parcels/${parcel.id}`);
 
-  await app.getByRole('button', {name: 'More'}).click();
-  await app.getByRole('button', {name: 'Open a dispute'}).click();
+  await selectAction(app, 'Open a dispute');
   await app.getByLabel('What went wrong?').fill('The office lost it.');
   await app.getByRole('button', {name: 'Open dispute'}).click();
 

@@ -1,8 +1,18 @@
 import {createParcel, createParcelPage} from '../test/fixtures';
+import {selectAction} from './support/changes';
 import {expect, test} from './support/fixtures';
-import {stubResponse} from './support/stubResponse';
+import {matchPath, stubResponse} from './support/stubResponse';
 
 const CARD_NAME = /^[A-Z]{3}-\w{4},/;
+
+/** Scrolls in steps, because the list mounts and loads only the cards near the viewport. */
+async function scrollListTo(app, card) {
+  await expect(async () => {
+    await app.getByTestId('parcel-list').evaluate(element => element.scrollBy(0, 400));
+    await expect(card).toBeAttached({timeout: 50});
+  }).toPass({intervals: [20]});
+  await card.evaluate(element => element.scrollIntoView({block: 'center'}));
+}
 
 test.describe('with 40 parcels', () => {
   test.use({sellerOptions: {plan: 'business', parcelCount: 40}});
@@ -17,11 +27,7 @@ test.describe('with 40 parcels', () => {
     await app.goto('/');
     const list = app.getByTestId('parcel-list');
     const card = list.getByText(code);
-    await expect(async () => {
-      await list.evaluate(element => element.scrollBy(0, 400));
-      await expect(card).toBeAttached({timeout: 50});
-    }).toPass({intervals: [20]});
-    await card.evaluate(element => element.scrollIntoView({block: 'center'}));
+    await scrollListTo(app, card);
     const initialBox = await card.boundingBox();
 
     await card.click();
@@ -31,6 +37,41 @@ test.describe('with 40 parcels', () => {
     await expect(card).toBeInViewport({ratio: 1});
     expect(await card.boundingBox()).toEqual(initialBox);
   });
+});
+
+test('a change far down the list shows in place, with two page requests', async ({
+  app,
+  api,
+  server,
+}) => {
+  const parcel = await api.registerParcel();
+  const pageCursors = [];
+  await app.route(matchPath(server, '/parcels'), route => {
+    const pageIndex = Number(new URL(route.request().url()).searchParams.get('cursor'));
+    const items = Array.from({length: 20}, (_value, index) =>
+      createParcel({id: `${pageIndex}-${index}`}),
+    );
+    if (pageIndex === 3) items[10] = parcel;
+    pageCursors.push(pageIndex);
+    return route.fulfill({
+      json: createParcelPage(items, pageIndex < 3 ? String(pageIndex + 1) : null),
+    });
+  });
+  await app.goto('/');
+  const card = app.getByTestId('parcel-list').getByRole('button', {name: parcel.code});
+  await scrollListTo(app, card);
+  const initialTop = (await card.boundingBox()).y;
+
+  await card.click();
+  await selectAction(app, 'Change office');
+  await app.getByLabel('New office').fill('Nyegezi');
+  await app.getByRole('button', {name: 'Save'}).click();
+  await expect(app.getByText('Office saved')).toBeVisible();
+  await app.getByRole('button', {name: 'Back'}).click();
+
+  await expect(card).toContainText('Office changed');
+  expect((await card.boundingBox()).y).toBe(initialTop);
+  await expect.poll(() => pageCursors).toEqual([0, 1, 2, 3, 0, 1]);
 });
 
 test('a search finds a parcel by its code as people type it', async ({app, api}) => {

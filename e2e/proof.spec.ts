@@ -1,3 +1,4 @@
+import {selectAction} from './support/changes';
 import {captureSharedFile} from './support/device';
 import {expect, test} from './support/fixtures';
 import {confirmHandover} from './support/handover';
@@ -18,8 +19,7 @@ test('the proof is shared as a PDF from the receipt', async ({app, api, server})
 test('the proof is shared in Swahili from the detail screen', async ({app, api}) => {
   const parcel = await api.registerParcel();
   await app.goto(`/parcels/${parcel.id}`);
-  await app.getByRole('button', {name: 'More'}).click();
-  await app.getByRole('button', {name: 'Share proof'}).click();
+  await selectAction(app, 'Share proof');
   await app.getByRole('radio', {name: 'Kiswahili'}).click();
 
   const file = await captureSharedFile(app, () =>

@@ -1,4 +1,5 @@
 import type {ParcelPage} from '../src/services/generatedApi';
+import {DAY_SECONDS} from './support/clock';
 import {getDeviceLog, pickDate, setPermission} from './support/device';
 import {expect, test} from './support/fixtures';
 import {fillRequiredFields, getRegisterButton, takePhoto} from './support/registration';
@@ -119,25 +120,21 @@ test('a failed upload succeeds when its photo is tapped', async ({app, server}) 
   await expect(app.getByRole('button', {name: 'Photo 1, uploaded'})).toBeVisible();
 });
 
-test.describe('after 8 days', () => {
-  const EIGHT_DAYS_SECONDS = 8 * 24 * 60 * 60;
+test('a draft registers after the server has deleted its week-old upload', async ({
+  app,
+  server,
+}) => {
+  await app.goto('/register');
+  await takePhoto(app);
+  await fillRequiredFields(app);
+  await expect(app.getByRole('button', {name: 'Photo 1, uploaded'})).toBeVisible();
+  await server.advanceClock(8 * DAY_SECONDS);
+  const secondUpload = app.waitForRequest(`${server.url}/media`);
 
-  test('a draft registers after the server has deleted its week-old upload', async ({
-    app,
-    server,
-  }) => {
-    await app.goto('/register');
-    await takePhoto(app);
-    await fillRequiredFields(app);
-    await expect(app.getByRole('button', {name: 'Photo 1, uploaded'})).toBeVisible();
-    await server.advanceClock(EIGHT_DAYS_SECONDS);
-    const secondUpload = app.waitForRequest(`${server.url}/media`);
+  await getRegisterButton(app).click();
 
-    await getRegisterButton(app).click();
-
-    await secondUpload;
-    await expect(app.getByText('Parcel registered')).toBeVisible();
-  });
+  await secondUpload;
+  await expect(app.getByText('Parcel registered')).toBeVisible();
 });
 
 test('a photo crosses the network once, from the camera to the list', async ({app}) => {

@@ -1,3 +1,4 @@
+import {selectAction} from './support/changes';
 import {scanQrCode, setPermission} from './support/device';
 import {expect, test} from './support/fixtures';
 
@@ -15,8 +16,7 @@ test('Scan sticker on a detail confirms the matching sticker', async ({app, api}
   const parcel = await api.registerParcel();
   await app.goto(`/parcels/${parcel.id}`);
 
-  await app.getByRole('button', {name: 'More'}).click();
-  await app.getByRole('dialog').getByRole('button', {name: 'Scan sticker'}).click();
+  await selectAction(app, 'Scan sticker');
   await scanQrCode(app, parcel.publicUrl);
 
   await expect(app.getByText('The sticker matches')).toBeVisible();

@@ -1,4 +1,5 @@
 import {createPhone, expect, test} from './support/fixtures';
+import {getWrongPin} from './support/handover';
 
 async function requestCode(page, phone) {
   await page.goto('/');
@@ -29,7 +30,7 @@ test('a new seller signs up, sets up a profile and stays signed in', async ({pag
 test('five wrong codes lock the number for 15 minutes', async ({page, server}) => {
   const phone = createPhone();
   await requestCode(page, phone);
-  const wrongCode = (await server.readPin(phone)) === '000000' ? '111111' : '000000';
+  const wrongCode = getWrongPin(await server.readPin(phone));
 
   for (const attemptsLeft of [4, 3, 2, 1]) {
     await page.getByLabel('6-digit code').fill(wrongCode);

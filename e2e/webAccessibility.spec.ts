@@ -1,20 +1,12 @@
-import AxeBuilder from '@axe-core/playwright';
+import {expectNoSeriousViolation} from './support/accessibility';
 import {createDisputedParcel, submitVerification} from './support/evidence';
 import {expect, test} from './support/fixtures';
 import {createReviewer, releasePhoto, signInReviewer, submitPassword} from './support/reviewer';
 
-async function expectNoSeriousFinding(page) {
-  const {violations} = await new AxeBuilder({page}).setLegacyMode().analyze();
-  const findings = violations
-    .filter(({impact}) => impact === 'serious' || impact === 'critical')
-    .map(({id, nodes}) => `${id}: ${nodes.map(({target}) => target).join(', ')}`);
-  expect.soft(findings, page.url()).toEqual([]);
-}
-
 async function checkPages(page, server, paths) {
   for (const path of paths) {
     await page.goto(`${server.url}${path}`);
-    await expectNoSeriousFinding(page);
+    await expectNoSeriousViolation(page);
   }
 }
 
@@ -44,7 +36,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
 
       await submitPassword(page, await createReviewer(page, server));
       await expect(page.getByLabel('6-digit code')).toBeVisible();
-      await expectNoSeriousFinding(page);
+      await expectNoSeriousViolation(page);
     });
 
     test('on the pages of a dispute', async ({page, request, api, server}) => {
@@ -75,7 +67,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       ]);
       await page.getByRole('link', {name: `Review @${seller.handle}`}).click();
       await expect(page.getByRole('button', {name: 'Approve'})).toBeVisible();
-      await expectNoSeriousFinding(page);
+      await expectNoSeriousViolation(page);
     });
   });
 }

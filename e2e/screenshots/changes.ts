@@ -1,4 +1,5 @@
-import {DAY_SECONDS, getServerDate, selectAction} from '../support/changes';
+import {selectAction} from '../support/changes';
+import {DAY_SECONDS, getServerDate} from '../support/clock';
 import {pickDate} from '../support/device';
 import {expect, test} from '../support/fixtures';
 import {confirmHandover} from '../support/handover';

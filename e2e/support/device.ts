@@ -28,13 +28,6 @@ export async function setPermission(
   );
 }
 
-/** Sets the files of the next gallery pick, which otherwise returns one drawn picture. */
-export async function queueGalleryFiles(page: Page, files: Buffer[]): Promise<void> {
-  const controls = await getControls(page);
-  const dataUris = files.map(file => `data:image/jpeg;base64,${file.toString('base64')}`);
-  await controls.evaluate((device, uris) => device.queueGalleryPhotos(uris), dataUris);
-}
-
 export async function scanQrCode(page: Page, text: string): Promise<void> {
   await page.getByTestId('qr-scanner').waitFor();
   const controls = await getControls(page);

@@ -3,6 +3,7 @@ import type {NewParcel, ParcelDetail} from '../../src/services/generatedApi';
 import type {DevServer} from './devServer';
 import {confirmHandover} from './handover';
 import type {SellerApi} from './sellerApi';
+import {ID_NUMBER} from './verification';
 
 interface Clients {
   api: SellerApi;
@@ -46,7 +47,7 @@ export async function createDisputedParcel(clients: Clients, overrides: Partial<
 export async function submitVerification(clients: Clients): Promise<void> {
   await clients.api.post('/verification', {
     hasConsented: true,
-    idNumber: '19900131-14101-00002-27',
+    idNumber: ID_NUMBER,
     selfieKey: await uploadPicture(clients, 'selfie'),
     licenceKey: await uploadPicture(clients, 'licence'),
   });

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import {test as baseTest, type Page} from '@playwright/test';
 import {createCapture} from './capture';
+import {skipNearMidnight} from './clock';
 import {createDevServer, type DevServer, type SellerOptions, type TestSeller} from './devServer';
 import {createSellerApi, type SellerApi} from './sellerApi';
 import {PREVIEW_URL, servePreview, storeSession} from './servePreview';
@@ -37,6 +38,7 @@ export const test = baseTest.extend<TestFixtures, {serverUrl: string}>({
   },
   server: async ({request, serverUrl}, provide) => {
     const server = createDevServer(request, serverUrl);
+    await skipNearMidnight(server);
     await provide(server);
     await server.resetClock();
   },
