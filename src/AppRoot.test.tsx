@@ -1,6 +1,7 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {createParcel, createSeller, PARCEL_ID} from '../test/fixtures';
+import {pressButton} from '../test/interactions';
 import {failWithNetworkError, renderApp} from '../test/renderApp';
 import {parcelsApi} from './services/parcelsApi';
 
@@ -16,7 +17,7 @@ function returnToForeground() {
 
 beforeEach(() => AppState.addEventListener.mockClear());
 
-it('shows the offline banner until the connection returns', async () => {
+test('shows the offline banner until the connection returns', async () => {
   const {controls} = await renderApp();
 
   await act(async () => controls.setOnline(false));
@@ -26,7 +27,7 @@ it('shows the offline banner until the connection returns', async () => {
   expect(screen.queryByText(OFFLINE_BANNER)).toBeNull();
 });
 
-it('refreshes the seller on reconnect', async () => {
+test('refreshes the seller on reconnect', async () => {
   const app = await renderApp({initialUrl: '/account'});
   await screen.findByText('Neema Fashion');
   await act(async () => app.controls.setOnline(false));
@@ -37,7 +38,7 @@ it('refreshes the seller on reconnect', async () => {
   expect(await screen.findByText('Neema Shoes')).toBeOnTheScreen();
 });
 
-it('refreshes the seller on return to the foreground', async () => {
+test('refreshes the seller on return to the foreground', async () => {
   const app = await renderApp({initialUrl: '/account'});
   await screen.findByText('Neema Fashion');
 
@@ -47,7 +48,7 @@ it('refreshes the seller on return to the foreground', async () => {
   expect(await screen.findByText('Neema Shoes')).toBeOnTheScreen();
 });
 
-it('keeps the cached details of closed screens on return to the foreground', async () => {
+test('keeps the cached details of closed screens on return to the foreground', async () => {
   const {store} = await renderApp({responses: {'GET /parcels/:id': createParcel()}});
   const {getParcel} = parcelsApi.endpoints;
   await act(async () => {
@@ -61,17 +62,17 @@ it('keeps the cached details of closed screens on return to the foreground', asy
   expect(getParcel.select({id: PARCEL_ID})(store.getState()).data.code).toBe('MWZ-7K4Q');
 });
 
-it('offers a retry when the seller cannot be loaded', async () => {
+test('offers a retry when the seller cannot be loaded', async () => {
   const app = await renderApp({responses: {'GET /me': failWithNetworkError}});
   await screen.findByText("Can't reach server");
 
   app.setResponse('GET /me', createSeller());
-  fireEvent.press(screen.getByRole('button', {name: 'Try again'}));
+  await pressButton('Try again');
 
   expect(await screen.findByRole('tab', {name: 'Parcels'})).toBeOnTheScreen();
 });
 
-it('reports a render error, and recovers from the crash screen', async () => {
+test('reports a render error, and recovers from the crash screen', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
   const app = await renderApp({
     initialUrl: '/account',
@@ -81,7 +82,7 @@ it('reports a render error, and recovers from the crash screen', async () => {
   expect(app.controls.log.reportedErrors).toEqual(['TypeError']);
 
   app.setResponse('GET /me', createSeller());
-  fireEvent.press(screen.getByRole('button', {name: 'Reopen Kabidhi'}));
+  await pressButton('Reopen Kabidhi');
 
   expect(await screen.findByText('Neema Fashion')).toBeOnTheScreen();
   consoleError.mockRestore();

@@ -1,5 +1,4 @@
 import {createMemoryDevice} from '../dev/device/createMemoryDevice';
-import {api} from '../src/services/api';
 import {startSession} from '../src/services/authApi';
 import {createAppStore} from '../src/store';
 import {API_BASE_URL, createFakeApi, type Responses} from './createFakeApi';
@@ -23,16 +22,6 @@ const DEFAULT_RESPONSES: Responses = {
   'GET /parcels': createParcelPage([]),
 };
 
-const activeStores: ReturnType<typeof createAppStore>[] = [];
-
-// Cache retention timers would otherwise keep Jest running.
-afterAll(() => {
-  for (const {store, persistor} of activeStores) {
-    persistor.pause();
-    store.dispatch(api.util.resetApiState());
-  }
-});
-
 /** The app's store, rehydrated from a memory Device, with `fetch` answered from `responses`. */
 export async function createTestStore({
   responses,
@@ -45,7 +34,6 @@ export async function createTestStore({
     apiBaseUrl: API_BASE_URL,
     fetchFn,
   });
-  activeStores.push({store, persistor});
 
   await new Promise<void>(resolve =>
     persistor.subscribe(() => persistor.getState().bootstrapped && resolve()),

@@ -6,6 +6,8 @@ import type {
   Seller,
 } from '../src/services/generatedApi';
 
+/** The clock at the start of each Jest test: 10:42 on Sunday in Dar es Salaam. */
+export const NOW = '2027-01-10T07:42:00.000Z';
 export const PARCEL_ID = '11111111-1111-4111-8111-111111111111';
 
 export function createSeller(overrides: Partial<Seller> = {}): Seller {

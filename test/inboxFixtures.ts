@@ -1,5 +1,5 @@
 import type {InboxItem, InboxPage, NotificationKind} from '../src/services/generatedApi';
-import {PARCEL_ID} from './fixtures';
+import {NOW, PARCEL_ID} from './fixtures';
 
 const parcelCode = 'MWZ-7K4Q';
 
@@ -32,7 +32,7 @@ export function createInboxItem(overrides: Partial<InboxItem> = {}): InboxItem {
     data,
     targetParcelId: data.parcelCode ? PARCEL_ID : null,
     read: false,
-    createdAt: new Date().toISOString(),
+    createdAt: NOW,
     ...overrides,
   };
 }

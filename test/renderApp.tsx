@@ -1,7 +1,8 @@
-import {act, render, screen} from '@testing-library/react-native';
+import {render, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {AppRoot} from '../src/AppRoot';
 import {createTestStore, type TestStoreOptions} from './createTestStore';
+import {runAndRender} from './interactions';
 
 export {failWithNetworkError, respondWithError} from './createFakeApi';
 
@@ -9,6 +10,9 @@ const WINDOW_METRICS = {
   frame: {x: 0, y: 0, width: 360, height: 800},
   insets: {top: 24, right: 0, bottom: 16, left: 0},
 };
+
+/** The seller, the first screen's queries and the inbox polls each start after the previous one. */
+const STARTUP_FRAME_COUNT = 5;
 
 interface RenderAppOptions extends TestStoreOptions {
   /** A path from src/navigation/linking.ts, such as `/account`. */
@@ -28,11 +32,13 @@ export async function renderApp({initialUrl = '/', ...storeOptions}: RenderAppOp
       windowMetrics={WINDOW_METRICS}
     />,
   );
-  await act(async () => {});
+  for (let frameIndex = 0; frameIndex < STARTUP_FRAME_COUNT; frameIndex++) {
+    await runAndRender(() => {});
+  }
 
   /** Simulates the app being killed. Pass `phone` to the next `renderApp` to start it again. */
   async function closeApp() {
-    await act(() => app.persistor.flush());
+    await runAndRender(app.persistor.flush);
     app.persistor.pause();
     screen.unmount();
   }

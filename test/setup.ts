@@ -1,17 +1,13 @@
 import {configure} from '@testing-library/react-native';
+import {NOW} from './fixtures';
 
-// The first render of a screen compiles the React Native modules that it loads lazily.
+// In fake time, so it covers the app's polling intervals on a machine of any speed.
 configure({asyncUtilTimeout: 10_000});
 
-// The preset's version calls `jest.now()`, which fails the run if a frame outlives its test file.
-globalThis.requestAnimationFrame = callback => Number(setTimeout(() => callback(Date.now()), 0));
-
-// These library components update on timers of their own, which no test can wrap in `act`.
-const SELF_UPDATING_COMPONENTS = ['BottomTabView', 'VirtualizedList'];
-const logError = console.error;
-console.error = (message: unknown, ...values: unknown[]) => {
-  const isActWarning = String(message).includes('not wrapped in act');
-  if (!(isActWarning && SELF_UPDATING_COMPONENTS.includes(String(values[0])))) {
-    logError(message, ...values);
-  }
-};
+// Timers fire only while a test waits, and no result depends on the date of the run.
+beforeEach(() => {
+  jest.useFakeTimers({
+    now: new Date(NOW),
+    doNotFake: ['nextTick', 'performance', 'queueMicrotask', 'setImmediate'],
+  });
+});

@@ -1,8 +1,7 @@
 import {act, renderHook} from '@testing-library/react-native';
 import {useCountdown} from './useCountdown';
 
-beforeEach(() => jest.useFakeTimers({now: 100_000}));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(100_000));
 
 test('subtracts the time since the response', () => {
   const {result} = renderHook(() => useCountdown(60, 80_000));

@@ -24,9 +24,7 @@ function createStoreWithExpiredToken(responses = {}) {
   });
 }
 
-afterEach(() => jest.useRealTimers());
-
-it('refreshes an expired token once for all waiting requests', async () => {
+test('refreshes an expired token once for all waiting requests', async () => {
   const {store, getRequests} = await createStoreWithExpiredToken();
 
   const results = await Promise.all([
@@ -40,7 +38,7 @@ it('refreshes an expired token once for all waiting requests', async () => {
   ]);
 });
 
-it('stores the rotated refresh token in the keychain', async () => {
+test('stores the rotated refresh token in the keychain', async () => {
   const {store, device} = await createStoreWithExpiredToken();
 
   await store.dispatch(getSeller.initiate());
@@ -48,7 +46,7 @@ it('stores the rotated refresh token in the keychain', async () => {
   expect(await device.keychain.getRefreshToken()).toBe('refresh-2');
 });
 
-it.each([
+test.each([
   ['network_error', failWithNetworkError],
   ['internal_error', () => new Response('<h1>Unauthorized</h1>', {status: 401})],
   ['service_unavailable', respondWithError(503, 'service_unavailable')],
@@ -62,7 +60,7 @@ it.each([
   expect(await device.keychain.getRefreshToken()).toBe('refresh-1');
 });
 
-it('signs out when the server rejects the refresh token', async () => {
+test('signs out when the server rejects the refresh token', async () => {
   const {store, device} = await createStoreWithExpiredToken({
     'POST /auth/refresh': respondWithError(401, 'unauthorized'),
   });
@@ -73,7 +71,7 @@ it('signs out when the server rejects the refresh token', async () => {
   expect(await device.keychain.getRefreshToken()).toBeNull();
 });
 
-it('discards tokens that arrive after sign-out', async () => {
+test('discards tokens that arrive after sign-out', async () => {
   const {store, device, setResponse} = await createStoreWithExpiredToken();
   const refreshResponse = new Promise(resolve =>
     setResponse('POST /auth/refresh', async () => {
@@ -109,13 +107,13 @@ describe('after another seller signs in during a request', () => {
     return {...app, result};
   }
 
-  it("the first seller's response is discarded", async () => {
+  test("the first seller's response is discarded", async () => {
     const {result} = await switchSellerDuring('PATCH /me', createSeller);
 
     expect(result.error.name).toBe('AbortError');
   });
 
-  it("the request is not repeated with the next seller's token", async () => {
+  test("the request is not repeated with the next seller's token", async () => {
     const {getRequests} = await switchSellerDuring(
       'PATCH /me',
       respondWithError(401, 'unauthorized'),
@@ -124,7 +122,7 @@ describe('after another seller signs in during a request', () => {
     expect(getRequests('PATCH /me')).toMatchObject([{authorization: 'Bearer access-1'}]);
   });
 
-  it.each([
+  test.each([
     ['succeeds', () => ({accessToken: 'access-2', refreshToken: 'refresh-2'})],
     ['is refused', respondWithError(401, 'unauthorized')],
   ])("a refresh that %s leaves the next seller's tokens", async (_outcome, respond) => {
@@ -135,9 +133,8 @@ describe('after another seller signs in during a request', () => {
   });
 });
 
-it('fails with network_error when no response arrives in 20 seconds', async () => {
+test('fails with network_error when no response arrives in 20 seconds', async () => {
   const {store} = await createTestStore({responses: {'GET /me': () => new Promise(() => {})}});
-  jest.useFakeTimers();
 
   const request = store.dispatch(getSeller.initiate());
   await jest.advanceTimersByTimeAsync(20_000);

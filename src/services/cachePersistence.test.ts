@@ -18,9 +18,7 @@ function listEndpointNames(state) {
   return Object.values(state.api.queries).map(entry => entry.endpointName);
 }
 
-afterEach(() => jest.restoreAllMocks());
-
-it('restores the seller, the list and a detail, but no search or mutation', async () => {
+test('restores the seller, the list and a detail, but no search or mutation', async () => {
   const app = await createTestStore({
     responses: {'GET /parcels/:id': createParcel(), 'PATCH /me': {}},
   });
@@ -36,7 +34,7 @@ it('restores the seller, the list and a detail, but no search or mutation', asyn
   expect(state.api.mutations).toEqual({});
 });
 
-it('writes no token to storage', async () => {
+test('writes no token to storage', async () => {
   const app = await createTestStore();
   await app.store.dispatch(getSeller.initiate());
   await app.persistor.flush();
@@ -44,11 +42,11 @@ it('writes no token to storage', async () => {
   expect([...app.controls.storedValues.values()].join()).not.toMatch(/access-1|refresh-1/);
 });
 
-it('keeps the 50 most recently loaded details', async () => {
+test('keeps the 50 most recently loaded details', async () => {
   const app = await createTestStore();
-  const clock = jest.spyOn(Date, 'now');
+
   for (let number = 1; number <= 51; number++) {
-    clock.mockReturnValue(number);
+    jest.setSystemTime(number);
     app.store.dispatch(cacheParcel(createParcel({id: `parcel-${number}`})));
   }
 
@@ -59,7 +57,7 @@ it('keeps the 50 most recently loaded details', async () => {
   expect(getParcel.select({id: 'parcel-2'})(state).data.id).toBe('parcel-2');
 });
 
-it('keeps the first two pages of a list', async () => {
+test('keeps the first two pages of a list', async () => {
   const app = await createTestStore({
     responses: {
       'GET /parcels': ({query}) => createParcelPage([], String(Number(query.cursor ?? 0) + 1)),
@@ -74,7 +72,7 @@ it('keeps the first two pages of a list', async () => {
   expect(listParcelPages.select({})(state).data.pageParams).toEqual([null, '1']);
 });
 
-it('keeps the last good response after a failed refetch', async () => {
+test('keeps the last good response after a failed refetch', async () => {
   const app = await createTestStore();
   await app.store.dispatch(getSeller.initiate());
   app.setResponse('GET /me', failWithNetworkError);
@@ -88,7 +86,7 @@ it('keeps the last good response after a failed refetch', async () => {
   });
 });
 
-it('discards a cache of another version', async () => {
+test('discards a cache of another version', async () => {
   const app = await createTestStore();
   await app.store.dispatch(getSeller.initiate());
   await app.persistor.flush();
@@ -101,7 +99,7 @@ it('discards a cache of another version', async () => {
   expect(listEndpointNames(await restart(app))).toEqual([]);
 });
 
-it('ignores a parcel that arrives after sign-out', async () => {
+test('ignores a parcel that arrives after sign-out', async () => {
   const {store, setResponse} = await createTestStore();
   setResponse('POST /parcels', async () => {
     await store.dispatch(endSession());

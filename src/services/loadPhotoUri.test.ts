@@ -14,7 +14,7 @@ async function createPhotoLoader() {
 }
 
 describe('loadPhotoUri', () => {
-  it('downloads the full photo although its thumbnail is cached', async () => {
+  test('downloads the full photo although its thumbnail is cached', async () => {
     const {readPhoto} = await createPhotoLoader();
 
     expect([await readPhoto('thumbnail'), await readPhoto('full')]).toEqual([
@@ -23,14 +23,14 @@ describe('loadPhotoUri', () => {
     ]);
   });
 
-  it('uses a cached full photo as the thumbnail', async () => {
+  test('uses a cached full photo as the thumbnail', async () => {
     const {readPhoto} = await createPhotoLoader();
     await readPhoto('full');
 
     expect(await readPhoto('thumbnail')).toBe('signed-photo');
   });
 
-  it('loads a cached photo without a connection', async () => {
+  test('loads a cached photo without a connection', async () => {
     const {readPhoto, setResponse} = await createPhotoLoader();
     await readPhoto('thumbnail');
     setResponse(URL_ROUTE, failWithNetworkError);
@@ -38,7 +38,7 @@ describe('loadPhotoUri', () => {
     expect(await readPhoto('thumbnail')).toBe('signed-thumbnail');
   });
 
-  it('downloads once for concurrent callers', async () => {
+  test('downloads once for concurrent callers', async () => {
     const {readPhoto, device} = await createPhotoLoader();
     const download = jest.spyOn(device.photoCache, 'download');
 
@@ -47,7 +47,7 @@ describe('loadPhotoUri', () => {
     expect(download).toHaveBeenCalledTimes(1);
   });
 
-  it('asks for a new signed URL after a failed download', async () => {
+  test('asks for a new signed URL after a failed download', async () => {
     const {readPhoto, device, setResponse} = await createPhotoLoader();
     jest.spyOn(device.photoCache, 'download').mockRejectedValueOnce(new Error('Timeout'));
     await expect(readPhoto('full')).rejects.toThrow('Timeout');

@@ -1,3 +1,4 @@
+import {NOW} from '../../test/fixtures';
 import {i18n} from '../i18n';
 import {
   addDays,
@@ -9,8 +10,6 @@ import {
   formatWeekdayDate,
   toIsoDate,
 } from './dates';
-
-const NOW = '2027-01-10T07:42:00Z';
 
 afterEach(() => i18n.changeLanguage('en'));
 

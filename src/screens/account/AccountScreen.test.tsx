@@ -11,7 +11,7 @@ function renderAccount(responses = {}) {
   return renderApp({initialUrl: '/account', responses});
 }
 
-it('shares the public link', async () => {
+test('shares the public link', async () => {
   const app = await renderAccount();
   await press('button', 'Share link');
 
@@ -20,7 +20,7 @@ it('shares the public link', async () => {
   ]);
 });
 
-it.each([
+test.each([
   [{confirmedDeliveries: 17, deliveriesToTrusted: 3}, '17 of 20 confirmed deliveries'],
   [
     {confirmedDeliveries: 22, damagedDeliveries: 3, deliveriesToTrusted: 8},
@@ -33,7 +33,7 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-it('keeps the app language after a restart', async () => {
+test('keeps the app language after a restart', async () => {
   const app = await renderAccount();
   await press('button', 'App language, English');
   await press('radio', 'Kiswahili');
@@ -44,7 +44,7 @@ it('keeps the app language after a restart', async () => {
   expect(await screen.findByText('Akaunti')).toBeOnTheScreen();
 });
 
-it('saves the SMS language', async () => {
+test('saves the SMS language', async () => {
   const app = await renderAccount({'PATCH /me': createSeller({smsLanguage: 'en'})});
   await press('button', 'SMS language, Kiswahili');
   await press('radio', 'English');
@@ -53,7 +53,7 @@ it('saves the SMS language', async () => {
   expect(app.getRequests('PATCH /me')[0].body).toEqual({smsLanguage: 'en'});
 });
 
-it('keeps the SMS language and shows the error when saving fails', async () => {
+test('keeps the SMS language and shows the error when saving fails', async () => {
   await renderAccount({'PATCH /me': failWithNetworkError});
   await press('button', 'SMS language, Kiswahili');
   await press('radio', 'English');
@@ -62,7 +62,7 @@ it('keeps the SMS language and shows the error when saving fails', async () => {
   expect(screen.getByRole('radio', {name: 'Kiswahili'})).toBeChecked();
 });
 
-it("removes the token, the cache and the photos on sign-out, even when the server can't be reached", async () => {
+test("removes the token, the cache and the photos on sign-out, even when the server can't be reached", async () => {
   const app = await renderAccount({'POST /auth/sign-out': failWithNetworkError});
   await app.device.draftPhotos.save((await app.device.photos.pickFromGallery(1))[0]);
   await press('button', 'Sign out');

@@ -1,7 +1,7 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {createMemoryDevice} from '../../../dev/device/createMemoryDevice';
 import {createSeller} from '../../../test/fixtures';
-import {enterText, pressButton} from '../../../test/interactions';
+import {doubleTapButton, enterText, pressButton} from '../../../test/interactions';
 import {failWithNetworkError, renderApp, respondWithError} from '../../../test/renderApp';
 
 const UNREACHABLE_MESSAGE = "Can't reach server. Check your connection and try again.";
@@ -27,7 +27,7 @@ function enterCode() {
 }
 
 describe('phone number', () => {
-  it('names the cause of an invalid number without a request', async () => {
+  test('names the cause of an invalid number without a request', async () => {
     const app = await renderSignIn();
     await submitPhone('+254 712 345 678');
 
@@ -35,31 +35,28 @@ describe('phone number', () => {
     expect(app.getRequests('POST /auth/code')).toEqual([]);
   });
 
-  it('sends one request for a double tap', async () => {
+  test('sends one request for a double tap', async () => {
     const app = await renderSignIn();
-    fireEvent.changeText(await screen.findByLabelText('Your phone number'), '0712345678');
-    const button = screen.getByRole('button', {name: 'Send code'});
-    await act(async () => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await enterText('Your phone number', '0712345678');
+
+    await doubleTapButton('Send code');
 
     await screen.findByText('Enter your code');
     expect(app.getRequests('POST /auth/code')).toHaveLength(1);
   });
 
-  it('offers a retry when the server is unreachable', async () => {
+  test('offers a retry when the server is unreachable', async () => {
     const app = await renderSignIn({'POST /auth/code': failWithNetworkError});
     await submitPhone();
     await screen.findByText(UNREACHABLE_MESSAGE);
 
     app.setResponse('POST /auth/code', {phone: '+255712345678', resendInSeconds: 60});
-    fireEvent.press(screen.getByRole('button', {name: 'Try again'}));
+    await pressButton('Try again');
 
     expect(await screen.findByText('We sent it by SMS to 0712 345 678.')).toBeOnTheScreen();
   });
 
-  it('says how long to wait at the hourly limit', async () => {
+  test('says how long to wait at the hourly limit', async () => {
     await renderSignIn({
       'POST /auth/code': respondWithError(429, 'code_limit_reached', {retryAfterSeconds: 1500}),
     });
@@ -70,11 +67,11 @@ describe('phone number', () => {
     ).toBeOnTheScreen();
   });
 
-  it('requests the SMS in the chosen language', async () => {
+  test('requests the SMS in the chosen language', async () => {
     const app = await renderSignIn();
-    fireEvent.press(await screen.findByRole('button', {name: 'Kiswahili'}));
-    fireEvent.changeText(await screen.findByLabelText('Namba yako ya simu'), '0712345678');
-    fireEvent.press(screen.getByRole('button', {name: 'Tuma namba ya kuingia'}));
+    await pressButton('Kiswahili');
+    await enterText('Namba yako ya simu', '0712345678');
+    await pressButton('Tuma namba ya kuingia');
 
     await screen.findByText('Andika namba ya kuingia');
     expect(app.getRequests('POST /auth/code')[0].body).toEqual({
@@ -83,13 +80,13 @@ describe('phone number', () => {
     });
   });
 
-  it("starts in the phone's language", async () => {
+  test("starts in the phone's language", async () => {
     await renderApp({isSignedIn: false, phone: createMemoryDevice({systemLanguage: 'sw'})});
 
     expect(await screen.findByText('Ushahidi wa kila makabidhiano')).toBeOnTheScreen();
   });
 
-  it('opens the privacy notice', async () => {
+  test('opens the privacy notice', async () => {
     const app = await renderSignIn();
     fireEvent.press(await screen.findByRole('link'));
 
@@ -98,7 +95,7 @@ describe('phone number', () => {
 });
 
 describe('code', () => {
-  it('signs in on the sixth digit and stores the refresh token in the keychain', async () => {
+  test('signs in on the sixth digit and stores the refresh token in the keychain', async () => {
     const app = await renderSignIn();
     await submitPhone();
     await enterCode();
@@ -107,7 +104,7 @@ describe('code', () => {
     expect(await app.device.keychain.getRefreshToken()).toBe('refresh-1');
   });
 
-  it('leads a new seller to profile setup', async () => {
+  test('leads a new seller to profile setup', async () => {
     await renderSignIn({'GET /me': createSeller({displayName: null, handle: null, city: null})});
     await submitPhone();
     await enterCode();
@@ -115,7 +112,7 @@ describe('code', () => {
     expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
   });
 
-  it('clears a wrong code and shows the attempts left', async () => {
+  test('clears a wrong code and shows the attempts left', async () => {
     await renderSignIn({
       'POST /auth/verify': respondWithError(422, 'code_wrong', {field: 'code', attemptsLeft: 3}),
     });
@@ -126,7 +123,7 @@ describe('code', () => {
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
   });
 
-  it('keeps the digits after a network error', async () => {
+  test('keeps the digits after a network error', async () => {
     await renderSignIn({'POST /auth/verify': failWithNetworkError});
     await submitPhone();
     await enterCode();
@@ -135,7 +132,7 @@ describe('code', () => {
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('481702');
   });
 
-  it('shows the wait of a locked number in place of the resend timer', async () => {
+  test('shows the wait of a locked number in place of the resend timer', async () => {
     await renderSignIn({
       'POST /auth/verify': respondWithError(429, 'code_locked', {retryAfterSeconds: 900}),
     });
@@ -146,13 +143,13 @@ describe('code', () => {
     expect(screen.queryByText(/Resend/)).toBeNull();
   });
 
-  it('restarts the timer after a resend', async () => {
+  test('restarts the timer after a resend', async () => {
     const app = await renderSignIn({
       'POST /auth/code': {phone: '+255712345678', resendInSeconds: 0},
     });
     await submitPhone();
     app.setResponse('POST /auth/code', {phone: '+255712345678', resendInSeconds: 120});
-    fireEvent.press(await screen.findByRole('button', {name: 'Resend code'}));
+    await pressButton('Resend code');
 
     expect(await screen.findByText('Resend in 2 min')).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {createEvent, createParcel, PARCEL_ID} from '../../../test/fixtures';
-import {pressButton} from '../../../test/interactions';
+import {doubleTapButton, enterText, pressButton} from '../../../test/interactions';
 import {failWithNetworkError, renderApp, respondWithError} from '../../../test/renderApp';
 
 const changedParcel = createParcel({events: [createEvent(), createEvent({id: 2})]});
@@ -22,7 +22,7 @@ describe('the office sheet', () => {
       {availableActions: ['change_office'], office: 'Buzuruga', changeCount: 2},
       {'POST /parcels/:id/office': response},
     );
-    fireEvent.changeText(screen.getByLabelText('New office'), office);
+    await enterText('New office', office);
     return app;
   }
 
@@ -43,10 +43,8 @@ describe('the office sheet', () => {
 
   test('sends one request for a double tap', async () => {
     const app = await typeOffice('Nyegezi ');
-    const saveButton = screen.getByRole('button', {name: 'Save'});
 
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
+    await doubleTapButton('Save');
 
     await screen.findByText('Office saved');
     expect(app.getRequests('POST /parcels/:id/office')).toMatchObject([
@@ -91,7 +89,7 @@ test("the carrier sheet shows the server's refusal beside the field", async () =
       }),
     },
   );
-  fireEvent.changeText(screen.getByLabelText("New carrier's phone"), '0754 111 218');
+  await enterText("New carrier's phone", '0754 111 218');
 
   await pressButton('Save');
 

@@ -10,19 +10,22 @@ function findPhones(input) {
 }
 
 describe('findSuggestions', () => {
-  it.each(['07', '7', '0754 1', '+255 75', '25575', '00255754'])('matches the prefix %j', input => {
-    expect(findPhones(input)).toEqual(['+255754111218']);
-  });
+  test.each(['07', '7', '0754 1', '+255 75', '25575', '00255754'])(
+    'matches the prefix %j',
+    input => {
+      expect(findPhones(input)).toEqual(['+255754111218']);
+    },
+  );
 
-  it.each(['', '0', '+', '+25', '+255'])('offers every contact for %j', input => {
+  test.each(['', '0', '+', '+25', '+255'])('offers every contact for %j', input => {
     expect(findPhones(input)).toEqual(['+255754111218', '+255682222907']);
   });
 
-  it.each(['071', '0754 111 218'])('offers nothing for %j', input => {
+  test.each(['071', '0754 111 218'])('offers nothing for %j', input => {
     expect(findPhones(input)).toEqual([]);
   });
 
-  it('offers at most 8 contacts', () => {
+  test('offers at most 8 contacts', () => {
     const manyContacts = Array.from({length: 9}, (_, index) => ({phone: `+25571234567${index}`}));
 
     expect(findSuggestions(manyContacts, '07')).toHaveLength(8);

@@ -1,4 +1,5 @@
 import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {pressButton} from '../../../test/interactions';
 import {createExportRow} from '../../../test/planFixtures';
 import {failWithNetworkError, renderApp} from '../../../test/renderApp';
 
@@ -17,10 +18,6 @@ async function renderExport(respondWithLastPage = () => LAST_PAGE) {
   return app;
 }
 
-function pressExport() {
-  return userEvent.press(screen.getByRole('button', {name: 'Export and share'}));
-}
-
 async function readSharedCodes({log, fileContents}) {
   await waitFor(() => expect(log.sharedFiles).toHaveLength(1));
   return fileContents
@@ -33,7 +30,7 @@ async function readSharedCodes({log, fileContents}) {
 test('every page goes into one shared file', async () => {
   const {controls} = await renderExport();
 
-  await pressExport();
+  await pressButton('Export and share');
 
   expect(await readSharedCodes(controls)).toEqual(['MWZ-7K4Q', 'ARU-H3XD']);
 });
@@ -41,10 +38,10 @@ test('every page goes into one shared file', async () => {
 test('an interrupted export resumes at the page that failed', async () => {
   const respond = jest.fn(() => LAST_PAGE).mockImplementationOnce(failWithNetworkError);
   const {controls, getRequests} = await renderExport(respond);
-  await pressExport();
+  await pressButton('Export and share');
   await screen.findByRole('alert');
 
-  await pressExport();
+  await pressButton('Export and share');
 
   expect(await readSharedCodes(controls)).toEqual(['MWZ-7K4Q', 'ARU-H3XD']);
   expect(getRequests('GET /export').map(({query}) => query.cursor)).toEqual(['0', '1', '1']);
@@ -54,10 +51,10 @@ test('a stopped export shares nothing', async () => {
   let resolveLastPage;
   const lastPage = new Promise(resolve => (resolveLastPage = resolve));
   const {controls} = await renderExport(() => lastPage);
-  await pressExport();
+  await pressButton('Export and share');
   await screen.findByText('1 of 2 parcels');
 
-  await userEvent.press(screen.getByRole('button', {name: 'Stop'}));
+  await pressButton('Stop');
   await act(async () => resolveLastPage(LAST_PAGE));
 
   expect(screen.getByRole('button', {name: 'Export and share'})).toBeEnabled();
@@ -77,7 +74,7 @@ test('an empty range says so and cannot be exported', async () => {
 test('an end date before the start date moves the start date', async () => {
   const {getRequests} = await renderExport();
   await userEvent.press(screen.getByRole('radio', {name: 'Choose dates'}));
-  await userEvent.press(screen.getByRole('button', {name: /^To,/}));
+  await pressButton(/^To,/);
 
   fireEvent.changeText(screen.getByTestId('date-picker-input'), '2024-05-20');
   await userEvent.press(screen.getByTestId('date-picker-confirm'));

@@ -27,10 +27,9 @@ test.each([
   await renderHandover();
   await screen.findByText(/PIN sent to/);
 
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + seconds * 1000);
+  jest.setSystemTime(Date.now() + seconds * 1000);
 
   expect(await screen.findByRole('button', {name: buttonName})).toBeEnabled();
-  clock.mockRestore();
 });
 
 test('a resend names its number, so that a repeat sends no second SMS', async () => {

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {PARCEL_ID} from '../../../test/fixtures';
 import {
   addPhoto,
@@ -12,7 +12,7 @@ import {
   SEND,
   typePin,
 } from '../../../test/handover';
-import {enterText, pressButton} from '../../../test/interactions';
+import {doubleTapButton, enterText, pressButton} from '../../../test/interactions';
 import {failWithNetworkError} from '../../../test/renderApp';
 
 const DETAIL_URL = `/parcels/${PARCEL_ID}`;
@@ -109,12 +109,8 @@ test('a double tap sends one request', async () => {
   const {getRequests} = await renderHandover();
   await addPhoto();
   await typePin();
-  const button = screen.getByRole('button', {name: 'Confirm pickup'});
 
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
+  await doubleTapButton('Confirm pickup');
 
   await screen.findByText('Pickup confirmed');
   expect(getRequests(CONFIRM)).toHaveLength(1);

@@ -1,9 +1,6 @@
 import {createParcel} from '../../../test/fixtures';
 import {describeParcelState} from './parcelState';
 
-beforeAll(() => jest.useFakeTimers({now: new Date('2027-01-10T07:42:00Z')}));
-afterAll(() => jest.useRealTimers());
-
 test.each([
   [{}, 'Ready for the carrier', 'Going to Mwanza'],
   [{mode: 'self'}, 'You are taking it to Mwanza', "Ask for the buyer's PIN when you meet"],

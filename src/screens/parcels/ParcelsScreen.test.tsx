@@ -1,5 +1,6 @@
-import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {createParcel, createParcelPage, createSeller} from '../../../test/fixtures';
+import {enterText, pressButton, pullToRefresh} from '../../../test/interactions';
 import {failWithNetworkError, renderApp, respondWithError} from '../../../test/renderApp';
 
 const SHOES = createParcel({id: 'shoes', code: 'MWZ-7K4Q'});
@@ -51,7 +52,7 @@ test('a failed load can be retried', async () => {
   await screen.findByText('Something went wrong');
   setResponse('GET /parcels', createParcelPage([SHOES]));
 
-  await userEvent.press(screen.getByRole('button', {name: 'Try again'}));
+  await pressButton('Try again');
 
   expect(await screen.findByText('MWZ-7K4Q')).toBeOnTheScreen();
 });
@@ -84,7 +85,7 @@ test('pull to refresh shows a new parcel', async () => {
   await screen.findByText('MWZ-7K4Q');
   setResponse('GET /parcels', createParcelPage([DRESSES, SHOES]));
 
-  await act(screen.getByTestId('parcel-list').props.refreshControl.props.onRefresh);
+  await pullToRefresh('parcel-list');
 
   expect(await screen.findByText('ARU-H3XD')).toBeOnTheScreen();
 });
@@ -94,7 +95,7 @@ test('a failed pull to refresh names the cause and keeps the list', async () => 
   await screen.findByText('MWZ-7K4Q');
   setResponse('GET /parcels', failWithNetworkError);
 
-  await act(screen.getByTestId('parcel-list').props.refreshControl.props.onRefresh);
+  await pullToRefresh('parcel-list');
 
   expect(screen.getByText(/^Can't reach server/)).toBeOnTheScreen();
   expect(screen.getByText('MWZ-7K4Q')).toBeOnTheScreen();
@@ -104,7 +105,7 @@ test('a new search clears the status filter', async () => {
   await renderParcels(createParcelPage([SHOES, DRESSES]));
   await userEvent.press(await screen.findByRole('radio', {name: 'Delivered, 1'}));
 
-  fireEvent.changeText(screen.getByLabelText('Search by code'), 'MWZ');
+  await enterText('Search by code', 'MWZ');
 
   expect(await screen.findByRole('radio', {name: 'All, 2'})).toBeChecked();
 });

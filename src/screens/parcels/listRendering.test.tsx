@@ -1,5 +1,6 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {createParcel, createParcelPage} from '../../../test/fixtures';
+import {pullToRefresh} from '../../../test/interactions';
 import {renderApp} from '../../../test/renderApp';
 import * as parcelProgress from './parcelProgress';
 
@@ -11,10 +12,6 @@ function createParcels(parcelCount) {
       lastEventAt: '2020-01-10T04:55:00.000Z',
     }),
   );
-}
-
-function refreshList() {
-  return act(screen.getByTestId('parcel-list').props.refreshControl.props.onRefresh);
 }
 
 // A card calls `describeProgress` once per render.
@@ -31,7 +28,7 @@ test('a refetch with no change re-renders no card', async () => {
   await screen.findByText('Order 4');
   const cardRenders = spyOnCardRenders();
 
-  await refreshList();
+  await pullToRefresh('parcel-list');
 
   expect(getRequests('GET /parcels')).toHaveLength(2);
   expect(cardRenders).not.toHaveBeenCalled();
@@ -49,7 +46,7 @@ test('a refetch with one changed parcel re-renders only its card', async () => {
     createParcelPage([{...firstParcel, attentionReason: 'past_eta'}, ...otherParcels]),
   );
 
-  await refreshList();
+  await pullToRefresh('parcel-list');
 
   await screen.findByText('Past its ETA');
   expect(cardRenders.mock.calls.map(([parcel]) => parcel.id)).toEqual(['parcel-0']);

@@ -1,4 +1,5 @@
-import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
+import {doubleTapButton, enterText, pressButton} from '../../../test/interactions';
 import {
   createPayment,
   createPlanOverview,
@@ -6,6 +7,8 @@ import {
   PAID_PAYMENT,
 } from '../../../test/planFixtures';
 import {failWithNetworkError, renderApp} from '../../../test/renderApp';
+
+const PAY_LABEL = 'Pay TSh 10,000';
 
 /** A request to pay makes `nextPayment` the latest payment, also when its response is lost. */
 function renderPayment({
@@ -29,18 +32,10 @@ function renderPayment({
   });
 }
 
-function findPayButton() {
-  return screen.findByRole('button', {name: 'Pay TSh 10,000'});
-}
-
 test("a double tap on Pay sends one request, for the seller's own phone", async () => {
   const {getRequests} = await renderPayment();
-  const payButton = await findPayButton();
 
-  await act(async () => {
-    fireEvent.press(payButton);
-    fireEvent.press(payButton);
-  });
+  await doubleTapButton(PAY_LABEL);
 
   expect(await screen.findByText('Check the phone')).toBeOnTheScreen();
   expect(getRequests('POST /plans/pay')).toMatchObject([
@@ -51,16 +46,16 @@ test("a double tap on Pay sends one request, for the seller's own phone", async 
 test('the payer field suggests recent contacts', async () => {
   await renderPayment();
 
-  fireEvent.changeText(await screen.findByLabelText('Mobile money number'), '07');
+  await enterText('Mobile money number', '07');
 
   expect(await screen.findByRole('button', {name: '0754 111 218, Asha'})).toBeOnTheScreen();
 });
 
 test('a foreign number is refused beside the field', async () => {
   const {getRequests} = await renderPayment();
-  fireEvent.changeText(await screen.findByLabelText('Mobile money number'), '+254712345678');
+  await enterText('Mobile money number', '+254712345678');
 
-  await userEvent.press(await findPayButton());
+  await pressButton(PAY_LABEL);
 
   expect(await screen.findByText('Use a Tanzanian number (+255).')).toBeOnTheScreen();
   expect(getRequests('POST /plans/pay')).toEqual([]);
@@ -69,7 +64,7 @@ test('a foreign number is refused beside the field', async () => {
 test('a payment whose response was lost is shown as pending', async () => {
   await renderPayment({isResponseLost: true});
 
-  await userEvent.press(await findPayButton());
+  await pressButton(PAY_LABEL);
 
   expect(await screen.findByText('Check the phone')).toBeOnTheScreen();
 });
@@ -77,16 +72,16 @@ test('a payment whose response was lost is shown as pending', async () => {
 test('an earlier paid payment does not hide the form of a renewal', async () => {
   await renderPayment({latestPayment: PAID_PAYMENT});
 
-  expect(await findPayButton()).toBeOnTheScreen();
+  expect(await screen.findByRole('button', {name: PAY_LABEL})).toBeOnTheScreen();
 });
 
 test('a failed payment names its cause and leads back to the form', async () => {
   await renderPayment({initialUrl: '/plan/payment', latestPayment: DECLINED_PAYMENT});
   await screen.findByText(/the balance was too low/);
 
-  await userEvent.press(screen.getByRole('button', {name: 'Try again'}));
+  await pressButton('Try again');
 
-  expect(await findPayButton()).toBeOnTheScreen();
+  expect(await screen.findByRole('button', {name: PAY_LABEL})).toBeOnTheScreen();
 });
 
 test('retrying an unanswered payment that has succeeded shows it as paid', async () => {
@@ -95,9 +90,9 @@ test('retrying an unanswered payment that has succeeded shows it as paid', async
     latestPayment: createPayment({retryInSeconds: 0}),
     nextPayment: PAID_PAYMENT,
   });
-  await userEvent.press(await screen.findByRole('button', {name: 'I did not pay, try again'}));
+  await pressButton('I did not pay, try again');
 
-  await userEvent.press(await findPayButton());
+  await pressButton(PAY_LABEL);
 
   expect(await screen.findByText('Pro is active')).toBeOnTheScreen();
 });

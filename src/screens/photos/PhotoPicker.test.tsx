@@ -12,7 +12,7 @@ async function pickPhotos(app, photoCount) {
 }
 
 describe('PhotoPicker', () => {
-  it('returns from the camera with the photo after one shutter tap', async () => {
+  test('returns from the camera with the photo after one shutter tap', async () => {
     await renderRegister();
     await pressButton('Camera');
 
@@ -22,7 +22,7 @@ describe('PhotoPicker', () => {
     expect(screen.queryByTestId('camera-view')).toBeNull();
   });
 
-  it('keeps the resized photo, not the original', async () => {
+  test('keeps the resized photo, not the original', async () => {
     const app = await renderRegister();
     app.device.photos.resize = async () => 'resized photo';
 
@@ -31,7 +31,7 @@ describe('PhotoPicker', () => {
     expect(app.controls.fileContents.get('file:///drafts/draft-1.jpg')).toBe('resized photo');
   });
 
-  it('offers no camera or gallery at the limit', async () => {
+  test('offers no camera or gallery at the limit', async () => {
     const app = await renderRegister();
 
     await pickPhotos(app, 6);
@@ -41,7 +41,7 @@ describe('PhotoPicker', () => {
     expect(screen.queryByLabelText('Camera')).toBeNull();
   });
 
-  it('keeps the readable photos of a pick and reports the unreadable one', async () => {
+  test('keeps the readable photos of a pick and reports the unreadable one', async () => {
     const app = await renderRegister();
     jest.spyOn(app.device.photos, 'resize').mockRejectedValueOnce(new Error('Cannot decode'));
 
@@ -51,7 +51,7 @@ describe('PhotoPicker', () => {
     expect(screen.getByText('1 of 5')).toBeOnTheScreen();
   });
 
-  it('deletes the file of a removed photo', async () => {
+  test('deletes the file of a removed photo', async () => {
     const app = await renderRegister();
     await pickPhotos(app, 1);
 
@@ -60,7 +60,7 @@ describe('PhotoPicker', () => {
     expect(app.controls.fileContents.has('file:///drafts/draft-1.jpg')).toBe(false);
   });
 
-  it('drops a photo that is picked after the session has ended', async () => {
+  test('drops a photo that is picked after the session has ended', async () => {
     const app = await renderRegister();
     app.device.photos.pickFromGallery = async () => {
       app.store.dispatch(signedOut());
@@ -72,7 +72,7 @@ describe('PhotoPicker', () => {
     expect(app.store.getState().photoDrafts.photos).toEqual([]);
   });
 
-  it('uploads one photo at a time', async () => {
+  test('uploads one photo at a time', async () => {
     const app = await renderRegister();
     app.device.files.createUploadPart = () => new Promise(() => {});
 
@@ -82,7 +82,7 @@ describe('PhotoPicker', () => {
     expect(screen.getByLabelText('Photo 2, waiting to upload')).toBeOnTheScreen();
   });
 
-  it("names the server's reason for refusing a photo", async () => {
+  test("names the server's reason for refusing a photo", async () => {
     const app = await renderRegister({
       responses: {'POST /media': respondWithError(413, 'media_too_large')},
     });
@@ -92,7 +92,7 @@ describe('PhotoPicker', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/10 MB/);
   });
 
-  it('retries a failed upload on reconnect', async () => {
+  test('retries a failed upload on reconnect', async () => {
     const app = await renderRegister({responses: {'POST /media': failWithNetworkError}});
     await pickPhotos(app, 1);
     await screen.findByLabelText(/^Photo 1, upload failed/);
@@ -104,7 +104,7 @@ describe('PhotoPicker', () => {
     expect(await screen.findByLabelText('Photo 1, uploaded')).toBeOnTheScreen();
   });
 
-  it('retries a failed upload after a restart', async () => {
+  test('retries a failed upload after a restart', async () => {
     const app = await renderRegister({responses: {'POST /media': failWithNetworkError}});
     await pickPhotos(app, 1);
     await screen.findByLabelText(/^Photo 1, upload failed/);

@@ -23,14 +23,14 @@ function listImageUris() {
 }
 
 describe('PhotoViewer', () => {
-  it('downloads only the full photo that is on screen', async () => {
+  test('downloads only the full photo that is on screen', async () => {
     const {controls} = await openViewer(signedUrls);
 
     await waitFor(() => expect(listImageUris()).toContain('file:///cache/key-1'));
     expect(controls.fileContents.has('file:///cache/key-2')).toBe(false);
   });
 
-  it('moves to the next photo', async () => {
+  test('moves to the next photo', async () => {
     await openViewer(signedUrls);
 
     await pressButton('Next photo');
@@ -39,7 +39,7 @@ describe('PhotoViewer', () => {
     await waitFor(() => expect(listImageUris()).toContain('file:///cache/key-2'));
   });
 
-  it('loads a failed photo on retry', async () => {
+  test('loads a failed photo on retry', async () => {
     const app = await openViewer(failWithNetworkError);
     await screen.findByText('This photo did not load.');
     app.setResponse(URL_ROUTE, signedUrls);
@@ -49,7 +49,7 @@ describe('PhotoViewer', () => {
     await waitFor(() => expect(listImageUris()).toContain('file:///cache/key-1'));
   });
 
-  it('loads a failed photo on reconnect', async () => {
+  test('loads a failed photo on reconnect', async () => {
     const app = await openViewer(failWithNetworkError);
     await act(async () => app.controls.setOnline(false));
     await screen.findByText(/not on this phone yet/);

@@ -1,4 +1,5 @@
 import {screen, userEvent} from '@testing-library/react-native';
+import {pressButton} from '../../../test/interactions';
 import {
   createOffers,
   createPayment,
@@ -18,7 +19,7 @@ test('the chosen plan is the one that is paid for', async () => {
   await renderPlan();
 
   await userEvent.press(await screen.findByRole('radio', {name: /Business/}));
-  await userEvent.press(screen.getByRole('button', {name: 'Pay with mobile money'}));
+  await pressButton('Pay with mobile money');
 
   expect(await screen.findByRole('button', {name: 'Pay TSh 60,000'})).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import {CITIES} from '../../../test/fixtures';
 import {parseTown, searchCities} from './citySearch';
 
-it.each([
+test.each([
   ['', ['Dar es Salaam', 'Arusha', 'Mwanza', 'Karatu']],
   ['mwa', ['Mwanza']],
   [' DAR-ES ', ['Dar es Salaam']],
@@ -13,7 +13,7 @@ it.each([
   expect(searchCities(CITIES, searchText).map(match => match.city.name)).toEqual(expectedNames);
 });
 
-it.each([
+test.each([
   ['  kibaha   mjini ', 'Kibaha mjini'],
   ['Mang’ula', "Mang'ula"],
   ['Ab', undefined],

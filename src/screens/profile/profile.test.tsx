@@ -13,7 +13,7 @@ function renderEdit(responses = {}) {
 }
 
 describe('setup', () => {
-  it('saves the profile, shows the public link and leads to Parcels', async () => {
+  test('saves the profile, shows the public link and leads to Parcels', async () => {
     const app = await renderSetup();
     await enterText('Name or shop name', ' Neema Fashion ');
     await pressButton('Home city, Choose');
@@ -30,14 +30,36 @@ describe('setup', () => {
     expect(await screen.findByRole('tab', {name: 'Parcels'})).toBeSelected();
   });
 
-  it('suggests a handle from the name', async () => {
+  test('suggests a handle from the name', async () => {
     await renderSetup();
     await enterText('Name or shop name', "Zoë's Shoes & Bags!");
 
     expect(screen.getByLabelText('Handle')).toHaveDisplayValue('zoes-shoes-bags');
   });
 
-  it('keeps a handle that the seller typed', async () => {
+  test.each([
+    ['a validation error', 'ab', 'Use at least 3 characters.', 'Tumia angalau herufi 3.'],
+    [
+      "the server's error",
+      'zawadi',
+      'This handle is taken. Choose another.',
+      'Jina hili limeshachukuliwa. Chagua lingine.',
+    ],
+  ])('translates %s after a language switch', async (_kind, handle, englishText, swahiliText) => {
+    await renderSetup({'PATCH /me': respondWithError(409, 'handle_taken', {field: 'handle'})});
+    await enterText('Name or shop name', 'Zawadi');
+    await enterText('Handle', handle);
+    await pressButton('Home city, Choose');
+    await pressButton('Mwanza');
+    await pressButton('Save profile');
+    await screen.findByText(englishText);
+
+    await pressButton('Kiswahili');
+
+    expect(await screen.findByText(swahiliText)).toBeOnTheScreen();
+  });
+
+  test('keeps a handle that the seller typed', async () => {
     await renderSetup();
     await enterText('Handle', 'viatu');
     await enterText('Name or shop name', 'Neema Fashion');
@@ -45,7 +67,7 @@ describe('setup', () => {
     expect(screen.getByLabelText('Handle')).toHaveDisplayValue('viatu');
   });
 
-  it('accepts a typed town when the city list does not load', async () => {
+  test('accepts a typed town when the city list does not load', async () => {
     await renderSetup({'GET /cities': failWithNetworkError});
     await pressButton('Home city, Choose');
     await enterText('Search or type a town', 'ifakara');
@@ -56,7 +78,7 @@ describe('setup', () => {
 });
 
 describe('edit', () => {
-  it.each([
+  test.each([
     ['ab', 'Use at least 3 characters.'],
     ['neema fashion', 'Use only a–z, 0–9 and hyphens, with no spaces.'],
     ['a'.repeat(31), 'Use at most 30 characters.'],
@@ -68,7 +90,7 @@ describe('edit', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
-  it('shows a taken handle beside its field and keeps the text', async () => {
+  test('shows a taken handle beside its field and keeps the text', async () => {
     await renderEdit({'PATCH /me': respondWithError(409, 'handle_taken', {field: 'handle'})});
     await enterText('Handle', '@Zawadi');
     await pressButton('Save profile');
@@ -78,7 +100,7 @@ describe('edit', () => {
     );
   });
 
-  it('asks before leaving with unsaved changes', async () => {
+  test('asks before leaving with unsaved changes', async () => {
     await renderEdit();
     await enterText('Name or shop name', 'Neema Shoes');
     await pressButton('Back');
@@ -87,7 +109,7 @@ describe('edit', () => {
     expect(screen.getByLabelText('Name or shop name')).toHaveDisplayValue('Neema Shoes');
   });
 
-  it('leaves once the changes are discarded', async () => {
+  test('leaves once the changes are discarded', async () => {
     await renderEdit();
     await enterText('Name or shop name', 'Neema Shoes');
     await pressButton('Back');

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createParcel, createSeller} from '../../../test/fixtures';
-import {enterText, pressButton} from '../../../test/interactions';
+import {doubleTapButton, enterText, pressButton} from '../../../test/interactions';
 import {fillRegistration, renderRegister} from '../../../test/registration';
 import {failWithNetworkError, respondWithError} from '../../../test/renderApp';
 
@@ -14,7 +14,7 @@ function listSentParcels(app) {
 }
 
 describe('Register', () => {
-  it('sends typed values in their normal form', async () => {
+  test('sends typed values in their normal form', async () => {
     const app = await renderRegister();
     await fillRegistration();
 
@@ -34,7 +34,7 @@ describe('Register', () => {
     ]);
   });
 
-  it('omits a typed carrier after a switch to self-carry', async () => {
+  test('omits a typed carrier after a switch to self-carry', async () => {
     const app = await renderRegister();
     await fillRegistration();
     await pressButton('Add carrier, office or ETA');
@@ -47,7 +47,7 @@ describe('Register', () => {
     expect(listSentParcels(app)[0]).not.toHaveProperty('carrierPhone');
   });
 
-  it('names every missing field of an empty form', async () => {
+  test('names every missing field of an empty form', async () => {
     await renderRegister();
 
     await pressButton('Register parcel');
@@ -61,7 +61,7 @@ describe('Register', () => {
     ]);
   });
 
-  it("fills the buyer's name from a chosen contact", async () => {
+  test("fills the buyer's name from a chosen contact", async () => {
     await renderRegister({
       responses: {'GET /contacts': {items: [{phone: '+255754111218', label: 'Asha'}]}},
     });
@@ -71,21 +71,17 @@ describe('Register', () => {
     expect(screen.getByLabelText("Buyer's name (optional)")).toHaveDisplayValue('Asha');
   });
 
-  it('sends one request for a double tap', async () => {
+  test('sends one request for a double tap', async () => {
     const app = await renderRegister();
     await fillRegistration();
-    const button = screen.getByRole('button', {name: 'Register parcel'});
 
-    await act(async () => {
-      fireEvent.press(button);
-      fireEvent.press(button);
-    });
+    await doubleTapButton('Register parcel');
 
     await screen.findByText('Parcel registered');
     expect(listSentParcels(app)).toHaveLength(1);
   });
 
-  it("shows the server's error beside the field that it names", async () => {
+  test("shows the server's error beside the field that it names", async () => {
     await renderRegister({
       responses: {
         'POST /parcels': respondWithError(422, 'text_too_long', {
@@ -104,7 +100,7 @@ describe('Register', () => {
     );
   });
 
-  it('uploads the photos again when the server has lost their keys', async () => {
+  test('uploads the photos again when the server has lost their keys', async () => {
     const app = await renderRegister({
       responses: {'POST /parcels': respondWithError(422, 'media_not_found')},
     });
@@ -116,7 +112,7 @@ describe('Register', () => {
     expect(listSentParcels(app).map(parcel => parcel.photoKeys)).toEqual([['key-1'], ['key-2']]);
   });
 
-  it('takes a new id when the first belongs to a deleted parcel', async () => {
+  test('takes a new id when the first belongs to a deleted parcel', async () => {
     const app = await renderRegister({
       responses: {'POST /parcels': respondWithError(409, 'parcel_id_taken')},
     });
@@ -128,7 +124,7 @@ describe('Register', () => {
     expect(new Set(listSentParcels(app).map(parcel => parcel.id)).size).toBe(2);
   });
 
-  it('warns when a repeated request returns the parcel without the later edits', async () => {
+  test('warns when a repeated request returns the parcel without the later edits', async () => {
     const app = await renderRegister();
     app.setResponse('POST /parcels', failWithNetworkError);
     await fillRegistration();
@@ -142,14 +138,14 @@ describe('Register', () => {
     expect(await screen.findByText(/already registered before your last edits/)).toBeOnTheScreen();
   });
 
-  it('is blocked at the quota', async () => {
+  test('is blocked at the quota', async () => {
     await renderRegister({responses: {'GET /me': sellerAtQuota}});
 
     expect(await screen.findByText('You have used your 3 free parcels')).toBeOnTheScreen();
     expect(screen.queryByLabelText('What is inside')).toBeNull();
   });
 
-  it('opens when the cached quota is used up but the current one is not', async () => {
+  test('opens when the cached quota is used up but the current one is not', async () => {
     const app = await renderRegister({responses: {'GET /me': sellerAtQuota}});
     await pressButton('Close');
     app.setResponse('GET /me', createSeller());
@@ -159,7 +155,7 @@ describe('Register', () => {
     expect(await screen.findByLabelText('What is inside')).toBeOnTheScreen();
   });
 
-  it('keeps the draft when the server refuses it for the quota', async () => {
+  test('keeps the draft when the server refuses it for the quota', async () => {
     const app = await renderRegister({
       responses: {'POST /parcels': respondWithError(403, 'quota_reached')},
     });

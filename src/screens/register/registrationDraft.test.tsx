@@ -25,7 +25,7 @@ function listDraftFiles(app) {
 }
 
 describe('registration draft', () => {
-  it('resumes with its text and photos after a restart', async () => {
+  test('resumes with its text and photos after a restart', async () => {
     const app = await renderRegister();
     await fillRegistration();
 
@@ -37,7 +37,7 @@ describe('registration draft', () => {
     expect(screen.getByLabelText('Photo 1, uploaded')).toBeOnTheScreen();
   });
 
-  it('is in storage before the gallery opens', async () => {
+  test('is in storage before the gallery opens', async () => {
     const app = await renderRegister();
     let storedDraft;
     app.device.photos.pickFromGallery = async () => {
@@ -51,7 +51,7 @@ describe('registration draft', () => {
     expect(storedDraft).toContain('Honey');
   });
 
-  it('repeats the parcel id after a lost request and a restart', async () => {
+  test('repeats the parcel id after a lost request and a restart', async () => {
     const app = await loseRegistrationResponse();
     const restartedApp = await restartApp(app, {
       responses: {'GET /parcels/:id': respondWithError(404, 'not_found')},
@@ -65,14 +65,14 @@ describe('registration draft', () => {
     );
   });
 
-  it('is cleared on resuming when its parcel turns out to exist', async () => {
+  test('is cleared on resuming when its parcel turns out to exist', async () => {
     await restartApp(await loseRegistrationResponse());
 
     expect(await screen.findByText('Your parcel was registered as MWZ-7K4Q.')).toBeOnTheScreen();
     expect(screen.getByLabelText('What is inside')).toHaveDisplayValue('');
   });
 
-  it('is gone with its files after the parcel is registered', async () => {
+  test('is gone with its files after the parcel is registered', async () => {
     const app = await renderRegister();
     await fillRegistration();
     await pressButton('Register parcel');
@@ -84,7 +84,7 @@ describe('registration draft', () => {
     expect(listDraftFiles(app)).toEqual([]);
   });
 
-  it('is discarded with its files after a confirmation', async () => {
+  test('is discarded with its files after a confirmation', async () => {
     const app = await renderRegister();
     await fillRegistration();
 
@@ -95,7 +95,7 @@ describe('registration draft', () => {
     expect(listDraftFiles(app)).toEqual([]);
   });
 
-  it('leaves nothing in storage after sign-out', async () => {
+  test('leaves nothing in storage after sign-out', async () => {
     const app = await renderRegister();
     await fillRegistration();
 
@@ -107,7 +107,7 @@ describe('registration draft', () => {
 });
 
 describe('Send another like this', () => {
-  it('copies the route, and neither the goods nor the buyer', async () => {
+  test('copies the route, and neither the goods nor the buyer', async () => {
     await renderRegister({
       initialUrl: COPY_URL,
       responses: {'GET /parcels/:id': createParcel({office: 'Nyegezi'})},
@@ -120,7 +120,7 @@ describe('Send another like this', () => {
     expect(screen.getByLabelText("Buyer's phone")).toHaveDisplayValue('');
   });
 
-  it.each([
+  test.each([
     ['Keep my draft', 'Honey'],
     ['Replace draft', ''],
   ])('asks about an existing draft, and obeys "%s"', async (answer, expectedDescription) => {

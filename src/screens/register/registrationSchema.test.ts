@@ -19,11 +19,11 @@ function listErrors(changes) {
 }
 
 describe('registration schema', () => {
-  it('accepts the required fields alone', async () => {
+  test('accepts the required fields alone', async () => {
     expect(await listErrors({})).toEqual([]);
   });
 
-  it.each([
+  test.each([
     [{description: '   '}, 'description: Say what is in the parcel.'],
     [{description: 'a'.repeat(121)}, 'description: Use at most 120 characters.'],
     [{buyerPhone: '+255 712 345 678'}, "buyerPhone: This is your own number. Enter the buyer's."],
@@ -44,7 +44,7 @@ describe('registration schema', () => {
     expect(await listErrors(changes)).toEqual([expectedError]);
   });
 
-  it('ignores the hidden carrier fields for self-carry', async () => {
+  test('ignores the hidden carrier fields for self-carry', async () => {
     expect(await listErrors({mode: 'self', carrierPhone: '07', office: 'a'.repeat(61)})).toEqual(
       [],
     );

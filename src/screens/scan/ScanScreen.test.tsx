@@ -1,5 +1,6 @@
 import {act, screen, userEvent} from '@testing-library/react-native';
 import {createParcel, createParcelPage} from '../../../test/fixtures';
+import {pressButton} from '../../../test/interactions';
 import {failWithNetworkError, renderApp} from '../../../test/renderApp';
 
 const PARCEL = createParcel();
@@ -21,9 +22,9 @@ async function scanText(controls, text) {
 }
 
 async function typeCode(text) {
-  await userEvent.press(await screen.findByRole('button', {name: 'Type the code'}));
+  await pressButton('Type the code');
   await userEvent.paste(screen.getByLabelText('Parcel code'), text);
-  await userEvent.press(screen.getByRole('button', {name: 'Find parcel'}));
+  await pressButton('Find parcel');
 }
 
 test('a sticker opens its parcel', async () => {
@@ -66,7 +67,7 @@ test('a failed lookup can be retried without scanning again', async () => {
   await screen.findByText("Couldn't look it up");
   setResponse('GET /parcels', createParcelPage([PARCEL]));
 
-  await userEvent.press(screen.getByRole('button', {name: 'Try again'}));
+  await pressButton('Try again');
 
   expect(await screen.findByText('Ready for the carrier')).toBeOnTheScreen();
 });
@@ -104,7 +105,7 @@ test('a blocked camera offers the system settings and manual entry', async () =>
   const {controls} = await renderScan({initialUrl: '/', cachedParcels: [PARCEL]});
   controls.setPermission('camera', 'blocked');
 
-  await userEvent.press(await screen.findByRole('button', {name: 'Scan sticker'}));
+  await pressButton('Scan sticker');
 
   expect(await screen.findByRole('button', {name: 'Open settings'})).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Type the code'})).toBeOnTheScreen();

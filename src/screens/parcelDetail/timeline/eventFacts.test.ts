@@ -3,9 +3,6 @@ import {describeEventFacts} from './eventFacts';
 
 const PHONE = '0713 ••• 560';
 
-beforeAll(() => jest.useFakeTimers({now: new Date('2027-01-10T07:42:00Z')}));
-afterAll(() => jest.useRealTimers());
-
 test.each([
   [{type: 'registered', photoKeys: ['a', 'b']}, '2 photos'],
   [
