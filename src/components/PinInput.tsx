@@ -17,7 +17,7 @@ type PinInputProps = {
   hasSmsAutofill?: boolean;
   isDisabled?: boolean;
   autoFocus?: boolean;
-  onFocus?: () => void;
+
   ref?: Ref<TextInput>;
 };
 
@@ -34,7 +34,6 @@ export function PinInput({
   hasSmsAutofill = false,
   isDisabled = false,
   autoFocus,
-  onFocus,
   ref,
 }: PinInputProps) {
   const [isFocused, setIsFocused] = useState(false);
@@ -60,10 +59,7 @@ export function PinInput({
           aria-label={label}
           value={value}
           onChangeText={text => onChangeText(extractDigits(text))}
-          onFocus={() => {
-            setIsFocused(true);
-            onFocus?.();
-          }}
+          onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           selection={{start: value.length, end: value.length}}
           keyboardType="number-pad"

@@ -1,7 +1,7 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import type {PaidPlan} from '../services/generatedApi';
+import type {PaidPlan, PinPurpose} from '../services/generatedApi';
 
 export type TabParamList = {
   Parcels: undefined;
@@ -19,7 +19,7 @@ export type RootStackParamList = {
   Register: {copyFromParcelId?: string} | undefined;
   Sticker: {parcelId: string; isNew?: boolean};
   ParcelDetail: {parcelId: string};
-  Handover: {parcelId: string; purpose: 'pickup' | 'collection' | 'carrier_change'};
+  Handover: {parcelId: string; purpose: PinPurpose};
   Receipt: {parcelId: string; eventId: number};
   Scan: {expectedCode?: string} | undefined;
   Payment: {plan: PaidPlan} | undefined;

@@ -1,5 +1,3 @@
-import type {FormikProps} from 'formik';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatDuration} from '../utils/duration';
 import {ERROR_RECOVERIES, type ApiErrorCode, type Recovery} from './errorRecoveries';
@@ -32,23 +30,4 @@ export function useDescribeError(): (error: unknown) => {message: string; recove
       recovery: ERROR_RECOVERIES[code],
     };
   };
-}
-
-type Form = Pick<FormikProps<object>, 'values' | 'setFieldError'>;
-
-/** Shows an error beside the Formik field that it names. Any other error becomes `formError`. */
-export function useFormError() {
-  const describeError = useDescribeError();
-  const [formError, setFormError] = useState<ApiError>();
-
-  function showError(error: unknown, form: Form) {
-    const apiError = toApiError(error);
-    if (apiError.field && apiError.field in form.values) {
-      form.setFieldError(apiError.field, describeError(apiError).message);
-    } else {
-      setFormError(apiError);
-    }
-  }
-
-  return {formError, showError, clearError: () => setFormError(undefined)};
 }

@@ -1,14 +1,11 @@
-import {useFormik} from 'formik';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, useWindowDimensions, View, type ScrollView} from 'react-native';
 import {object} from 'yup';
 import {Button, PhoneField, Screen, Text} from '../../components';
+import {useForm} from '../../hooks/useForm';
 import {useLanguage} from '../../hooks/useLanguage';
-import {useRevalidationOnLanguageChange} from '../../hooks/useRevalidationOnLanguageChange';
-import {useSingleFlight} from '../../hooks/useSingleFlight';
 import type {StackScreenProps} from '../../navigation/types';
-import {useFormError} from '../../services/apiErrors';
 import {useSendSignInCodeMutation} from '../../services/authApi';
 import {createPhoneSchema} from '../../utils/fieldSchemas';
 import {ErrorNotice} from '../errors/ErrorNotice';
@@ -25,7 +22,6 @@ export function SignInScreen({navigation}: StackScreenProps<'SignIn'>) {
   const {t} = useTranslation('auth');
   const {language} = useLanguage();
   const [sendCode] = useSendSignInCodeMutation();
-  const {formError, showError, clearError} = useFormError();
   const {height, fontScale} = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
 
@@ -36,21 +32,15 @@ export function SignInScreen({navigation}: StackScreenProps<'SignIn'>) {
     return () => subscription.remove();
   }, []);
 
-  const form = useFormik({
+  const form = useForm({
     initialValues: {phone: ''},
     validationSchema: signInSchema,
     async onSubmit({phone}) {
-      clearError();
-      try {
-        navigation.navigate('VerifyCode', await sendCode({body: {phone, language}}).unwrap());
-      } catch (error) {
-        showError(error, form);
-      }
+      navigation.navigate('VerifyCode', await sendCode({body: {phone, language}}).unwrap());
     },
   });
-  useRevalidationOnLanguageChange(form);
-  const submit = useSingleFlight(form.submitForm);
-  const phoneError = form.submitCount > 0 ? form.errors.phone : undefined;
+  const {formError, submit} = form;
+  const phoneError = form.getError('phone');
 
   return (
     <Screen

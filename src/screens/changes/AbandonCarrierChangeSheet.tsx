@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet} from '../../components';
+import {useConfirmation} from '../../hooks/useConfirmation';
 import {useAbandonCarrierChangeMutation} from '../../services/changesApi';
 import type {ChangeSheetProps} from './types';
-import {useConfirmation} from './useConfirmation';
 
 export function AbandonCarrierChangeSheet({parcel, onClose}: ChangeSheetProps) {
   const {t} = useTranslation(['changes', 'detail']);

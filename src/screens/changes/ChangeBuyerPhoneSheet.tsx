@@ -26,7 +26,7 @@ export function ChangeBuyerPhoneSheet(props: ChangeSheetProps) {
       {...props}
       title={t('detail:action.change_buyer_phone')}
       form={form}
-      hasUnsavedText={form.isDirty}>
+      hasUnsavedText={form.dirty}>
       <ContactPhoneField
         autoFocus
         label={t('buyerPhone.field')}
@@ -34,8 +34,8 @@ export function ChangeBuyerPhoneSheet(props: ChangeSheetProps) {
         hint={t('current', {value: formatPhone(parcel.buyerPhone)})}
         excludedPhones={[parcel.buyerPhone, parcel.carrierPhone, parcel.pendingCarrierPhone]}
         value={form.values.buyerPhone}
-        error={form.fieldErrors?.buyerPhone}
-        onChangeText={text => form.setValue('buyerPhone', text)}
+        error={form.getError('buyerPhone')}
+        onChangeText={text => form.setFieldValue('buyerPhone', text)}
       />
       <Notice tone="warning" title={t('buyerPhone.onceTitle')} message={t('buyerPhone.once')} />
     </FormSheet>

@@ -28,7 +28,7 @@ export function ChangeCarrierSheet(props: ChangeSheetProps) {
       {...props}
       title={t('detail:action.change_carrier')}
       form={form}
-      hasUnsavedText={form.isDirty}>
+      hasUnsavedText={form.dirty}>
       <ContactPhoneField
         autoFocus
         label={t('carrier.field')}
@@ -38,9 +38,9 @@ export function ChangeCarrierSheet(props: ChangeSheetProps) {
         }
         excludedPhones={[parcel.buyerPhone, parcel.carrierPhone]}
         value={form.values.carrierPhone}
-        error={form.fieldErrors?.carrierPhone}
-        onChangeText={text => form.setValue('carrierPhone', text)}
-        onSubmitEditing={form.submit}
+        error={form.getError('carrierPhone')}
+        onChangeText={text => form.setFieldValue('carrierPhone', text)}
+        onSubmitEditing={() => form.submit()}
       />
       {parcel.custodyState === 'with_carrier' && (
         <Notice icon="shield-checkmark" message={t('carrier.needsPin')} />

@@ -39,8 +39,8 @@ export function ChangeEtaSheet({isForNoShow = false, ...props}: ChangeEtaSheetPr
         placeholder={t('eta.placeholder')}
         hint={parcel.etaDate ? t('current', {value: formatDate(parcel.etaDate)}) : undefined}
         value={form.values.etaDate}
-        error={form.fieldErrors?.etaDate}
-        onChange={date => form.setValue('etaDate', date)}
+        error={form.getError('etaDate')}
+        onChange={date => form.setFieldValue('etaDate', date)}
       />
       {!isForNoShow && <Notice tone="neutral" message={t('eta.unlimited')} />}
     </FormSheet>

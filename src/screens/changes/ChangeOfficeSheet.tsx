@@ -25,7 +25,7 @@ export function ChangeOfficeSheet(props: ChangeSheetProps) {
       {...props}
       title={t('detail:action.change_office')}
       form={form}
-      hasUnsavedText={form.isDirty}>
+      hasUnsavedText={form.dirty}>
       <TextField
         autoFocus
         autoCapitalize="words"
@@ -34,9 +34,9 @@ export function ChangeOfficeSheet(props: ChangeSheetProps) {
         placeholder={t('office.placeholder')}
         hint={parcel.office ? t('current', {value: parcel.office}) : undefined}
         value={form.values.office}
-        error={form.fieldErrors?.office}
-        onChangeText={text => form.setValue('office', text)}
-        onSubmitEditing={form.submit}
+        error={form.getError('office')}
+        onChangeText={text => form.setFieldValue('office', text)}
+        onSubmitEditing={() => form.submit()}
       />
       <ChangeCounter
         parcel={parcel}

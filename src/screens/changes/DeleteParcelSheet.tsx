@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet, Notice} from '../../components';
 import {useAppDispatch} from '../../hooks/useAppStore';
+import {useConfirmation} from '../../hooks/useConfirmation';
 import {useDeleteParcelMutation} from '../../services/changesApi';
 import {discardFinishedDrafts} from '../handover/draftLifecycle';
 import type {ChangeSheetProps} from './types';
-import {useConfirmation} from './useConfirmation';
 
 export function DeleteParcelSheet({parcel, onClose}: ChangeSheetProps) {
   const {t} = useTranslation(['changes', 'detail']);

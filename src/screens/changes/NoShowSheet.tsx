@@ -38,13 +38,13 @@ function NoShowReasonSheet(props: ChangeSheetProps) {
       <Notice tone="warning" title={t('noShow.finalTitle')} message={t('noShow.final')} />
       <View role="radiogroup" aria-label={t('noShow.field')} className="gap-2">
         <SectionLabel label={t('noShow.field')} />
-        <FieldMessage error={form.fieldErrors?.reason} />
+        <FieldMessage error={form.getError('reason')} />
         {REASONS[parcel.mode].map(reason => (
           <RadioRow
             key={reason}
             title={t(`detail:noShow.${reason}`)}
             isSelected={form.values.reason === reason}
-            onPress={() => form.setValue('reason', reason)}
+            onPress={() => form.setFieldValue('reason', reason)}
           />
         ))}
       </View>

@@ -2,10 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {ConfirmSheet, ListRow, RowGroup} from '../../components';
 import {requestNotificationPermission} from '../../features/inbox/inboxThunks';
 import {useAppDispatch} from '../../hooks/useAppStore';
+import {useConfirmation} from '../../hooks/useConfirmation';
 import {useRequestCancellationMutation} from '../../services/changesApi';
 import {formatPhone, keepPhonesUnbroken} from '../../utils/phone';
 import type {ChangeSheetProps} from './types';
-import {useConfirmation} from './useConfirmation';
 
 export function RequestCancelSheet({parcel, onClose}: ChangeSheetProps) {
   const {t} = useTranslation('changes');

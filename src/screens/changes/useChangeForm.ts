@@ -1,10 +1,9 @@
-import {useFormik, type FormikValues} from 'formik';
+import type {FormikValues} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AnyObjectSchema} from 'yup';
 import {useToast} from '../../context/ToastProvider';
-import {useSingleFlight} from '../../hooks/useSingleFlight';
-import {useFormError} from '../../services/apiErrors';
+import {useForm} from '../../hooks/useForm';
 import type {ParcelDetail} from '../../services/generatedApi';
 import type {ChangeSheetProps} from './types';
 
@@ -28,35 +27,18 @@ export function useChangeForm<Values extends FormikValues>({
   const {showToast} = useToast();
   // Read once, because the refetch after a lost response already includes the change.
   const [initialEventCount] = useState(parcel.events.length);
-  const {formError, showError, clearError} = useFormError();
 
-  const formik = useFormik<Values>({
+  return useForm<Values>({
     initialValues,
     validationSchema,
     async onSubmit(values) {
-      clearError();
-      try {
-        const updatedParcel = await saveValues(values);
-        showToast(
-          updatedParcel.events.length > initialEventCount
-            ? {tone: 'success', message: getSuccessMessage(updatedParcel)}
-            : {tone: 'accent', message: t('unchanged')},
-        );
-        onClose();
-      } catch (error) {
-        showError(error, formik);
-      }
+      const updatedParcel = await saveValues(values);
+      showToast(
+        updatedParcel.events.length > initialEventCount
+          ? {tone: 'success', message: getSuccessMessage(updatedParcel)}
+          : {tone: 'accent', message: t('unchanged')},
+      );
+      onClose();
     },
   });
-
-  return {
-    values: formik.values,
-    isDirty: formik.dirty,
-    isSubmitting: formik.isSubmitting,
-    fieldErrors: formik.submitCount > 0 ? formik.errors : undefined,
-    formError,
-    setValue: <Field extends keyof Values & string>(field: Field, value: Values[Field]) =>
-      formik.setFieldValue(field, value),
-    submit: useSingleFlight(formik.submitForm),
-  };
 }

@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {object, string} from 'yup';
+import {object} from 'yup';
 import {Text, TextField} from '../../components';
 import {useOpenDisputeMutation} from '../../services/disputesApi';
+import {createTextSchema} from '../../utils/fieldSchemas';
 import {FormSheet} from '../changes/components/FormSheet';
 import type {ChangeSheetProps} from '../changes/types';
 import {useChangeForm} from '../changes/useChangeForm';
@@ -9,16 +10,13 @@ import {useChangeForm} from '../changes/useChangeForm';
 const MAX_REASON_LENGTH = 500;
 
 export function OpenDisputeSheet(props: ChangeSheetProps) {
-  const {t} = useTranslation(['disputes', 'detail', 'validation']);
+  const {t} = useTranslation(['disputes', 'detail']);
   const [openDispute] = useOpenDisputeMutation();
   const form = useChangeForm({
     ...props,
     initialValues: {reason: ''},
     validationSchema: object({
-      reason: string()
-        .trim()
-        .required(t('reasonRequired'))
-        .max(MAX_REASON_LENGTH, t('validation:tooLong', {max: MAX_REASON_LENGTH})),
+      reason: createTextSchema(MAX_REASON_LENGTH).required(t('reasonRequired')),
     }),
     saveValues: ({reason}) =>
       openDispute({id: props.parcel.id, body: {reason: reason.trim()}}).unwrap(),
@@ -31,7 +29,7 @@ export function OpenDisputeSheet(props: ChangeSheetProps) {
       title={t('detail:action.open_dispute')}
       submitLabel={t('submit')}
       form={form}
-      hasUnsavedText={form.isDirty}>
+      hasUnsavedText={form.dirty}>
       <TextField
         autoFocus
         multiline
@@ -39,8 +37,8 @@ export function OpenDisputeSheet(props: ChangeSheetProps) {
         placeholder={t('reasonPlaceholder')}
         characterLimit={MAX_REASON_LENGTH}
         value={form.values.reason}
-        error={form.fieldErrors?.reason}
-        onChangeText={text => form.setValue('reason', text)}
+        error={form.getError('reason')}
+        onChangeText={text => form.setFieldValue('reason', text)}
       />
       <Text variant="caption">{t('explanation')}</Text>
     </FormSheet>

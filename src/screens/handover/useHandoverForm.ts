@@ -1,4 +1,3 @@
-import {useFormik} from 'formik';
 import {useState} from 'react';
 import {useDevice} from '../../context/DeviceProvider';
 import {
@@ -8,8 +7,9 @@ import {
   type HandoverValues,
 } from '../../features/drafts/handoverDraftsSlice';
 import {useAppStore} from '../../hooks/useAppStore';
+import {useForm} from '../../hooks/useForm';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
-import {toApiError, useFormError} from '../../services/apiErrors';
+import {toApiError} from '../../services/apiErrors';
 import type {ParcelDetail, PinPurpose} from '../../services/generatedApi';
 import {useDraftPhotos} from '../photos';
 import type {ChallengeControl} from './useChallenge';
@@ -32,19 +32,18 @@ export function useHandoverForm({parcel, purpose, control, onInvalid}: HandoverF
   const {triggerHaptic} = useDevice();
   const {photoCount} = useDraftPhotos(draftId);
   const confirmPin = useConfirmPin(parcel, purpose);
-  const {formError, showError, clearError} = useFormError();
   const [pin, setPin] = useState('');
 
-  const formik = useFormik<HandoverValues>({
+  const form = useForm<HandoverValues>({
     initialValues: selectHandoverDraft(store.getState(), draftId).values,
     validationSchema: () => createHandoverSchema(purpose),
-    async onSubmit(values, {setFieldError}) {
+    async onSubmit(values) {
       if (photoCount === 0 || !control.challenge) return;
       try {
         await confirmPin(control.challenge, pin, values);
       } catch (error) {
         const apiError = toApiError(error);
-        if (!apiError.code.startsWith('pin_')) return showError(error, {values, setFieldError});
+        if (!apiError.code.startsWith('pin_')) throw error;
         triggerHaptic('error');
         setPin('');
         control.applyRefusal(apiError);
@@ -54,37 +53,35 @@ export function useHandoverForm({parcel, purpose, control, onInvalid}: HandoverF
   });
 
   const submit = useSingleFlight(async () => {
-    clearError();
-    const errors = await formik.validateForm();
+    const errors = await form.validateForm();
     if (photoCount === 0) onInvalid('photos');
     else if (Object.keys(errors).length > 0) onInvalid('details');
-    await formik.submitForm();
+    await form.submit();
   });
 
   function setValue<Name extends keyof HandoverValues>(name: Name, value: HandoverValues[Name]) {
-    void formik.setFieldValue(name, value);
+    void form.setFieldValue(name, value);
     store.dispatch(handoverEdited({draftId, changes: {[name]: value}}));
   }
 
   function requestNewPin() {
-    clearError();
+    form.clearError();
     if (control.challenge) setPin('');
     void control.requestPin();
   }
 
   return {
     draftId,
-    values: formik.values,
+    values: form.values,
     pin,
-    isSubmitting: formik.isSubmitting,
-    isPhotoMissing: formik.submitCount > 0 && photoCount === 0,
-    formError,
+    isSubmitting: form.isSubmitting,
+    isPhotoMissing: form.submitCount > 0 && photoCount === 0,
+    formError: form.formError,
     setValue,
     setPin,
     submit,
     requestNewPin,
-    getError: (name: keyof HandoverValues) =>
-      formik.submitCount > 0 ? formik.errors[name] : undefined,
+    getError: form.getError,
   };
 }
 

@@ -13,6 +13,7 @@ export function useDraftPhotos(draftId: string) {
     photos,
     /** Includes photos that are still being resized. */
     photoCount: photos.length + preparingCount,
+    uploadedCount: photos.filter(photo => photo.status === 'uploaded').length,
     submitWithPhotos: <Result>(submit: (photoKeys: string[]) => Promise<Result>) =>
       submitWithPhotos(store, draftId, submit),
     discard: () => store.dispatch(discardDraftPhotos(draftId)),

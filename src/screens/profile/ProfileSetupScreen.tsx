@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, Screen, Text} from '../../components';
 import {useAppDispatch} from '../../hooks/useAppStore';
-import {useRevalidationOnLanguageChange} from '../../hooks/useRevalidationOnLanguageChange';
 import {endSession} from '../../services/authApi';
 import {BrandHeader} from '../auth/components/BrandHeader';
 import {ProfileFields} from './components/ProfileFields';
@@ -15,7 +14,6 @@ export function ProfileSetupScreen({onFinish}: {onFinish: () => void}) {
   const dispatch = useAppDispatch();
   const profileForm = useProfileForm();
   const {form, savedSeller} = profileForm;
-  useRevalidationOnLanguageChange(form);
 
   if (savedSeller) {
     return (

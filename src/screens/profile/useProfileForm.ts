@@ -1,17 +1,14 @@
-import {useFormik} from 'formik';
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {Keyboard, type ScrollView} from 'react-native';
-import {useSingleFlight} from '../../hooks/useSingleFlight';
-import {useFormError} from '../../services/apiErrors';
+import {useForm} from '../../hooks/useForm';
 import {useSeller, useUpdateSellerMutation} from '../../services/sellersApi';
 import {normalizeHandle, profileSchema} from './validation';
 
 export function useProfileForm() {
   const {data: seller} = useSeller();
   const [updateSeller, {data: savedSeller}] = useUpdateSellerMutation();
-  const {formError, showError, clearError} = useFormError();
 
-  const form = useFormik({
+  const form = useForm({
     initialValues: {
       displayName: seller?.displayName ?? '',
       handle: seller?.handle ?? '',
@@ -19,35 +16,31 @@ export function useProfileForm() {
     },
     validationSchema: profileSchema,
     async onSubmit({displayName, handle, city}) {
-      clearError();
       const sellerChanges = {
         displayName: displayName.trim(),
         handle: normalizeHandle(handle),
         city,
       };
-      try {
-        await updateSeller({sellerChanges}).unwrap();
-      } catch (error) {
-        showError(error, form);
-      }
+      await updateSeller({sellerChanges}).unwrap();
     },
   });
 
-  const submit = useSingleFlight(async () => {
+  function submit() {
     Keyboard.dismiss();
-    await form.submitForm();
-  });
+    return form.submit();
+  }
 
   // On a small phone, the fields after the name are below the visible area.
   const scrollRef = useRef<ScrollView>(null);
   const revealError = useEffectEvent(() => {
-    if (!form.isValid && !form.errors.displayName) scrollRef.current?.scrollToEnd();
+    const hasLowerError = form.getError('handle') ?? form.getError('city');
+    if (hasLowerError && !form.getError('displayName')) scrollRef.current?.scrollToEnd();
   });
   useEffect(() => {
     if (form.submitCount > 0 && !form.isSubmitting) revealError();
   }, [form.submitCount, form.isSubmitting]);
 
-  return {form, formError, savedSeller, submit, scrollRef};
+  return {form, savedSeller, submit, scrollRef};
 }
 
 export type ProfileForm = ReturnType<typeof useProfileForm>;

@@ -1,4 +1,4 @@
-import {useFormik, type FormikErrors} from 'formik';
+import type {FormikErrors} from 'formik';
 import {useEffect} from 'react';
 import {Keyboard} from 'react-native';
 import {
@@ -7,8 +7,9 @@ import {
   type RegistrationValues,
 } from '../../features/drafts/registrationDraftSlice';
 import {useAppStore} from '../../hooks/useAppStore';
+import {useForm} from '../../hooks/useForm';
 import {useSingleFlight} from '../../hooks/useSingleFlight';
-import {toApiError, useFormError} from '../../services/apiErrors';
+import {toApiError} from '../../services/apiErrors';
 import {useDraftPhotos} from '../photos';
 import {createRegistrationSchema} from './registrationSchema';
 
@@ -35,66 +36,62 @@ interface RegistrationFormOptions {
 export function useRegistrationForm({sellerPhone, onSubmit, onInvalid}: RegistrationFormOptions) {
   const store = useAppStore();
   const {photoCount} = useDraftPhotos(REGISTRATION_DRAFT_ID);
-  const {formError, showError, clearError} = useFormError();
 
   function reportInvalidFields(errors: FormikErrors<Record<string, string>>) {
     const section = SECTIONS.find(({fields}) => fields.some(field => errors[field]));
     if (section) onInvalid(section.name);
   }
 
-  const formik = useFormik({
+  const form = useForm({
     initialValues: store.getState().registrationDraft.values,
     validationSchema: () => createRegistrationSchema(sellerPhone),
-    async onSubmit(values, {setFieldError}) {
+    async onSubmit(values) {
       if (photoCount === 0) return;
       try {
         await onSubmit(values);
       } catch (error) {
         const {field, code} = toApiError(error);
-        showError(error, {values, setFieldError});
         if (field) reportInvalidFields({[field]: code});
+        throw error;
       }
     },
   });
 
   useEffect(() => {
-    store.dispatch(registrationEdited(formik.values));
-  }, [store, formik.values]);
+    store.dispatch(registrationEdited(form.values));
+  }, [store, form.values]);
 
   const submit = useSingleFlight(async () => {
     Keyboard.dismiss();
-    clearError();
-    const errors = await formik.validateForm();
+    const errors = await form.validateForm();
     reportInvalidFields({...errors, photoKeys: photoCount === 0 ? 'empty' : undefined});
-    await formik.submitForm();
+    await form.submit();
   });
 
   function setValue<Name extends FieldName>(name: Name, value: RegistrationValues[Name]) {
-    void formik.setFieldValue(name, value);
+    void form.setFieldValue(name, value);
   }
 
   /** Sets fields together: separate calls would each validate without the other's change. */
   function setValues(changes: Partial<RegistrationValues>) {
-    void formik.setValues({...formik.values, ...changes});
+    void form.setValues({...form.values, ...changes});
   }
 
-  const getError = (name: FieldName) => (formik.touched[name] ? formik.errors[name] : undefined);
-
   return {
-    values: formik.values,
-    isSubmitting: formik.isSubmitting,
-    isPhotoMissing: formik.submitCount > 0 && photoCount === 0,
-    formError,
+    values: form.values,
+    isSubmitting: form.isSubmitting,
+    isPhotoMissing: form.submitCount > 0 && photoCount === 0,
+    formError: form.formError,
     submit,
     setValue,
     setValues,
-    getError,
+    getError: form.getError,
     getTextProps: (name: Exclude<FieldName, 'mode'>) => ({
-      value: formik.values[name],
-      error: getError(name),
+      value: form.values[name],
+      error: form.getError(name),
       onChangeText: (text: string) => setValue(name, text),
       // An empty field is reported on submit, so that moving between fields shifts nothing.
-      onBlur: () => formik.values[name] !== '' && formik.setFieldTouched(name, true, false),
+      onBlur: () => form.values[name] !== '' && form.setFieldTouched(name, true, false),
     }),
   };
 }

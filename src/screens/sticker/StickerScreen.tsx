@@ -31,7 +31,7 @@ export function StickerScreen({navigation, route}: StackScreenProps<'Sticker'>) 
   const {parcelId, isNew = false} = route.params;
   const {svgRef, isSharing, shareSticker} = useStickerShare();
   const query = useParcel(parcelId);
-  const parcel = query.data;
+  const parcel = query.currentData;
 
   function openDetail() {
     navigation.replace('ParcelDetail', {parcelId});

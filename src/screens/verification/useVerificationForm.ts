@@ -1,8 +1,5 @@
-import {useFormik} from 'formik';
 import {LICENCE_DRAFT_ID, SELFIE_DRAFT_ID} from '../../features/drafts/verificationDrafts';
-import {useRevalidationOnLanguageChange} from '../../hooks/useRevalidationOnLanguageChange';
-import {useSingleFlight} from '../../hooks/useSingleFlight';
-import {useFormError} from '../../services/apiErrors';
+import {useForm} from '../../hooks/useForm';
 import {useSubmitVerificationMutation} from '../../services/verificationApi';
 import {useDraftPhotos} from '../photos';
 import {removeSeparators, verificationSchema} from './validation';
@@ -23,7 +20,6 @@ export function useVerificationPhotos() {
 export function useVerificationForm() {
   const {selfie, licence, hasPhotos, discardPhotos} = useVerificationPhotos();
   const [submitVerification] = useSubmitVerificationMutation();
-  const {formError, showError, clearError} = useFormError();
 
   function sendDocuments(idNumber: string) {
     return selfie.submitWithPhotos(([selfieKey = '']) =>
@@ -35,32 +31,26 @@ export function useVerificationForm() {
     );
   }
 
-  const form = useFormik({
+  const form = useForm({
     initialValues: {idNumber: ''},
     validationSchema: verificationSchema,
     async onSubmit({idNumber}) {
       if (selfie.photoCount === 0 || licence.photoCount === 0) return;
-      clearError();
-      try {
-        await sendDocuments(removeSeparators(idNumber));
-      } catch (error) {
-        showError(error, form);
-      }
+      await sendDocuments(removeSeparators(idNumber));
     },
   });
-  useRevalidationOnLanguageChange(form);
 
   const hasSubmitted = form.submitCount > 0;
   return {
     idNumber: form.values.idNumber,
     changeIdNumber: form.handleChange('idNumber'),
-    idNumberError: hasSubmitted ? form.errors.idNumber : undefined,
+    idNumberError: form.getError('idNumber'),
     isSelfieMissing: hasSubmitted && selfie.photoCount === 0,
     isLicenceMissing: hasSubmitted && licence.photoCount === 0,
     hasInput: form.dirty || hasPhotos,
     isSubmitting: form.isSubmitting,
-    formError,
+    formError: form.formError,
     discardPhotos,
-    submit: useSingleFlight(form.submitForm),
+    submit: form.submit,
   };
 }

@@ -1,35 +1,28 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet, IconButton, ListRow, RowGroup, SectionLabel} from '../../../components';
-import {useToast} from '../../../context/ToastProvider';
-import {useSingleFlight} from '../../../hooks/useSingleFlight';
-import {useDescribeError} from '../../../services/apiErrors';
+import {useConfirmation} from '../../../hooks/useConfirmation';
 import {useRevokeApiKeyMutation} from '../../../services/apiKeysApi';
 import type {ApiKey, ApiKeyList} from '../../../services/generatedApi';
 import {formatRelativeTime} from '../../../utils/dates';
 
 function RevokeKeySheet({apiKey, onClose}: {apiKey: ApiKey; onClose: () => void}) {
   const {t} = useTranslation('apiKeys');
-  const {showToast} = useToast();
-  const describeError = useDescribeError();
-  const [revokeApiKey, {isLoading, error}] = useRevokeApiKeyMutation();
-
-  const revoke = useSingleFlight(async () => {
-    const result = await revokeApiKey({id: apiKey.id});
-    if (result.error) return;
-    showToast({tone: 'success', message: t('revoke.done')});
-    onClose();
+  const [revokeApiKey] = useRevokeApiKeyMutation();
+  const confirmation = useConfirmation({
+    sendRequest: () => revokeApiKey({id: apiKey.id}).unwrap(),
+    successMessage: t('revoke.done'),
+    onSuccess: onClose,
   });
 
   return (
     <ConfirmSheet
+      {...confirmation}
       isDestructive
       title={t('revoke.title')}
       message={t('revoke.message', {name: apiKey.name})}
       confirmLabel={t('revoke.confirm')}
-      isLoading={isLoading}
-      error={error && describeError(error).message}
-      onConfirm={revoke}
+
       onClose={onClose}
     />
   );

@@ -1,24 +1,15 @@
-import {useFormik} from 'formik';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
-import {object, string} from 'yup';
+import {object} from 'yup';
 import {BottomSheet, Button, TextField} from '../../../components';
-import {useSingleFlight} from '../../../hooks/useSingleFlight';
-import {i18n} from '../../../i18n';
-import {useFormError} from '../../../services/apiErrors';
+import {useForm} from '../../../hooks/useForm';
 import {useCreateApiKeyMutation} from '../../../services/apiKeysApi';
 import type {CreatedApiKey} from '../../../services/generatedApi';
+import {createTextSchema} from '../../../utils/fieldSchemas';
 import {ErrorNotice} from '../../errors/ErrorNotice';
 
 const MAX_NAME_LENGTH = 40;
-
-const keySchema = object({
-  name: string()
-    .trim()
-    .required(() => i18n.t('apiKeys:create.nameRequired'))
-    .max(MAX_NAME_LENGTH, ({max}) => i18n.t('validation:tooLong', {max})),
-});
 
 type CreateKeySheetProps = {onCreated: (apiKey: CreatedApiKey) => void; onClose: () => void};
 
@@ -26,22 +17,18 @@ export function CreateKeySheet({onCreated, onClose}: CreateKeySheetProps) {
   const {t} = useTranslation('apiKeys');
   const [id] = useState(() => createUuid());
   const [createApiKey] = useCreateApiKeyMutation();
-  const {formError, showError, clearError} = useFormError();
 
-  const form = useFormik({
+  const form = useForm({
     initialValues: {name: ''},
-    validationSchema: keySchema,
+    validationSchema: object({
+      name: createTextSchema(MAX_NAME_LENGTH).required(t('create.nameRequired')),
+    }),
     async onSubmit({name}) {
-      clearError();
-      try {
-        onCreated(await createApiKey({newApiKey: {id, name: name.trim()}}).unwrap());
-        onClose();
-      } catch (error) {
-        showError(error, form);
-      }
+      onCreated(await createApiKey({newApiKey: {id, name: name.trim()}}).unwrap());
+      onClose();
     },
   });
-  const submit = useSingleFlight(form.submitForm);
+  const {formError, submit} = form;
 
   return (
     <BottomSheet
@@ -56,7 +43,7 @@ export function CreateKeySheet({onCreated, onClose}: CreateKeySheetProps) {
         characterLimit={MAX_NAME_LENGTH}
         returnKeyType="done"
         value={form.values.name}
-        error={form.submitCount > 0 ? form.errors.name : undefined}
+        error={form.getError('name')}
         onChangeText={form.handleChange('name')}
         onSubmitEditing={() => submit()}
       />

@@ -1,4 +1,3 @@
-import {useFormik} from 'formik';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
@@ -9,6 +8,7 @@ import {
   selectHandoverDraft,
 } from '../../../features/drafts/handoverDraftsSlice';
 import {useAppStore} from '../../../hooks/useAppStore';
+import {useForm} from '../../../hooks/useForm';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useDescribeError} from '../../../services/apiErrors';
 import type {ParcelDetail} from '../../../services/generatedApi';
@@ -27,7 +27,7 @@ export function CarrierPhoneStep({parcel, control, header}: CarrierPhoneStepProp
   const draftId = getHandoverDraftId(parcel.id, 'pickup');
   const [submittedPhone, setSubmittedPhone] = useState<string>();
 
-  const formik = useFormik({
+  const form = useForm({
     initialValues: selectHandoverDraft(store.getState(), draftId).values,
     validationSchema: () => object({carrierPhone: createPhoneSchema()}),
     onSubmit: ({carrierPhone}) => {
@@ -37,13 +37,12 @@ export function CarrierPhoneStep({parcel, control, header}: CarrierPhoneStepProp
   });
 
   function changePhone(carrierPhone: string) {
-    void formik.setFieldValue('carrierPhone', carrierPhone);
+    void form.setFieldValue('carrierPhone', carrierPhone);
     store.dispatch(handoverEdited({draftId, changes: {carrierPhone}}));
   }
 
-  const sendError = submittedPhone === formik.values.carrierPhone ? control.sendError : undefined;
+  const sendError = submittedPhone === form.values.carrierPhone ? control.sendError : undefined;
   const isFieldError = sendError?.field === 'carrierPhone';
-  const validationError = formik.submitCount > 0 ? formik.errors.carrierPhone : undefined;
 
   return (
     <Screen
@@ -54,7 +53,7 @@ export function CarrierPhoneStep({parcel, control, header}: CarrierPhoneStepProp
           label={t('sendPin')}
           isLoading={control.isSending}
           isDisabled={!isOnline}
-          onPress={formik.submitForm}
+          onPress={form.submit}
         />
       }>
       <StepHeading icon="bus" title={t('carrierPhone.title')} message={t('carrierPhone.message')} />
@@ -62,12 +61,12 @@ export function CarrierPhoneStep({parcel, control, header}: CarrierPhoneStepProp
         label={t('carrierPhone.label')}
         placeholder="0712 345 678"
         autoFocus
-        value={formik.values.carrierPhone}
+        value={form.values.carrierPhone}
         excludedPhones={[parcel.buyerPhone]}
         hint={t('carrierPhone.hint')}
-        error={isFieldError ? describeError(sendError).message : validationError}
+        error={isFieldError ? describeError(sendError).message : form.getError('carrierPhone')}
         onChangeText={changePhone}
-        onSubmitEditing={() => void formik.submitForm()}
+        onSubmitEditing={() => void form.submit()}
       />
       {isOnline ? (
         <ErrorNotice error={isFieldError ? undefined : sendError} />

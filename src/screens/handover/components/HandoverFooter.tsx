@@ -36,8 +36,7 @@ export function HandoverFooter({purpose, ...props}: FooterProps & {purpose: PinP
   const {t} = useTranslation('handover');
   const isOnline = useIsOnline();
   const describeError = useDescribeError();
-  const {photos, photoCount} = useDraftPhotos(form.draftId);
-  const uploadedCount = photos.filter(photo => photo.status === 'uploaded').length;
+  const {photoCount, uploadedCount} = useDraftPhotos(form.draftId);
   const waitingCount = photoCount - uploadedCount;
   if (status.needsPin && !form.isSubmitting) return <RequestPinButton {...props} />;
 

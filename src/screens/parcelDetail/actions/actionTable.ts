@@ -2,7 +2,7 @@ import type {NavigationProp} from '@react-navigation/native';
 import type {ComponentType} from 'react';
 import type {IconName} from '../../../components';
 import type {RootStackParamList} from '../../../navigation/types';
-import type {ParcelAction, ParcelDetail} from '../../../services/generatedApi';
+import type {ParcelAction, ParcelDetail, PinPurpose} from '../../../services/generatedApi';
 import {AbandonCarrierChangeSheet} from '../../changes/AbandonCarrierChangeSheet';
 import {ChangeBuyerPhoneSheet} from '../../changes/ChangeBuyerPhoneSheet';
 import {ChangeCarrierSheet} from '../../changes/ChangeCarrierSheet';
@@ -30,9 +30,7 @@ type ActionDefinition = {
   openScreen?: (navigation: ActionNavigation, parcel: ParcelDetail) => void;
 };
 
-function openHandover(
-  purpose: RootStackParamList['Handover']['purpose'],
-): ActionDefinition['openScreen'] {
+function openHandover(purpose: PinPurpose): ActionDefinition['openScreen'] {
   return (navigation, {id: parcelId}) => navigation.navigate('Handover', {parcelId, purpose});
 }
 

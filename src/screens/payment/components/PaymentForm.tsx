@@ -1,10 +1,8 @@
-import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 import {Button, KeyValueRow, Notice, RowGroup, Screen, Text} from '../../../components';
+import {useForm} from '../../../hooks/useForm';
 import {useIsOnline} from '../../../hooks/useIsOnline';
-import {useSingleFlight} from '../../../hooks/useSingleFlight';
-import {useFormError} from '../../../services/apiErrors';
 import type {PlanOffer, PlanOverview} from '../../../services/generatedApi';
 import {useStartPaymentMutation} from '../../../services/plansApi';
 import {useSeller} from '../../../services/sellersApi';
@@ -25,23 +23,17 @@ export function PaymentForm({offer, overview}: {offer: PlanOffer; overview: Plan
   const isOnline = useIsOnline();
   const note = useOfferNote(offer, overview);
   const [startPayment] = useStartPaymentMutation();
-  const {formError, showError, clearError} = useFormError();
   const defaultPhone = overview.payments[0]?.payerPhone ?? seller?.phone;
   const amount = formatAmount(offer.priceTzs);
 
-  const form = useFormik({
+  const form = useForm({
     initialValues: {payerPhone: defaultPhone ? formatPhone(defaultPhone) : ''},
     validationSchema: paymentSchema,
     async onSubmit({payerPhone}) {
-      clearError();
-      try {
-        await startPayment({paymentRequest: {plan: offer.plan, payerPhone}}).unwrap();
-      } catch (error) {
-        showError(error, form);
-      }
+      await startPayment({paymentRequest: {plan: offer.plan, payerPhone}}).unwrap();
     },
   });
-  const submit = useSingleFlight(form.submitForm);
+  const {formError, submit} = form;
 
   return (
     <Screen
@@ -72,7 +64,7 @@ export function PaymentForm({offer, overview}: {offer: PlanOffer; overview: Plan
         hint={t('payment.payerHint')}
         className="my-1"
         value={form.values.payerPhone}
-        error={form.submitCount > 0 ? form.errors.payerPhone : undefined}
+        error={form.getError('payerPhone')}
         onChangeText={form.handleChange('payerPhone')}
       />
       <RowGroup>

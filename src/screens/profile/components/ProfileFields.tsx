@@ -10,7 +10,6 @@ export function ProfileFields({form}: Pick<ProfileForm, 'form'>) {
   const {t} = useTranslation('account');
   const handleInputRef = useRef<TextInput>(null);
   const {values, initialValues} = form;
-  const errors = form.submitCount > 0 ? form.errors : {};
   const isNewProfile = initialValues.handle === '';
   const isHandleReplaced = !isNewProfile && values.handle !== initialValues.handle;
 
@@ -29,7 +28,7 @@ export function ProfileFields({form}: Pick<ProfileForm, 'form'>) {
         returnKeyType="next"
         submitBehavior="submit"
         value={values.displayName}
-        error={errors.displayName}
+        error={form.getError('displayName')}
         onChangeText={changeDisplayName}
         onSubmitEditing={() => handleInputRef.current?.focus()}
       />
@@ -42,13 +41,13 @@ export function ProfileFields({form}: Pick<ProfileForm, 'form'>) {
         autoCapitalize="none"
         autoCorrect={false}
         value={values.handle}
-        error={errors.handle}
+        error={form.getError('handle')}
         onChangeText={form.handleChange('handle')}
       />
       <CityField
         label={t('profile.city')}
         value={values.city}
-        error={errors.city}
+        error={form.getError('city')}
         onChange={form.handleChange('city')}
       />
     </View>

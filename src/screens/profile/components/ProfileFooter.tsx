@@ -3,11 +3,11 @@ import {Button} from '../../../components';
 import {ErrorNotice} from '../../errors/ErrorNotice';
 import type {ProfileForm} from '../useProfileForm';
 
-export function ProfileFooter({form, formError, submit}: ProfileForm) {
+export function ProfileFooter({form, submit}: ProfileForm) {
   const {t} = useTranslation('account');
   return (
     <>
-      <ErrorNotice error={formError} />
+      <ErrorNotice error={form.formError} />
       <Button label={t('profile.save')} isLoading={form.isSubmitting} onPress={submit} />
     </>
   );

@@ -10,8 +10,7 @@ export function RegisterFooter({form}: {form: RegistrationForm}) {
   const {t} = useTranslation('register');
   const isOnline = useIsOnline();
   const describeError = useDescribeError();
-  const {photos, photoCount} = useDraftPhotos(REGISTRATION_DRAFT_ID);
-  const uploadedCount = photos.filter(photo => photo.status === 'uploaded').length;
+  const {photoCount, uploadedCount} = useDraftPhotos(REGISTRATION_DRAFT_ID);
   const waitingCount = photoCount - uploadedCount;
   const {formError, isSubmitting} = form;
 

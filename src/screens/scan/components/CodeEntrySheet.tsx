@@ -1,7 +1,7 @@
-import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 import {BottomSheet, Button, TextField} from '../../../components';
+import {useForm} from '../../../hooks/useForm';
 import {parseParcelCode} from '../../../utils/parcelCode';
 
 type CodeEntrySheetProps = {
@@ -14,7 +14,7 @@ type CodeEntrySheetProps = {
 
 export function CodeEntrySheet({initialText, submitLabel, onSubmit, onClose}: CodeEntrySheetProps) {
   const {t} = useTranslation('scan');
-  const form = useFormik({
+  const form = useForm({
     initialValues: {code: initialText},
     validationSchema: object({
       code: string()
@@ -28,14 +28,14 @@ export function CodeEntrySheet({initialText, submitLabel, onSubmit, onClose}: Co
     <BottomSheet
       title={t('typeCode')}
       onClose={onClose}
-      footer={<Button label={submitLabel} onPress={form.submitForm} />}>
+      footer={<Button label={submitLabel} onPress={form.submit} />}>
       <TextField
         label={t('codeLabel')}
         hint={t('codeHint')}
         value={form.values.code}
-        error={form.touched.code ? form.errors.code : undefined}
+        error={form.getError('code')}
         onChangeText={form.handleChange('code')}
-        onSubmitEditing={form.submitForm}
+        onSubmitEditing={() => form.submit()}
         autoFocus
         autoCapitalize="characters"
         autoCorrect={false}

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useToast} from '../../context/ToastProvider';
-import {useSingleFlight} from '../../hooks/useSingleFlight';
-import {useDescribeError} from '../../services/apiErrors';
+import {useToast} from '../context/ToastProvider';
+import {useSingleFlight} from './useSingleFlight';
+import {useDescribeError} from '../services/apiErrors';
 
 interface ConfirmationOptions {
   sendRequest: () => Promise<unknown>;
