@@ -20,7 +20,3 @@ export function postInboundSms(server, text, {from = BUYER_PHONE, id = randomUUI
     payload: {id, from, text},
   });
 }
-
-export async function listNotificationKinds(seller) {
-  return (await seller.get('/notifications')).body.items.map(({kind}) => kind);
-}

@@ -44,10 +44,6 @@ export async function startHandover(server, seller, parcel, purpose = 'pickup') 
   return {challengeId, photoKeys, readPin, confirm, confirmWrong, resend, lock, exhaustResends};
 }
 
-export async function listNotifications(seller) {
-  return (await seller.get('/notifications')).body.items;
-}
-
 /** Each of these returns the parcel's detail after the handover. */
 export const confirmPickup = defineHandover('pickup');
 export const confirmCarrierChange = defineHandover('carrier_change');

@@ -49,9 +49,3 @@ export async function sendCallback(
 export async function getPlanOverview(seller) {
   return (await seller.get('/plans')).body;
 }
-
-/** The kind and data of each of the seller's notifications, oldest first. */
-export async function listNotifications(seller) {
-  const {body} = await seller.get('/notifications');
-  return body.items.map(({kind, data}) => ({kind, ...data})).reverse();
-}

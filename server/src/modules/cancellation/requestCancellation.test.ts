@@ -1,10 +1,7 @@
 import {beforeEach, expect, test} from 'vitest';
-import {
-  listNotificationKinds,
-  postInboundSms,
-  requestCancellation,
-} from '../../../test/support/cancellation.ts';
+import {postInboundSms, requestCancellation} from '../../../test/support/cancellation.ts';
 import {confirmCollection} from '../../../test/support/handover.ts';
+import {listNotificationKinds} from '../../../test/support/inbox.ts';
 import {
   BUYER_PHONE,
   getParcel,

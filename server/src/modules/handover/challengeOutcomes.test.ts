@@ -1,5 +1,6 @@
 import {beforeEach, expect, test} from 'vitest';
-import {listNotifications, startHandover} from '../../../test/support/handover.ts';
+import {startHandover} from '../../../test/support/handover.ts';
+import {listNotifications} from '../../../test/support/inbox.ts';
 import {registerParcel} from '../../../test/support/parcels.ts';
 import {createTestServer} from '../../../test/support/testServer.ts';
 

@@ -1,5 +1,6 @@
 import {afterEach, beforeEach, describe, expect, test, vi} from 'vitest';
-import {listNotifications, sendPin, startHandover} from '../../../test/support/handover.ts';
+import {sendPin, startHandover} from '../../../test/support/handover.ts';
+import {listNotifications} from '../../../test/support/inbox.ts';
 import {
   CARRIER_PHONE,
   getParcel,

@@ -3,6 +3,7 @@ import {events, parcels} from '../../db/schema/parcels.ts';
 import {sellers} from '../../db/schema/sellers.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../errors.ts';
+import {toCursorPage} from '../../lib/paging.ts';
 import {toLocalDate} from '../../lib/time.ts';
 import {needsAttention} from './attention.ts';
 import {compactParcelCode} from './parcelCode.ts';
@@ -87,10 +88,10 @@ export function createParcelReader({database, clock}: Pick<Dependencies, 'databa
       selectPageQuery(status).execute(parameters),
       cursor ? [] : countsQuery.execute(parameters),
     ]);
-    const pageRows = rows.slice(0, PAGE_SIZE);
+    const {items, nextCursor} = toCursorPage(rows, PAGE_SIZE, ({sequence}) => sequence);
     return {
-      items: pageRows.map(row => toParcelSummary(row, now)),
-      nextCursor: rows.length > PAGE_SIZE ? String(pageRows.at(-1)?.sequence) : null,
+      items: items.map(row => toParcelSummary(row, now)),
+      nextCursor,
       statusCounts: counts && {...counts.statusCounts, needs_attention: counts.attentionCount},
     };
   }

@@ -1,9 +1,9 @@
 import {afterEach, expect, test, vi} from 'vitest';
 import {UNRESPONSIVE_PAYER_PHONE} from '../../../dev/fakePaymentGateway.ts';
+import {listNotificationContents} from '../../../test/support/inbox.ts';
 import {
   buyPlan,
   getPlanOverview,
-  listNotifications,
   markPaid,
   sendCallback,
   startPayment,
@@ -39,7 +39,7 @@ test('duplicate callbacks that race the job give 30 days once', async () => {
   await confirmByCallback(payment);
 
   expect(await getPlanOverview(seller)).toMatchObject({plan: 'pro', daysLeft: 30});
-  expect(await listNotifications(seller)).toHaveLength(1);
+  expect(await listNotificationContents(seller)).toHaveLength(1);
 });
 
 test('a callback with a forged signature changes nothing', async () => {
@@ -171,7 +171,7 @@ test('the start of deferred Pro days is announced in place of an expiry', async 
 
   await server.runPeriodicOperations();
 
-  expect(await listNotifications(seller)).toEqual([
+  expect(await listNotificationContents(seller)).toEqual([
     {kind: 'plan_activated', plan: 'business', date: '2027-02-09'},
     {kind: 'plan_activated', plan: 'pro', date: '2027-03-11'},
   ]);

@@ -1,8 +1,8 @@
 import {afterEach, expect, test, vi} from 'vitest';
 import {DECLINING_PAYER_PHONE, UNRESPONSIVE_PAYER_PHONE} from '../../../dev/fakePaymentGateway.ts';
+import {listNotificationContents} from '../../../test/support/inbox.ts';
 import {
   getPlanOverview,
-  listNotifications,
   markPaid,
   PAYER_PHONE,
   startPayment,
@@ -48,7 +48,7 @@ test('a confirmed payment starts 30 days and notifies the seller', async () => {
     periodEnd: '2027-02-09T07:00:05.000Z',
   });
   expect((await seller.get('/me')).body).toMatchObject({plan: 'pro', quota: {limit: 20}});
-  expect(await listNotifications(seller)).toEqual([
+  expect(await listNotificationContents(seller)).toEqual([
     {kind: 'plan_activated', plan: 'pro', date: '2027-02-09'},
   ]);
 });
@@ -166,7 +166,7 @@ test('the job closes a payment that is unanswered after 24 hours', async () => {
   await server.runPeriodicOperations();
 
   expect(await getStatus(seller)).toMatchObject({state: 'failed', failureReason: 'unconfirmed'});
-  expect(await listNotifications(seller)).toEqual([{kind: 'payment_failed', plan: 'pro'}]);
+  expect(await listNotificationContents(seller)).toEqual([{kind: 'payment_failed', plan: 'pro'}]);
 });
 
 test('a payment stays pending past 24 hours while the provider is unreachable', async () => {

@@ -1,12 +1,8 @@
 import {expect, test} from 'vitest';
 import {confirmPickup} from '../../../test/support/handover.ts';
+import {listNotificationContents} from '../../../test/support/inbox.ts';
 import {buildNewParcel, registerParcel} from '../../../test/support/parcels.ts';
-import {
-  buyPlan,
-  getPlanOverview,
-  listNotifications,
-  PAYER_PHONE,
-} from '../../../test/support/payments.ts';
+import {buyPlan, getPlanOverview, PAYER_PHONE} from '../../../test/support/payments.ts';
 import {createTestServer} from '../../../test/support/testServer.ts';
 import {updateSeller} from '../sellers/sellerQueries.ts';
 
@@ -117,7 +113,7 @@ test('the seller is warned once 3 days before expiry, and told once at expiry', 
   const runJobsTwice = async instant => {
     clock.set(instant);
     await Promise.all([server.runPeriodicOperations(), server.runPeriodicOperations()]);
-    return (await listNotifications(seller)).map(({kind}) => kind);
+    return (await listNotificationContents(seller)).map(({kind}) => kind);
   };
 
   expect(await runJobsTwice('2027-02-06T06:59:59Z')).toEqual([]);
@@ -135,7 +131,7 @@ test('a renewed plan gets a warning before its new expiry', async () => {
 
   await server.runPeriodicOperations();
 
-  expect((await listNotifications(seller)).at(-1)).toEqual({
+  expect((await listNotificationContents(seller)).at(-1)).toEqual({
     kind: 'plan_expiring',
     plan: 'pro',
     date: '2027-03-11',
@@ -147,7 +143,7 @@ test('a free seller is warned with one parcel left and at the limit', async () =
 
   for (let index = 0; index < 3; index++) await registerParcel(seller);
 
-  expect(await listNotifications(seller)).toEqual([
+  expect(await listNotificationContents(seller)).toEqual([
     {kind: 'quota_warning', plan: 'free', remainingCount: 1},
     {kind: 'quota_reached', plan: 'free', remainingCount: 0},
   ]);
@@ -163,7 +159,7 @@ test.each([
 
     for (let index = 0; index < 3; index++) await registerParcel(seller);
 
-    expect(await listNotifications(seller)).toEqual([
+    expect(await listNotificationContents(seller)).toEqual([
       {kind: 'quota_warning', plan, remainingCount, date: '2027-02-01'},
     ]);
   },

@@ -1,7 +1,7 @@
 import {expect, test} from 'vitest';
 import {confirmCollection} from '../../../test/support/handover.ts';
+import {listNotificationContents} from '../../../test/support/inbox.ts';
 import {registerParcel} from '../../../test/support/parcels.ts';
-import {listNotifications} from '../../../test/support/payments.ts';
 import {createTestServer} from '../../../test/support/testServer.ts';
 import {findPublicProfile} from '../sellers/publicProfile.ts';
 import {updateSeller} from '../sellers/sellerQueries.ts';
@@ -50,7 +50,7 @@ test('earning the badge is announced once', async () => {
   await deliverParcel(seller);
   await deliverParcel(seller);
 
-  expect(await listNotifications(seller)).toEqual([{kind: 'trusted_earned'}]);
+  expect(await listNotificationContents(seller)).toEqual([{kind: 'trusted_earned'}]);
 });
 
 test('a repeat buyer counts once among the distinct buyers', async () => {

@@ -1,4 +1,5 @@
 import {beforeEach, describe, expect, test} from 'vitest';
+import {listNotificationKinds} from '../../../test/support/inbox.ts';
 import {createPhoto} from '../../../test/support/parcels.ts';
 import {createTestServer} from '../../../test/support/testServer.ts';
 import {
@@ -87,15 +88,11 @@ describe('after submission', () => {
     return files.filter(Boolean).length;
   }
 
-  async function listNotificationKinds() {
-    return (await seller.get('/notifications')).body.items.map(({kind}) => kind);
-  }
-
   test('approval verifies and notifies the seller', async () => {
     await approve();
 
     expect((await seller.get('/me')).body.verification).toBe('verified');
-    expect(await listNotificationKinds()).toEqual(['verification_approved']);
+    expect(await listNotificationKinds(seller)).toEqual(['verification_approved']);
   });
 
   test('rejection gives its reason and notifies the seller', async () => {
@@ -105,7 +102,7 @@ describe('after submission', () => {
       state: 'rejected',
       reason: 'The licence is blurred.',
     });
-    expect(await listNotificationKinds()).toEqual(['verification_rejected']);
+    expect(await listNotificationKinds(seller)).toEqual(['verification_rejected']);
   });
 
   test('rejection requires a reason', async () => {
