@@ -85,7 +85,7 @@ export async function createTestServer({settings = {}, generateOtp = undefined} 
     mediaDirectory,
     anonymous: createApiClient(app),
     listSms,
-    /** The six digits in the latest SMS to `phone` that has any. */
+    /** The latest PIN or one-time code that was sent to `phone`. */
     readOtp: phone =>
       listSms(phone)
         .flatMap(text => text.match(/(?<![\w-])\d{6}\b/) ?? [])

@@ -1,8 +1,8 @@
-import {formatDateTime} from '../../../lib/dates.ts';
 import type {listOpenDisputes} from '../../../modules/disputes/disputeQueries.ts';
 import {Message} from '../../components/Message.tsx';
 import {PageHeading, StatusBadge} from '../parts.tsx';
-import {formatAge, formatAmount, formatSeller, partyLabels} from '../staffTexts.ts';
+import {ReviewCells} from '../ReviewCells.tsx';
+import {formatAmount, formatSeller, partyLabels} from '../staffTexts.ts';
 import {QueuePager, Table} from '../Table.tsx';
 
 interface Props {
@@ -39,18 +39,12 @@ export function DisputeQueuePage({rows, pageNumber, now}: Props) {
               </td>
               <td>{formatSeller(sellerHandle)}</td>
               <td>{partyLabels[dispute.openedBy]}</td>
-              <td className="digits">
-                <b>{formatAge(dispute.openedAt, now)}</b>
-                <p className="caption">{formatDateTime(dispute.openedAt, 'en')}</p>
-              </td>
-              <td>
-                <a
-                  className="button outline compact"
-                  href={`/staff/parcels/${parcel.code}`}
-                  aria-label={`Review ${parcel.code}`}>
-                  Review
-                </a>
-              </td>
+              <ReviewCells
+                queuedAt={dispute.openedAt}
+                now={now}
+                href={`/staff/parcels/${parcel.code}`}
+                subject={parcel.code}
+              />
             </tr>
           ))}
         </Table>

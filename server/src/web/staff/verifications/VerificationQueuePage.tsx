@@ -1,9 +1,9 @@
-import {formatDateTime} from '../../../lib/dates.ts';
 import type {listPendingVerifications} from '../../../modules/verification/verificationQueries.ts';
 import {Message} from '../../components/Message.tsx';
 import {Avatar} from '../../components/tinted.tsx';
 import {PageHeading} from '../parts.tsx';
-import {formatAge, formatSeller} from '../staffTexts.ts';
+import {ReviewCells} from '../ReviewCells.tsx';
+import {formatSeller} from '../staffTexts.ts';
 import {QueuePager, Table} from '../Table.tsx';
 
 interface Props {
@@ -44,18 +44,12 @@ export function VerificationQueuePage({rows, pageNumber, now}: Props) {
               </td>
               <td>{seller.city}</td>
               <td className="digits">{seller.confirmedDeliveries}</td>
-              <td className="digits">
-                <b>{formatAge(verification.submittedAt, now)}</b>
-                <p className="caption">{formatDateTime(verification.submittedAt, 'en')}</p>
-              </td>
-              <td>
-                <a
-                  className="button outline compact"
-                  href={`/staff/verifications/${verification.id}`}
-                  aria-label={`Review ${formatSeller(seller.handle)}`}>
-                  Review
-                </a>
-              </td>
+              <ReviewCells
+                queuedAt={verification.submittedAt}
+                now={now}
+                href={`/staff/verifications/${verification.id}`}
+                subject={formatSeller(seller.handle)}
+              />
             </tr>
           ))}
         </Table>
