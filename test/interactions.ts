@@ -10,6 +10,7 @@ export function runAndRender(action: () => unknown): Promise<void> {
   });
 }
 
+/** Resolves when the button's handler has, including any request that it awaits. */
 export async function pressButton(name: string | RegExp): Promise<void> {
   const button = await screen.findByRole('button', {name});
   await runAndRender(() => fireEvent.press(button));

@@ -51,7 +51,8 @@ test('a stopped export shares nothing', async () => {
   let resolveLastPage;
   const lastPage = new Promise(resolve => (resolveLastPage = resolve));
   const {controls} = await renderExport(() => lastPage);
-  await pressButton('Export and share');
+  // Unlike `pressButton`, this does not wait for the export to end.
+  await userEvent.press(screen.getByRole('button', {name: 'Export and share'}));
   await screen.findByText('1 of 2 parcels');
 
   await pressButton('Stop');
