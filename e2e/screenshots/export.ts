@@ -34,12 +34,16 @@ test('no rows', async ({app, server, capture}) => {
   await expect(app.getByText('No parcels in these dates')).toBeVisible();
   await capture('05-empty');
 
+  await app.getByRole('radio', {name: 'All', exact: true}).click();
+  await expect(app.getByText('Nothing to export yet')).toBeVisible();
+  await capture('06-empty-account');
+
   await app.route(matchPath(server, '/export/count'), () => {});
   await app.getByRole('radio', {name: 'Last month'}).click();
-  await capture('06-loading');
+  await capture('07-loading');
 
   await app.route(matchPath(server, '/export/count'), route => route.abort());
-  await app.getByRole('radio', {name: 'All', exact: true}).click();
+  await app.reload();
   await expect(app.getByText("Can't reach server")).toBeVisible();
-  await capture('07-unreachable');
+  await capture('08-unreachable');
 });

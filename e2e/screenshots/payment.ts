@@ -1,5 +1,8 @@
+import {createPlanOverview, DECLINED_PAYMENT, PAID_PAYMENT} from '../../test/planFixtures';
 import {expect, test} from '../support/fixtures';
 import {DECLINING_PHONE, submitPayment, UNRESPONSIVE_PHONE} from '../support/payment';
+import {createRegistrationDraft} from '../support/registration';
+import {stubResponse} from '../support/stubResponse';
 
 test.use({sellerOptions: {plan: 'pro', parcelCount: 2}});
 
@@ -44,3 +47,43 @@ test('without a connection', async ({app, server, context, capture}) => {
   await expect(app.getByText('You need a connection to pay.')).toBeVisible();
   await capture('08-offline');
 });
+
+test('the prompt without a connection', async ({app, context, capture}) => {
+  await app.goto('/plan/payment?plan=pro');
+  await submitPayment(app, UNRESPONSIVE_PHONE);
+  await context.setOffline(true);
+  await expect(app.getByText('We check the payment when you are back online.')).toBeVisible();
+  await capture('09-prompt-offline');
+});
+
+test('paid with an unfinished registration', async ({app, server, capture}) => {
+  await createRegistrationDraft(app);
+  await app.goto('/plan/payment?plan=pro');
+  await submitPayment(app);
+  await server.advanceClock(5);
+  await expect(app.getByRole('heading', {name: 'Pro is active'})).toBeVisible();
+  await capture('10-paid-draft');
+});
+
+test('paid for Pro during Business', async ({app, server, capture}) => {
+  const overview = createPlanOverview({
+    plan: 'business',
+    deferredProDays: 30,
+    quota: {limit: 150, used: 6, remaining: 144, resetDate: '2027-02-01'},
+    payments: [PAID_PAYMENT],
+  });
+  await stubResponse(app, server, '/plans', overview);
+  await app.goto('/plan/payment');
+  await expect(app.getByRole('heading', {name: 'Payment received'})).toBeVisible();
+  await capture('11-paid-deferred');
+});
+
+for (const failureReason of ['rejected', 'wrong_amount', 'unconfirmed'] as const) {
+  test(`failed: ${failureReason}`, async ({app, server, capture}) => {
+    const payments = [{...DECLINED_PAYMENT, failureReason}];
+    await stubResponse(app, server, '/plans', createPlanOverview({payments}));
+    await app.goto('/plan/payment');
+    await expect(app.getByRole('button', {name: 'Try again'})).toBeVisible();
+    await capture(`12-failed-${failureReason}`);
+  });
+}

@@ -6,6 +6,7 @@ import {
   PAID_PAYMENT,
 } from '../../test/planFixtures';
 import {expect, test} from '../support/fixtures';
+import {createRegistrationDraft} from '../support/registration';
 import {matchPath, stubResponse} from '../support/stubResponse';
 
 const PRO_OVERVIEW = createPlanOverview({
@@ -89,4 +90,13 @@ test('loading and unreachable', async ({app, server, capture}) => {
   await app.reload();
   await expect(app.getByText("Can't reach server")).toBeVisible();
   await capture('10-unreachable');
+});
+
+test('with an unfinished registration', async ({app, capture}) => {
+  await createRegistrationDraft(app);
+  await app.goto('/plan');
+  await capture('11-draft', {
+    prepare: () =>
+      app.getByText(/^(Continue your draft|Endelea na rasimu)$/).scrollIntoViewIfNeeded(),
+  });
 });

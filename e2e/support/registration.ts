@@ -23,3 +23,12 @@ export async function fillRequiredFields(page: Page): Promise<void> {
   await page.getByLabel('Value', {exact: true}).fill('145000');
   await chooseDestination(page, 'Mwanza');
 }
+
+/** Starts a registration, and waits until its draft would survive a reload. */
+export async function createRegistrationDraft(page: Page): Promise<void> {
+  await page.goto('/register');
+  await page.getByLabel('What is inside').fill('Running shoes, 2 pairs');
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .toContain('Running shoes, 2 pairs');
+}

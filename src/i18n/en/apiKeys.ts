@@ -24,7 +24,7 @@ export const apiKeys = {
   create: {
     action: 'Create a key',
     name: 'Key name',
-    placeholder: 'Like: My website',
+    placeholder: 'e.g. My website',
     hint: 'Only you see it. It tells your keys apart.',
     nameRequired: 'Give the key a name.',
     submit: 'Create key',

@@ -10,7 +10,7 @@ export const csvExport = {
   rowCount_other: '{{rows}} parcels',
   contents: {
     rows: 'One row for each parcel, with its code, status and condition',
-    events: 'The date of every event, in Dar es Salaam time',
+    events: 'The date of every event, in Tanzanian time',
     format: 'A CSV file that opens in Excel and Google Sheets',
   },
   privacy: 'The file holds the full phone numbers of buyers and carriers. Share it with care.',

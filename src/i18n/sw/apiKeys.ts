@@ -4,7 +4,7 @@ export const apiKeys: typeof english = {
   title: 'Funguo za API',
   upgrade: {
     title: 'Ni sehemu ya mpango wa Biashara',
-    message: 'Kwa ufunguo, tovuti yako inaweza kuonyesha mizigo iliyothibitishwa na beji zako.',
+    message: 'Kwa ufunguo, tovuti yako inaweza kuonyesha mizigo iliyopokelewa na beji zako.',
     paused: 'Funguo hizi hazifanyi kazi bila mpango wa Biashara. Zitafanya kazi tena ukiulipia.',
     action: 'Angalia mipango',
   },

@@ -16,7 +16,7 @@ export const deleteAccount: typeof english = {
     },
     details: {
       title: 'Picha, maelezo na namba zote',
-      subtitle: 'Pia anwani zako, taarifa na funguo za API',
+      subtitle: 'Pia namba ulizohifadhi, taarifa na funguo za API',
     },
     plan: {title: 'Mpango wako', subtitle: 'Siku zilizobaki hazirudishiwi pesa'},
     records: {
@@ -29,14 +29,14 @@ export const deleteAccount: typeof english = {
     },
     payments: {title: 'Kiasi na tarehe za malipo', subtitle: 'Bila namba ya mlipaji'},
     reservations: {
-      title: 'Namba na jina la ukurasa, kwa msimbo',
+      title: 'Namba na jina la mtumiaji, vikiwa vimefichwa',
       subtitle: 'Ili mtu asichukue jina lako na mizigo ya bure isianze upya',
     },
   },
   offline: 'Kufuta akaunti kunahitaji mtandao.',
   sendCode: 'Nitumie namba',
   codeTitle: 'Thibitisha kwa namba',
-  finalWarning: 'Picha, maelezo na ukurasa wako wa umma vitafutwa moja kwa moja.',
+  finalWarning: 'Picha, maelezo na ukurasa wako wa umma vitafutwa kabisa.',
   confirm: 'Futa akaunti yangu',
   keep: 'Baki na akaunti',
   deleted: 'Akaunti yako imefutwa.',

@@ -2,7 +2,7 @@ import type {inbox as english} from '../en/inbox';
 
 export const inbox: typeof english = {
   title: 'Taarifa',
-  markAllRead: 'Nimesoma zote',
+  markAllRead: 'Soma zote',
   unread: 'Haijasomwa',
   section: {today: 'Leo', earlier: 'Za awali'},
   empty: {

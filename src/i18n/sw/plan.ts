@@ -16,12 +16,12 @@ export const plan: typeof english = {
     activeUntil: 'Unatumika hadi',
   },
   expiring: {
-    title_one: '{{plan}} inaisha ndani ya siku moja',
-    title_other: '{{plan}} inaisha baada ya siku {{count}}',
+    title_one: 'Mpango wa {{plan}} unaisha ndani ya siku moja',
+    title_other: 'Mpango wa {{plan}} unaisha baada ya siku {{count}}',
     message: 'Lipia sasa, na siku mpya zitaongezwa baada ya zilizobaki.',
   },
-  deferred_one: 'Pia una siku {{count}} ya Pro uliyolipia. Itaanza Biashara ikiisha.',
-  deferred_other: 'Pia una siku {{count}} za Pro ulizolipia. Zitaanza Biashara ikiisha.',
+  deferred_one: 'Pia una siku {{count}} ya Pro uliyolipia. Itaanza mpango wa Biashara ukiisha.',
+  deferred_other: 'Pia una siku {{count}} za Pro ulizolipia. Zitaanza mpango wa Biashara ukiisha.',
   draft: {message: 'Una mzigo ambao hujamaliza kusajili.', action: 'Endelea na rasimu'},
   offer: {
     group: 'Mipango',
@@ -32,7 +32,7 @@ export const plan: typeof english = {
     renewal: 'Kulipia tena kunaongeza muda hadi {{date}}. Hakuongezi mizigo ya mwezi huu.',
     upgrade_one: 'Unaanza leo. Utapoteza siku {{count}} iliyobaki ya Pro.',
     upgrade_other: 'Unaanza leo. Utapoteza siku {{count}} zilizobaki za Pro.',
-    afterExpiry: 'Utaweza kuuchagua Biashara ikiisha tarehe {{date}}.',
+    afterExpiry: 'Utaweza kuuchagua baada ya mpango wa Biashara kuisha, {{date}}.',
     noParcelsLeft: 'Umeshatumia idadi hii mwezi huu. Utaweza kusajili tena mwezi ujao.',
   },
   pay: 'Lipa kwa simu',
@@ -46,8 +46,8 @@ export const plan: typeof english = {
   state: {
     prompt: 'Tunasubiri malipo',
     unanswered: 'Bado hakuna jibu',
-    paid: 'Imelipwa',
-    failed: 'Haijalipwa',
+    paid: 'Yamelipwa',
+    failed: 'Hayajalipwa',
     wrongAmount: 'Kiasi si sahihi',
   },
   payment: {
@@ -78,10 +78,10 @@ export const plan: typeof english = {
       action: 'Sikulipa, jaribu tena',
     },
     paid: {
-      title: '{{plan}} inatumika sasa',
+      title: 'Mpango wa {{plan}} umeanza',
       deferredTitle: 'Malipo yamepokelewa',
-      message: 'Asante. Itatumika hadi {{date}}.',
-      deferredMessage: 'Siku zako za Pro zitaanza Biashara ikiisha.',
+      message: 'Asante. Utatumika hadi {{date}}.',
+      deferredMessage: 'Siku zako za Pro zitaanza mpango wa Biashara ukiisha.',
       register: 'Sajili mzigo',
     },
     failed: {

@@ -13,7 +13,7 @@ export const verification: typeof english = {
     consent:
       'Nakubali Kabidhi ihifadhi taarifa hizi na wakaguzi wake wazikague. Wanunuzi hawazioni kamwe.',
     consentRequired: 'Weka tiki ili kuendelea.',
-    privacy: 'Soma taarifa ya faragha',
+    privacy: 'Soma sera ya faragha',
   },
   form: {
     title: 'Weka taarifa zako',

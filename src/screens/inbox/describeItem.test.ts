@@ -21,7 +21,7 @@ test('a paid quota warning names the count and the reset date', () => {
 
   expect(describeItem(createInboxItem({kind: 'quota_warning', data}))).toEqual({
     title: '4 parcels left this month',
-    body: 'Your count resets on 1 Feb 2020.',
+    body: 'Your count resets on 1\u00a0Feb\u00a02020.',
   });
 });
 

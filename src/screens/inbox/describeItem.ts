@@ -1,6 +1,7 @@
 import {i18n} from '../../i18n';
 import type {InboxItem} from '../../services/generatedApi';
 import {formatShortDate} from '../../utils/dates';
+import {keepUnbroken} from '../../utils/lineBreaks';
 
 /** Returns the item's text in the app's current language. */
 export function describeItem({kind, data}: InboxItem): {title: string; body: string} {
@@ -9,7 +10,7 @@ export function describeItem({kind, data}: InboxItem): {title: string; body: str
   const values = {
     code: data.parcelCode,
     plan: i18n.t(`planName.${plan}`),
-    date: data.date && formatShortDate(data.date),
+    date: data.date && keepUnbroken(formatShortDate(data.date)),
     outcome: i18n.t(`detail:outcome.${outcome}`),
   };
   const quota = plan === 'free' ? 'free' : 'monthly';

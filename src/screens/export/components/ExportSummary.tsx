@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Card, FeatureList, IconBox, Notice, Text} from '../../../components';
 import {formatNumber} from '../../../utils/amount';
 import {formatDate} from '../../../utils/dates';
+import {keepUnbroken} from '../../../utils/lineBreaks';
 import type {DateRange} from '../dateRanges';
 
 export function ExportSummary({rowCount, range}: {rowCount: number; range: DateRange}) {
@@ -19,7 +20,7 @@ export function ExportSummary({rowCount, range}: {rowCount: number; range: DateR
             </Text>
             <Text variant="caption">
               {fromDate && toDate
-                ? `${formatDate(fromDate)} – ${formatDate(toDate)}`
+                ? [fromDate, toDate].map(date => keepUnbroken(formatDate(date))).join(' – ')
                 : t('allDates')}
             </Text>
           </View>

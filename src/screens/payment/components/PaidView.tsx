@@ -7,6 +7,7 @@ import {selectHasRegistrationDraft} from '../../../features/drafts/registrationD
 import {useAppSelector} from '../../../hooks/useAppStore';
 import type {Payment, PlanOverview} from '../../../services/generatedApi';
 import {formatDate} from '../../../utils/dates';
+import {keepUnbroken} from '../../../utils/lineBreaks';
 import {PaymentHeader} from './PaymentHeader';
 import {PaymentSummary} from './PaymentSummary';
 import {StageHeading} from './StageHeading';
@@ -20,7 +21,7 @@ export function PaidView({payment, overview}: {payment: Payment; overview: PlanO
   const canRegister = overview.quota.remaining > 0;
   const values = {
     plan: t(`common:planName.${payment.plan}`),
-    date: payment.periodEnd ? formatDate(payment.periodEnd) : '',
+    date: payment.periodEnd ? keepUnbroken(formatDate(payment.periodEnd)) : '',
   };
 
   useEffect(() => {

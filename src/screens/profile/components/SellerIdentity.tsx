@@ -3,15 +3,20 @@ import {View} from 'react-native';
 import {Avatar, Badge, Text} from '../../../components';
 import type {Seller} from '../../../services/generatedApi';
 
+/** A longer name goes below the avatar, where its words fit on a narrow phone. */
+const MAX_INLINE_NAME_LENGTH = 24;
+
 export function SellerIdentity({seller}: {seller: Seller}) {
   const {t} = useTranslation('account');
   const isVerified = seller.verification === 'verified';
+  const displayName = seller.displayName ?? '';
+  const hasLongName = displayName.length > MAX_INLINE_NAME_LENGTH;
   return (
     <View className="gap-3">
-      <View className="flex-row gap-3">
-        <Avatar isLarge name={seller.displayName ?? ''} />
-        <View className="flex-1 justify-center">
-          <Text variant="bar">{seller.displayName}</Text>
+      <View className={hasLongName ? 'gap-3' : 'flex-row gap-3'}>
+        <Avatar isLarge name={displayName} />
+        <View className={hasLongName ? undefined : 'flex-1 justify-center'}>
+          <Text variant="bar">{displayName}</Text>
           <Text variant="caption">@{seller.handle}</Text>
           <Text variant="caption">{seller.city}</Text>
         </View>

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card, IconBox, ProgressBar, Text} from '../../../components';
 import {useSeller} from '../../../services/sellersApi';
+import {formatNumber} from '../../../utils/amount';
 
 export function TrustedProgressCard() {
   const {t} = useTranslation('account');
@@ -12,7 +13,7 @@ export function TrustedProgressCard() {
   const {confirmedDeliveries: confirmed, damagedDeliveries: damaged} = seller;
   const required = confirmed + remaining;
   const progressText = trusted
-    ? t('trusted.confirmed', {count: confirmed})
+    ? t('trusted.confirmed', {count: confirmed, deliveries: formatNumber(confirmed)})
     : t('trusted.progress', {confirmed, required});
 
   return (
