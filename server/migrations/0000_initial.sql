@@ -5,7 +5,7 @@ CREATE TYPE "public"."notification_kind" AS ENUM('cancel_confirmed', 'cancel_den
 CREATE TYPE "public"."parcel_condition" AS ENUM('intact', 'damaged');--> statement-breakpoint
 CREATE TYPE "public"."dispute_outcome" AS ENUM('delivery_confirmed', 'not_delivered', 'damaged_in_transit', 'settled', 'inconclusive');--> statement-breakpoint
 CREATE TYPE "public"."dispute_party" AS ENUM('seller', 'buyer', 'carrier');--> statement-breakpoint
-CREATE TYPE "public"."event_type" AS ENUM('registered', 'pickup_confirmed', 'collection_confirmed', 'pin_wrong', 'pin_resent', 'sms_failed', 'carrier_change_started', 'carrier_change_abandoned', 'carrier_changed', 'office_changed', 'eta_changed', 'buyer_phone_changed', 'cancel_requested', 'cancel_confirmed', 'cancel_denied', 'cancel_expired', 'no_show', 'dispute_opened', 'dispute_closed');--> statement-breakpoint
+CREATE TYPE "public"."event_type" AS ENUM('registered', 'pickup_confirmed', 'collection_confirmed', 'pin_wrong', 'pin_resent', 'sms_failed', 'carrier_change_started', 'carrier_change_abandoned', 'carrier_changed', 'office_changed', 'eta_changed', 'buyer_phone_changed', 'cancel_requested', 'cancel_confirmed', 'cancel_denied', 'cancel_expired', 'no_show', 'dispute_opened', 'problem_reported', 'dispute_closed');--> statement-breakpoint
 CREATE TYPE "public"."no_show_reason" AS ENUM('buyer_absent', 'carrier_absent', 'parcel_lost');--> statement-breakpoint
 CREATE TYPE "public"."parcel_mode" AS ENUM('carrier', 'self');--> statement-breakpoint
 CREATE TYPE "public"."parcel_status" AS ENUM('registered', 'in_transit', 'delivered', 'cancelled', 'failed');--> statement-breakpoint
@@ -54,17 +54,23 @@ CREATE TABLE "cancel_requests" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "dispute_reporters" (
+	"dispute_id" uuid NOT NULL,
+	"phone" text NOT NULL,
+	"party" "dispute_party" NOT NULL,
+	"reported_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "dispute_reporters_dispute_id_phone_pk" PRIMARY KEY("dispute_id","phone")
+);
+--> statement-breakpoint
 CREATE TABLE "disputes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seller_id" uuid NOT NULL,
 	"parcel_id" uuid NOT NULL,
 	"opened_by" "dispute_party" NOT NULL,
-	"opener_phone" text,
 	"opened_at" timestamp (3) with time zone NOT NULL,
 	"outcome" "dispute_outcome",
 	"closed_at" timestamp (3) with time zone,
-	CONSTRAINT "disputes_outcome" CHECK (("disputes"."closed_at" is null) = ("disputes"."outcome" is null)),
-	CONSTRAINT "disputes_opener_phone" CHECK (("disputes"."closed_at" is null) = ("disputes"."opener_phone" is not null))
+	CONSTRAINT "disputes_outcome" CHECK (("disputes"."closed_at" is null) = ("disputes"."outcome" is null))
 );
 --> statement-breakpoint
 CREATE TABLE "released_photos" (
@@ -320,6 +326,7 @@ ALTER TABLE "one_time_codes" ADD CONSTRAINT "one_time_codes_subject_hash_code_su
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cancel_requests" ADD CONSTRAINT "cancel_requests_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cancel_requests" ADD CONSTRAINT "cancel_requests_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dispute_reporters" ADD CONSTRAINT "dispute_reporters_dispute_id_disputes_id_fk" FOREIGN KEY ("dispute_id") REFERENCES "public"."disputes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "disputes" ADD CONSTRAINT "disputes_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "disputes" ADD CONSTRAINT "disputes_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "released_photos" ADD CONSTRAINT "released_photos_key_media_key_fk" FOREIGN KEY ("key") REFERENCES "public"."media"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -148,12 +148,15 @@ describe('an open dispute', () => {
   beforeEach(async () => {
     parcel = await registerPrivateParcel();
     await reportProblem(server, PHONES.buyer, `TATIZO ${parcel.code} private complaint`);
+    await reportProblem(server, PHONES.carrier, `TATIZO ${parcel.code} private answer`);
     await reviewDispute(server, parcel, releasePhoto, {key: parcel.photoKeys[0]});
     await deleteAccount(server, seller);
   });
 
-  test("keeps only its photos and its opener's phone", async () => {
-    expect(await findPersonalData()).toEqual({'public.disputes': [PHONES.buyer]});
+  test("keeps only its photos and its reporters' phones", async () => {
+    expect(await findPersonalData()).toEqual({
+      'public.dispute_reporters': [PHONES.buyer, PHONES.carrier],
+    });
     expect(await listStoredPhotoKeys()).toEqual(expect.arrayContaining(parcel.photoKeys));
   });
 

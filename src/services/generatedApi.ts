@@ -785,6 +785,7 @@ export type EventType =
   | "cancel_expired"
   | "no_show"
   | "dispute_opened"
+  | "problem_reported"
   | "dispute_closed";
 export type CustodyNode = {
   role: "seller" | "carrier" | "buyer";
@@ -825,7 +826,7 @@ export type EventData = {
   /** pickup_confirmed and carrier_changed. */
   waybillNumber?: string;
   condition?: Condition;
-  /** collection_confirmed, dispute_opened and dispute_closed. */
+  /** collection_confirmed, problem_reported and dispute_*. */
   note?: string;
   /** A masked phone, office or date; absent if blank. */
   oldValue?: string;
@@ -837,6 +838,7 @@ export type EventData = {
   isHandover?: boolean;
   reason?: NoShowReason;
   openedBy?: DisputeParty;
+  reportedBy?: DisputeParty;
   outcome?: DisputeOutcome;
 };
 export type ParcelEvent = {

@@ -23,7 +23,7 @@ export const deleteAccount = {
     },
     disputes: {
       title: 'Evidence in an open dispute',
-      subtitle: "Its photos and its opener's number, until it closes",
+      subtitle: "Its photos and its reporters' numbers, until it closes",
     },
     payments: {title: 'Payment amounts and dates', subtitle: "Without the payer's number"},
     reservations: {

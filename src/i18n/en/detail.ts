@@ -78,6 +78,7 @@ export const detail = {
     cancel_expired: 'Cancellation request expired',
     no_show: 'Marked as a no-show',
     dispute_opened: 'Dispute opened',
+    problem_reported: 'Problem reported',
     dispute_closed: 'Dispute closed',
   },
   collected: {intact: 'Buyer collected it intact', damaged: 'Buyer collected it damaged'},

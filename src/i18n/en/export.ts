@@ -59,6 +59,7 @@ export const csvExport = {
     cancel_expired: 'Cancellation expired',
     no_show: 'No-show',
     dispute_opened: 'Dispute opened',
+    problem_reported: 'Problem reported',
     dispute_closed: 'Dispute closed',
   },
   values: {

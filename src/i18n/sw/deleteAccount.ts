@@ -25,7 +25,7 @@ export const deleteAccount: typeof english = {
     },
     disputes: {
       title: 'Ushahidi wa mgogoro ulio wazi',
-      subtitle: 'Picha zake na namba ya aliyeufungua, hadi ufungwe',
+      subtitle: 'Picha zake na namba za walioripoti, hadi ufungwe',
     },
     payments: {title: 'Kiasi na tarehe za malipo', subtitle: 'Bila namba ya mlipaji'},
     reservations: {

@@ -80,6 +80,7 @@ export const detail: typeof english = {
     cancel_expired: 'Muda wa ombi la kusitisha umeisha',
     no_show: 'Haukuchukuliwa',
     dispute_opened: 'Mgogoro umefunguliwa',
+    problem_reported: 'Tatizo limeripotiwa',
     dispute_closed: 'Mgogoro umefungwa',
   },
   collected: {intact: 'Mnunuzi amepokea, uko salama', damaged: 'Mnunuzi amepokea, umeharibika'},

@@ -66,6 +66,7 @@ export const csvExport: typeof english = {
     cancel_expired: 'Muda wa ombi la kusitisha umeisha',
     no_show: 'Hakufika kuchukua',
     dispute_opened: 'Mgogoro umefunguliwa',
+    problem_reported: 'Tatizo limeripotiwa',
     dispute_closed: 'Mgogoro umefungwa',
   },
   values: {

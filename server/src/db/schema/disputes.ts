@@ -1,11 +1,11 @@
 import {sql} from 'drizzle-orm';
-import {check, index, pgTable, text, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
+import {check, index, pgTable, primaryKey, text, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
 import {instant} from '../columns.ts';
 import {media} from './media.ts';
 import {disputeOutcomeEnum, disputePartyEnum, parcels} from './parcels.ts';
 import {sellers} from './sellers.ts';
 
-/** The opener's and the reviewer's notes are in the parcel's events. */
+/** The reporters' and the reviewer's notes are in the parcel's events. */
 export const disputes = pgTable(
   'disputes',
   {
@@ -17,8 +17,6 @@ export const disputes = pgTable(
       .notNull()
       .references(() => parcels.id),
     openedBy: disputePartyEnum().notNull(),
-    /** Receives the outcome, and is erased when the dispute closes. */
-    openerPhone: text(),
     openedAt: instant().notNull(),
     outcome: disputeOutcomeEnum(),
     closedAt: instant(),
@@ -31,11 +29,21 @@ export const disputes = pgTable(
       .on(table.openedAt)
       .where(sql`${table.closedAt} is null`),
     check('disputes_outcome', sql`(${table.closedAt} is null) = (${table.outcome} is null)`),
-    check(
-      'disputes_opener_phone',
-      sql`(${table.closedAt} is null) = (${table.openerPhone} is not null)`,
-    ),
   ],
+);
+
+/** The phones that receive the outcome, the opener's included. Deleted when the dispute closes. */
+export const disputeReporters = pgTable(
+  'dispute_reporters',
+  {
+    disputeId: uuid()
+      .notNull()
+      .references(() => disputes.id),
+    phone: text().notNull(),
+    party: disputePartyEnum().notNull(),
+    reportedAt: instant().notNull(),
+  },
+  table => [primaryKey({columns: [table.disputeId, table.phone]})],
 );
 
 /** Photos that the public page shows. A row exists only while its dispute is open. */

@@ -57,6 +57,7 @@ export const eventTypeEnum = pgEnum('event_type', [
   'cancel_expired',
   'no_show',
   'dispute_opened',
+  'problem_reported',
   'dispute_closed',
 ]);
 
@@ -82,6 +83,7 @@ export interface EventData {
   isHandover?: boolean;
   reason?: NoShowReason;
   openedBy?: DisputeParty;
+  reportedBy?: DisputeParty;
   outcome?: DisputeOutcome;
 }
 

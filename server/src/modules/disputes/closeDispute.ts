@@ -1,6 +1,6 @@
 import {eq} from 'drizzle-orm';
 import type {Transaction} from '../../db/client.ts';
-import {disputes, releasedPhotos} from '../../db/schema/disputes.ts';
+import {disputeReporters, disputes, releasedPhotos} from '../../db/schema/disputes.ts';
 import {parcels, type DisputeOutcome} from '../../db/schema/parcels.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {eraseParcels} from '../accountDeletion/eraseParcels.ts';
@@ -25,21 +25,22 @@ export async function closeDispute(
 ): Promise<void> {
   const {disputeId, outcome} = decision;
   const note = cleanDisputeNote(decision.note, 'note');
-  const {locked, dispute} = await lockOpenDispute(transaction, dependencies, disputeId);
+  const {locked} = await lockOpenDispute(transaction, dependencies, disputeId);
   const {seller, parcel, now} = locked;
 
   await transaction
     .update(disputes)
-    .set({outcome, closedAt: now, openerPhone: null})
+    .set({outcome, closedAt: now})
     .where(eq(disputes.id, disputeId));
   await transaction.delete(releasedPhotos).where(eq(releasedPhotos.parcelId, parcel.id));
   await appendEvent(locked, {type: 'dispute_closed', data: {outcome, note}});
-  if (dispute.openerPhone) {
-    await queueSms(transaction, {
-      sellerId: seller.id,
-      phone: dispute.openerPhone,
-      text: disputeSms[seller.smsLanguage].closed({code: parcel.code, outcome}),
-    });
+  const reporters = await transaction
+    .delete(disputeReporters)
+    .where(eq(disputeReporters.disputeId, disputeId))
+    .returning();
+  const text = disputeSms[seller.smsLanguage].closed({code: parcel.code, outcome});
+  for (const {phone} of reporters) {
+    await queueSms(transaction, {sellerId: seller.id, phone, text});
   }
 
   if (seller.deletedAt) {

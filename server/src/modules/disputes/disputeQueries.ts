@@ -1,6 +1,6 @@
 import {and, eq, isNull} from 'drizzle-orm';
 import type {Executor, Transaction} from '../../db/client.ts';
-import {disputes, type Dispute} from '../../db/schema/disputes.ts';
+import {disputeReporters, disputes, type Dispute} from '../../db/schema/disputes.ts';
 import {parcels} from '../../db/schema/parcels.ts';
 import {sellers} from '../../db/schema/sellers.ts';
 import type {Dependencies} from '../../dependencies.ts';
@@ -35,6 +35,17 @@ export async function findOpenDispute(
     .from(disputes)
     .where(and(eq(disputes.parcelId, parcelId), isOpenDispute));
   return dispute;
+}
+
+/** Returns the reporters of the parcel's open dispute, oldest first. */
+export function listReporters(executor: Executor, parcelId: string) {
+  const {party, phone, reportedAt} = disputeReporters;
+  return executor
+    .select({party, phone})
+    .from(disputeReporters)
+    .innerJoin(disputes, eq(disputes.id, disputeReporters.disputeId))
+    .where(and(eq(disputes.parcelId, parcelId), isOpenDispute))
+    .orderBy(reportedAt);
 }
 
 /** Locks the dispute's seller and parcel. Throws action_not_available if it is already closed. */

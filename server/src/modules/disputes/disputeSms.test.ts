@@ -10,7 +10,7 @@ const values = {
 };
 
 describe.each(['en', 'sw'])('in %s', language => {
-  test.each(['opened', 'alreadyOpen', 'unknownCode'])('%s fits two segments', template => {
+  test.each(['received', 'repeated', 'unknownCode'])('%s fits two segments', template => {
     expectGsm7(disputeSms[language][template](values), 2);
   });
 

@@ -2,8 +2,8 @@ import type {DisputeOutcome} from '../../db/schema/parcels.ts';
 import type {Language} from '../../lib/language.ts';
 
 interface DisputeSms {
-  opened: (values: {code: string; url: string}) => string;
-  alreadyOpen: (values: {code: string; url: string}) => string;
+  received: (values: {code: string; url: string}) => string;
+  repeated: (values: {code: string; url: string}) => string;
   unknownCode: (values: {replyNumber: string}) => string;
   closed: (values: {code: string; outcome: DisputeOutcome}) => string;
 }
@@ -12,35 +12,35 @@ const outcomeTexts: Record<Language, Record<DisputeOutcome, string>> = {
   en: {
     delivery_confirmed: 'the parcel was delivered',
     not_delivered: 'the parcel was not delivered',
-    damaged_in_transit: 'the parcel was damaged on the way',
-    settled: 'the parties reached an agreement',
-    inconclusive: 'the evidence does not show what happened',
+    damaged_in_transit: 'the parcel was damaged in transit',
+    settled: 'settled between the parties',
+    inconclusive: 'not enough evidence',
   },
   sw: {
-    delivery_confirmed: 'mzigo ulifikishwa',
+    delivery_confirmed: 'mzigo ulipokelewa',
     not_delivered: 'mzigo haukufikishwa',
     damaged_in_transit: 'mzigo uliharibika njiani',
-    settled: 'pande zote zimekubaliana',
-    inconclusive: 'ushahidi hauonyeshi kilichotokea',
+    settled: 'wahusika wameelewana',
+    inconclusive: 'ushahidi hautoshi',
   },
 };
 
 export const disputeSms: Record<Language, DisputeSms> = {
   en: {
-    opened: ({code, url}) =>
+    received: ({code, url}) =>
       `Kabidhi: We received your report about parcel ${code}. A reviewer will check it and you will get the outcome by SMS. ${url}`,
-    alreadyOpen: ({code, url}) =>
-      `Kabidhi: A problem with parcel ${code} is already being reviewed, so this message was not added. You can report again when that review ends: ${url}`,
+    repeated: ({code, url}) =>
+      `Kabidhi: We already have your report about parcel ${code}, so this message was not added. You will get the outcome by SMS. ${url}`,
     unknownCode: ({replyNumber}) =>
       `Kabidhi: We could not find your parcel. Send PROBLEM, the parcel code from our earlier SMS, and what happened to ${replyNumber}.`,
     closed: ({code, outcome}) =>
       `Kabidhi: The review of parcel ${code} is finished. Outcome: ${outcomeTexts.en[outcome]}.`,
   },
   sw: {
-    opened: ({code, url}) =>
+    received: ({code, url}) =>
       `Kabidhi: Tumepokea taarifa yako kuhusu mzigo ${code}. Mkaguzi ataichunguza na utapata uamuzi kwa SMS. ${url}`,
-    alreadyOpen: ({code, url}) =>
-      `Kabidhi: Tatizo la mzigo ${code} tayari linachunguzwa, hivyo ujumbe huu haujaongezwa. Unaweza kuripoti tena uchunguzi ukiisha: ${url}`,
+    repeated: ({code, url}) =>
+      `Kabidhi: Tayari tuna taarifa yako kuhusu mzigo ${code}, hivyo ujumbe huu haujaongezwa. Utapata uamuzi kwa SMS. ${url}`,
     unknownCode: ({replyNumber}) =>
       `Kabidhi: Hatujaupata mzigo wako. Tuma TATIZO, namba ya mzigo iliyo kwenye SMS yetu, na kilichotokea kwenda ${replyNumber}.`,
     closed: ({code, outcome}) =>

@@ -10,9 +10,8 @@ import {lockSellerRow} from '../sellers/sellerQueries.ts';
 import type {InboundSmsHandler} from '../sms/inboundSms.ts';
 import {queueExplanation} from '../sms/receipts.ts';
 import {queueSms} from '../sms/smsQueue.ts';
-import {findOpenDispute} from './disputeQueries.ts';
 import {disputeSms} from './disputeSms.ts';
-import {joinDispute, openDispute} from './openDispute.ts';
+import {recordReport} from './openDispute.ts';
 import {parseProblemReport, type ReportCandidate} from './parseProblemReport.ts';
 
 /** Returns undefined unless `phone` is, or was, a buyer or carrier of the parcel with `code`. */
@@ -58,20 +57,15 @@ async function applyReport(
   if (!reporter) return true;
 
   const locked = await lockParcel(transaction, dependencies, reporter);
-  const {party, sellerId, parcelId} = reporter;
+  const {party, sellerId} = reporter;
   const templates = disputeSms[locked.seller.smsLanguage];
   const values = {code, url: getParcelUrl(dependencies.config, code)};
-  const dispute = await findOpenDispute(transaction, parcelId);
-  if (dispute && dispute.openedBy !== 'seller') {
-    const text = templates.alreadyOpen(values);
+  if (await recordReport(locked, {party, phone, note})) {
+    await queueSms(transaction, {sellerId, phone, text: templates.received(values)});
+  } else {
+    const text = templates.repeated(values);
     await queueExplanation(transaction, dependencies, {sellerId, phone, text});
-    return true;
   }
-
-  const report = {openedBy: party, openerPhone: phone, note};
-  if (dispute) await joinDispute(locked, dispute.id, report);
-  else await openDispute(locked, report);
-  await queueSms(transaction, {sellerId, phone, text: templates.opened(values)});
   return true;
 }
 

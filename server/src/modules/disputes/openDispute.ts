@@ -1,5 +1,5 @@
-import {eq} from 'drizzle-orm';
-import {disputes} from '../../db/schema/disputes.ts';
+import {randomUUID} from 'node:crypto';
+import {disputeReporters, disputes} from '../../db/schema/disputes.ts';
 import type {DisputeParty} from '../../db/schema/parcels.ts';
 import type {Seller} from '../../db/schema/sellers.ts';
 import type {Dependencies} from '../../dependencies.ts';
@@ -13,61 +13,70 @@ import {
   type ParcelReference,
 } from '../parcels/parcelStore.ts';
 import {cleanDisputeNote} from './disputeNote.ts';
+import {findOpenDispute} from './disputeQueries.ts';
 
-interface NewDispute {
-  openedBy: DisputeParty;
-  openerPhone: string;
+interface Report {
+  party: DisputeParty;
+  phone: string;
   note?: string;
 }
 
-async function recordReport<Owner extends Seller>(
-  locked: LockedParcel<Owner>,
-  {openedBy, openerPhone, note}: NewDispute,
-): Promise<LockedParcel<Owner>> {
-  const {transaction, seller, parcel, now} = locked;
+/** Returns false, and changes nothing, if `phone` is already a reporter of the dispute. */
+async function addReporter(
+  {transaction, seller, parcel, now}: LockedParcel<Seller>,
+  disputeId: string,
+  {party, phone}: Report,
+): Promise<boolean> {
+  const insertedRows = await transaction
+    .insert(disputeReporters)
+    .values({disputeId, phone, party, reportedAt: now})
+    .onConflictDoNothing()
+    .returning();
+  if (insertedRows.length === 0) return false;
   await createNotification(transaction, {
     sellerId: seller.id,
     kind: 'dispute_opened',
-    data: {parcelCode: parcel.code, openedBy},
+    data: {parcelCode: parcel.code, openedBy: party},
     targetParcelId: parcel.id,
-    read: openedBy === 'seller',
+    read: party === 'seller',
     createdAt: now,
   });
+  return true;
+}
+
+async function openDispute<Owner extends Seller>(
+  locked: LockedParcel<Owner>,
+  report: Report,
+): Promise<LockedParcel<Owner>> {
+  const {transaction, seller, parcel, now} = locked;
+  const {party: openedBy, phone, note} = report;
+  assertActionAllowed('open_dispute', locked);
+  const id = randomUUID();
+  await transaction
+    .insert(disputes)
+    .values({id, sellerId: seller.id, parcelId: parcel.id, openedBy, openedAt: now});
+  await addReporter(locked, id, report);
   return appendEvent(locked, {
     type: 'dispute_opened',
-    actorPhoneMasked: openedBy === 'seller' ? null : maskPhone(openerPhone),
+    actorPhoneMasked: openedBy === 'seller' ? null : maskPhone(phone),
     data: {openedBy, note},
   });
 }
 
-export async function openDispute<Owner extends Seller>(
-  locked: LockedParcel<Owner>,
-  report: NewDispute,
-): Promise<LockedParcel<Owner>> {
-  const {transaction, seller, parcel, now} = locked;
-  const {openedBy, openerPhone} = report;
-  assertActionAllowed('open_dispute', locked);
-  await transaction
-    .insert(disputes)
-    .values({sellerId: seller.id, parcelId: parcel.id, openedBy, openerPhone, openedAt: now});
-  return recordReport(locked, report);
-}
-
-/**
- * Makes a buyer or carrier the opener of the seller's dispute. Otherwise a seller could keep their
- * report from the reviewer by opening a dispute first.
- */
-export async function joinDispute(
-  locked: LockedParcel<Seller>,
-  disputeId: string,
-  report: NewDispute,
-) {
-  const {openedBy, openerPhone} = report;
-  await locked.transaction
-    .update(disputes)
-    .set({openedBy, openerPhone})
-    .where(eq(disputes.id, disputeId));
-  return recordReport(locked, report);
+/** Opens a dispute, or adds to the open one. Returns false if that has a report from the phone. */
+export async function recordReport(locked: LockedParcel<Seller>, report: Report): Promise<boolean> {
+  const dispute = await findOpenDispute(locked.transaction, locked.parcel.id);
+  if (!dispute) {
+    await openDispute(locked, report);
+    return true;
+  }
+  if (!(await addReporter(locked, dispute.id, report))) return false;
+  await appendEvent(locked, {
+    type: 'problem_reported',
+    actorPhoneMasked: maskPhone(report.phone),
+    data: {reportedBy: report.party, note: report.note},
+  });
+  return true;
 }
 
 /** Repeating the request that opened the current dispute returns the parcel unchanged. */
@@ -80,6 +89,6 @@ export function openSellerDispute(
   return withLockedParcel(dependencies, reference, async locked => {
     const latest = locked.events.findLast(({type}) => type.startsWith('dispute_'));
     if (latest?.data.openedBy === 'seller' && latest.data.note === note) return locked;
-    return openDispute(locked, {openedBy: 'seller', openerPhone: locked.seller.phone, note});
+    return openDispute(locked, {party: 'seller', phone: locked.seller.phone, note});
   });
 }

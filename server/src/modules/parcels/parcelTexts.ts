@@ -30,6 +30,7 @@ const en = {
     cancel_expired: 'Cancellation request expired',
     no_show: 'Seller marked a no-show',
     dispute_opened: 'Dispute opened',
+    problem_reported: 'Problem reported',
     dispute_closed: 'Dispute closed',
   } satisfies Record<DisplayEventType, string>,
   chain: {
@@ -68,13 +69,14 @@ const sw: typeof en = {
     carrier_changed: 'Msafirishaji amebadilishwa',
     office_changed: 'Ofisi imebadilishwa',
     eta_changed: 'Tarehe ya kufika imebadilishwa',
-    buyer_phone_changed: 'Namba ya mnunuzi imebadilishwa',
+    buyer_phone_changed: 'Simu ya mnunuzi imebadilishwa',
     cancel_requested: 'Muuzaji ameomba kusitisha',
     cancel_confirmed: 'Mnunuzi amekubali kusitisha',
     cancel_denied: 'Mnunuzi amekataa kusitisha',
     cancel_expired: 'Muda wa ombi la kusitisha umeisha',
     no_show: 'Muuzaji ameripoti haukuchukuliwa',
     dispute_opened: 'Mgogoro umefunguliwa',
+    problem_reported: 'Tatizo limeripotiwa',
     dispute_closed: 'Mgogoro umefungwa',
   },
   chain: {

@@ -14,7 +14,7 @@ export function getEventTitle({language}: Proof, event: ParcelEvent): string {
 function describeActor({texts}: Proof, {type, actorPhoneMasked, photoKeys}: ParcelEvent) {
   if (!actorPhoneMasked) return undefined;
   if (photoKeys.length > 0) return texts.facts.formatPinRecipient(actorPhoneMasked);
-  return ['cancel_confirmed', 'cancel_denied', 'dispute_opened'].includes(type)
+  return ['cancel_confirmed', 'cancel_denied', 'dispute_opened', 'problem_reported'].includes(type)
     ? texts.facts.formatSender(actorPhoneMasked)
     : texts.facts.formatPhone(actorPhoneMasked);
 }
@@ -32,12 +32,12 @@ function describeChange({texts, language}: Proof, {type, data}: ParcelEvent) {
 /** The event's recorded values, except its note, as short phrases. */
 export function listEventFacts(proof: Proof, event: ParcelEvent): string[] {
   const {texts, photos} = proof;
-  const {purpose, openedBy, outcome, reason, attemptNumber, resendNumber, waybillNumber} =
-    event.data;
+  const {purpose, outcome, reason, attemptNumber, resendNumber, waybillNumber} = event.data;
+  const party = event.data.openedBy ?? event.data.reportedBy;
   const photoPositions = photos.filter(photo => photo.event === event).map(photo => photo.position);
   return [
     purpose && texts.purposes[purpose],
-    openedBy && texts.openedBy[openedBy],
+    party && texts.openedBy[party],
     outcome && texts.outcomes[outcome],
     reason && texts.noShowReasons[reason],
     describeChange(proof, event),

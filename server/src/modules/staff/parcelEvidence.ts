@@ -5,7 +5,7 @@ import {parcels} from '../../db/schema/parcels.ts';
 import {sellers} from '../../db/schema/sellers.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../errors.ts';
-import {findOpenDispute} from '../disputes/disputeQueries.ts';
+import {findOpenDispute, listReporters} from '../disputes/disputeQueries.ts';
 import {listReleasedPhotoKeys} from '../disputes/releasedPhotos.ts';
 import {readMediaFile, type MediaVariant} from '../media/mediaFiles.ts';
 import {listEvents} from '../parcels/parcelStore.ts';
@@ -21,13 +21,14 @@ export async function getParcelEvidence(executor: Executor, code: string) {
     .where(and(eq(parcels.code, code), isNull(parcels.deletedAt)));
   if (!row) throw new ApiError('not_found');
   const parcelId = row.parcel.id;
-  const [events, photos, openDispute, releasedPhotoKeys] = await Promise.all([
+  const [events, photos, openDispute, reporters, releasedPhotoKeys] = await Promise.all([
     listEvents(executor, parcelId),
     executor.select().from(media).where(eq(media.parcelId, parcelId)),
     findOpenDispute(executor, parcelId),
+    listReporters(executor, parcelId),
     listReleasedPhotoKeys(executor, parcelId),
   ]);
-  return {...row, events, photos, openDispute, releasedPhotoKeys};
+  return {...row, events, photos, openDispute, reporters, releasedPhotoKeys};
 }
 
 export type ParcelEvidence = Awaited<ReturnType<typeof getParcelEvidence>>;

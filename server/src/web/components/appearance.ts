@@ -37,5 +37,6 @@ export const eventAppearances: Record<DisplayEventType, Appearance> = {
   cancel_expired: {icon: 'time', tone: 'neutral'},
   no_show: {icon: 'alert', tone: 'danger'},
   dispute_opened: {icon: 'flag', tone: 'danger'},
+  problem_reported: {icon: 'chatbubble-ellipses', tone: 'danger'},
   dispute_closed: {icon: 'checkmark-done', tone: 'neutral'},
 };

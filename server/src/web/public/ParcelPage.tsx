@@ -85,6 +85,28 @@ function ReleasedPhotos({parcel, language}: Props) {
   );
 }
 
+function ProblemCard({parcel, language, replyNumber}: Props & {replyNumber: string}) {
+  const text = publicTexts[language].parcel;
+  const command = `${text.problemKeyword} ${parcel.code}`;
+  return (
+    <section className="card stack">
+      <div>
+        <h2>{text.problemTitle}</h2>
+        <p className="caption">
+          {text.problemInstruction} <b className="code">{command}</b>{' '}
+          {text.formatProblemRecipient(replyNumber)}
+        </p>
+      </div>
+      <a
+        className="button outline compact"
+        href={`sms:${replyNumber}?body=${encodeURIComponent(`${command} `)}`}>
+        <Icon name="chatbubble-ellipses" />
+        {text.writeSms}
+      </a>
+    </section>
+  );
+}
+
 export function ParcelPage({parcel, language, replyNumber}: Props & {replyNumber: string}) {
   const text = publicTexts[language].parcel;
   const statusLabel = parcelTexts[language].statuses[getDisplayStatus(parcel)];
@@ -105,15 +127,8 @@ export function ParcelPage({parcel, language, replyNumber}: Props & {replyNumber
         <PublicTimeline parcel={parcel} language={language} />
         <div className="stack">
           <SellerCard parcel={parcel} language={language} />
-          {parcel.seller && !parcel.hasOpenDispute && (
-            <section className="card">
-              <h2>{text.problemTitle}</h2>
-              <p className="caption">
-                {text.problemInstruction}{' '}
-                <b className="code">{`${text.problemKeyword} ${parcel.code}`}</b>{' '}
-                {text.formatProblemRecipient(replyNumber)}
-              </p>
-            </section>
+          {parcel.seller && (
+            <ProblemCard parcel={parcel} language={language} replyNumber={replyNumber} />
           )}
         </div>
       </div>

@@ -10,6 +10,7 @@ const SECTIONS = [
   {key: 'verification', icon: 'id-card'},
   {key: 'access', icon: 'eye'},
   {key: 'deletion', icon: 'trash'},
+  {key: 'backups', icon: 'archive'},
 ] as const;
 
 export function PrivacyPage({language, contactEmail}: {language: Language; contactEmail?: string}) {

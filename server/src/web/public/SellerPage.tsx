@@ -104,7 +104,8 @@ export function SellerPage(props: Props & {config: Config}) {
           <section className="card stack profile">
             <Avatar name={profile.handle} />
             <h1>{`@${profile.handle}`}</h1>
-            <p className="secondary">{`${profile.city} · ${text.formatMemberSince(memberSince)}`}</p>
+            <p>{profile.city}</p>
+            <p className="caption">{text.formatMemberSince(memberSince)}</p>
             <SellerBadges
               isTrusted={profile.trusted}
               isVerified={profile.verified}

@@ -136,3 +136,9 @@ test('the chain shows each carrier', async () => {
     'Seller 10 Jan Carrier 1 10 Jan Carrier 2 10 Jan Buyer Not yet',
   );
 });
+
+test('during a dispute, the page still links to a prefilled problem report', async () => {
+  await seller.post(`/parcels/${parcel.id}/disputes`, {reason: 'The bus is late'});
+
+  expect((await getPage()).body).toContain(`href="sms:15055?body=PROBLEM%20${parcel.code}%20"`);
+});

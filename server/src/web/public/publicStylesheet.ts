@@ -22,6 +22,7 @@ footer a { margin: 0 12px }
 .steps { gap: 20px }
 
 .status h1 { margin: 6px 0 4px; color: var(--tone); font-size: min(1.5rem, 8vw) }
+.status p { text-wrap: pretty }
 .status .chain { margin-top: 18px }
 .seller { color: inherit; padding: 12px }
 .seller:hover { border-color: var(--accent); text-decoration: none }
@@ -29,12 +30,12 @@ footer a { margin: 0 12px }
 .photos { display: grid; grid-template-columns: 1fr 1fr; gap: 8px }
 .photos img { display: block; width: 100%; aspect-ratio: 1; object-fit: cover; border-radius: 14px; background: var(--muted) }
 
-.profile { justify-items: center; gap: 6px; padding: 24px 16px; text-align: center; overflow-wrap: anywhere }
-.profile > .tinted { width: 72px; height: 72px; margin-bottom: 6px; border-radius: 22px; font-size: 30px }
-.profile .badges { justify-content: center; margin-top: 6px }
+.profile { --secondary: #c7d2fe; justify-items: center; gap: 4px; padding: 24px 16px; border: 0; background: var(--hero); color: #fff; text-align: center; overflow-wrap: anywhere }
+.profile > .tinted { width: 72px; height: 72px; margin-bottom: 8px; border-radius: 22px; background: var(--primary); color: #fff; font-size: 30px }
+.profile .badges { justify-content: center; margin-top: 8px }
 .counts { display: grid; grid-template-columns: repeat(2, minmax(min-content, 1fr)); gap: 12px }
 .counts p { min-width: min-content }
-.counts b { display: block; font-size: min(1.75rem, 9vw); font-weight: 800; line-height: 1.2 }
+.counts b { display: block; color: var(--accent); font-size: min(1.75rem, 9vw); font-weight: 800; line-height: 1.2 }
 .meanings { gap: 16px }
 .meanings .badge { margin-top: 6px }
 .prose li { margin-left: 20px; list-style: disc }

@@ -23,7 +23,7 @@ async function getPageBody() {
 
 test('the page shows the handle, city, membership, badges and counts', async () => {
   expect(readText(await getPageBody())).toContain(
-    '@neema-fashion Dar es Salaam · Member since Jan 2027 Trusted 1,240 Confirmed deliveries 1 Buyer',
+    '@neema-fashion Dar es Salaam Member since Jan 2027 Trusted 1,240 Confirmed deliveries 1 Buyer',
   );
 });
 

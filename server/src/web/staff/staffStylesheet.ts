@@ -9,9 +9,6 @@ h1 { font-size: 1.75rem }
 .wrap { flex-wrap: wrap }
 .user-text { white-space: pre-wrap; overflow-wrap: anywhere }
 .digits { font-variant-numeric: tabular-nums; white-space: nowrap }
-.button.outline { border: 1px solid var(--border); background: var(--card); color: var(--text) }
-.button.outline:hover { background: var(--muted); filter: none }
-.button.compact { min-height: 44px; padding: 8px 16px; border-radius: 14px }
 .button.destructive { background: #be123c }
 .button.plain { min-height: 44px; padding: 0 8px; background: none; color: var(--accent) }
 textarea.input { resize: vertical }

@@ -3,7 +3,7 @@ export const baseCss = /* css */ `
 :root {
   color-scheme: light dark;
   --background: #f8fafc; --card: #fff; --muted: #f1f5f9; --border: #e2e8f0; --outline: #8291a7;
-  --text: #0f172a; --secondary: #5b6b82; --primary: #4f46e5;
+  --text: #0f172a; --secondary: #5b6b82; --primary: #4f46e5; --hero: #1e1b4b;
   --accent: #4f46e5; --accent-tint: #eef2ff;
   --success: #047857; --success-tint: #d1fae5;
   --warning: #92400e; --warning-tint: #fef3c7;
@@ -12,7 +12,7 @@ export const baseCss = /* css */ `
 @media (prefers-color-scheme: dark) {
   :root {
     --background: #0f172a; --card: #1e293b; --muted: #283548; --border: #334155;
-    --text: #f1f5f9; --secondary: #9fb0c6; --primary: #5b54ec;
+    --text: #f1f5f9; --secondary: #9fb0c6; --primary: #5b54ec; --hero: #2b2f66;
     --accent: #a5b4fc; --accent-tint: #2b2f66;
     --success: #6ee7b7; --success-tint: #0b3f35;
     --warning: #fcd34d; --warning-tint: #453312;
@@ -66,6 +66,9 @@ svg { flex: none; width: 1.15em; height: 1.15em; fill: currentColor }
 .error { color: var(--danger); font-size: .8125rem; font-weight: 600 }
 .button { display: inline-flex; align-items: center; justify-content: center; gap: 8px; min-height: 56px; padding: 8px 24px; border: 0; border-radius: 16px; background: var(--primary); color: #fff; font: inherit; font-weight: 700; cursor: pointer }
 .button:hover { text-decoration: none; filter: brightness(.94) }
+.button.outline { border: 1px solid var(--border); background: var(--card); color: var(--text) }
+.button.outline:hover { background: var(--muted); filter: none }
+.button.compact { min-height: 44px; padding: 8px 16px; border-radius: 14px }
 
 .message { display: grid; justify-items: center; gap: 12px; max-width: 26rem; margin: 40px auto 24px; text-align: center }
 .message .tinted { width: 96px; height: 96px; margin-bottom: 4px; border-radius: 50%; font-size: 38px }

@@ -28,7 +28,7 @@ export const privacyEnglish = {
       title: 'If you are a buyer or carrier',
       items: [
         'The seller gives us your phone number, and sometimes your name, so that we can text you about their parcel. We keep them until the seller deletes their account. PINs are stored only in scrambled form.',
-        "When you report a problem, your message becomes part of the parcel's history. The seller and our reviewers can read it.",
+        "When you report a problem, your message becomes part of the parcel's history. The seller and our reviewers can read it. We keep your number with the dispute until it is closed, to send you the outcome.",
         `A cancellation request and its reply code are deleted ${retention.cancelRequestDays} days after it expires. Your answer stays in the history.`,
         `An SMS to you is deleted once it is sent, or after ${retention.queuedSmsHours} hours if it cannot be. A scrambled record of each SMS from you is kept for ${retention.smsReceiptDays} days, so that it counts only once.`,
       ],
@@ -56,9 +56,15 @@ export const privacyEnglish = {
       items: [
         'Their phone number, name, contacts, inbox, identity documents, notes and photos are erased, and so are the numbers of their buyers and carriers. Parcels with no handover are deleted.',
         'Other parcels keep their code, destination, declared value, status, and event types and times, so their public pages still open.',
-        'An open dispute keeps its photos and the number of whoever opened it until it is closed.',
+        'An open dispute keeps its photos and the numbers of those who reported a problem until it is closed.',
         'Payment amounts, dates and references stay, without the paying number.',
         'A scrambled form of the phone number and each handle stays, so that the free parcels do not reset and nobody else can take the name.',
+      ],
+    },
+    backups: {
+      title: 'Backups',
+      items: [
+        'Anything that is deleted can remain in our backups until they are replaced. Backups are used only to restore the service after a failure.',
       ],
     },
   },

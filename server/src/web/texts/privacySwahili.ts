@@ -2,7 +2,7 @@ import type {privacyEnglish} from './privacyEnglish.ts';
 import {retention} from './retention.ts';
 
 export const privacySwahili: typeof privacyEnglish = {
-  title: 'Taarifa ya faragha',
+  title: 'Sera ya faragha',
   introduction:
     'Kabidhi huhifadhi kinachohitajika kuthibitisha nani alishika mzigo. Ukurasa huu unaeleza ni nini, nani anaweza kukiona, na kwa muda gani.',
   contact: 'Maswali au maombi kuhusu taarifa zako:',
@@ -29,7 +29,7 @@ export const privacySwahili: typeof privacyEnglish = {
       title: 'Kama wewe ni mnunuzi au msafirishaji',
       items: [
         'Muuzaji hutupa namba yako ya simu, na wakati mwingine jina lako, ili tukutumie SMS kuhusu mzigo wake. Tunavihifadhi hadi muuzaji afute akaunti yake. Namba za uthibitisho huhifadhiwa zikiwa zimefichwa.',
-        'Ukiripoti tatizo, ujumbe wako huwa sehemu ya historia ya mzigo. Muuzaji na wakaguzi wetu wanaweza kuusoma.',
+        'Ukiripoti tatizo, ujumbe wako huwa sehemu ya historia ya mzigo. Muuzaji na wakaguzi wetu wanaweza kuusoma. Namba yako hubaki na mgogoro hadi ufungwe, ili tukutumie uamuzi.',
         `Ombi la kusitisha na namba yake ya jibu hufutwa siku ${retention.cancelRequestDays} baada ya muda wake kuisha. Jibu lako hubaki kwenye historia.`,
         `SMS inayokuja kwako hufutwa ikishatumwa, au baada ya saa ${retention.queuedSmsHours} ikishindikana. Kumbukumbu iliyofichwa ya kila SMS yako hubaki kwa siku ${retention.smsReceiptDays}, ili ihesabiwe mara moja tu.`,
       ],
@@ -57,9 +57,15 @@ export const privacySwahili: typeof privacyEnglish = {
       items: [
         'Namba yake ya simu, jina, namba alizohifadhi, taarifa, nyaraka za utambulisho, maelezo na picha hufutwa, pamoja na namba za wanunuzi na wasafirishaji wake. Mizigo isiyokabidhiwa hufutwa.',
         'Mizigo mingine hubaki na namba yake, mji, thamani, hatua, na aina na muda wa matukio, hivyo kurasa zake za umma bado hufunguka.',
-        'Mgogoro ulio wazi hubaki na picha zake na namba ya aliyeufungua hadi ufungwe.',
+        'Mgogoro ulio wazi hubaki na picha zake na namba za walioripoti tatizo hadi ufungwe.',
         'Kiasi, tarehe na kumbukumbu za malipo hubaki, bila namba iliyolipa.',
         'Namba ya simu na kila jina la mtumiaji hubaki vikiwa vimefichwa, ili mizigo ya bure isianze upya na mtu mwingine asichukue jina hilo.',
+      ],
+    },
+    backups: {
+      title: 'Nakala za akiba',
+      items: [
+        'Chochote kilichofutwa kinaweza kubaki kwenye nakala zetu za akiba hadi zibadilishwe. Nakala hizo hutumika tu kurejesha huduma baada ya hitilafu.',
       ],
     },
   },

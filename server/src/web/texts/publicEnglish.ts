@@ -63,7 +63,8 @@ export const publicEnglish = {
     problemInstruction: 'If you are its buyer or carrier, text',
     problemKeyword: 'PROBLEM',
     formatProblemRecipient: (replyNumber: string) =>
-      `to ${replyNumber} from the phone that got our SMS.`,
+      `and what happened to ${replyNumber}, from the phone that got our SMS.`,
+    writeSms: 'Write the SMS',
   },
   seller: {
     formatMemberSince: (month: string) => `Member since ${month}`,

@@ -57,14 +57,16 @@ export const publicSwahili: typeof publicEnglish = {
     timeZone: 'Muda wa Tanzania',
     formatWrongPinCount: count => `Namba ya uthibitisho imekosewa mara ${count}`,
     deletedSeller: 'Muuzaji amefunga akaunti yake.',
-    disputeOpen: 'Mgogoro kuhusu mzigo huu unashughulikiwa.',
+    disputeOpen: 'Mgogoro kuhusu mzigo huu unachunguzwa.',
     releasedPhotos: 'Picha zilizotolewa kwa ajili ya mgogoro',
     releasedPhotosBody: 'Mkaguzi wa Kabidhi ameziweka wazi hadi mgogoro utakapofungwa.',
     formatPhotoLabel: position => `Picha iliyotolewa ya ${position}`,
     problemTitle: 'Kuna tatizo na mzigo huu?',
     problemInstruction: 'Kama wewe ni mnunuzi au msafirishaji wake, tuma',
     problemKeyword: 'TATIZO',
-    formatProblemRecipient: replyNumber => `kwenda ${replyNumber} kwa simu iliyopokea SMS yetu.`,
+    formatProblemRecipient: replyNumber =>
+      `na kilichotokea kwenda ${replyNumber}, kwa simu iliyopokea SMS yetu.`,
+    writeSms: 'Andika SMS',
   },
   seller: {
     formatMemberSince: month => `Mwanachama tangu ${month}`,

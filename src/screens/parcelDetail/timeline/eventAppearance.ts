@@ -23,6 +23,7 @@ const APPEARANCES: Record<EventType, EventAppearance> = {
   cancel_expired: {icon: 'hourglass', tone: 'neutral'},
   no_show: {icon: 'alert', tone: 'danger'},
   dispute_opened: {icon: 'flag', tone: 'warning'},
+  problem_reported: {icon: 'chatbubble-ellipses', tone: 'warning'},
   dispute_closed: {icon: 'checkmark-done', tone: 'accent'},
 };
 

@@ -57,6 +57,8 @@ function listFacts(event: ParcelEvent, parcel: ParcelDetail): Fact[] {
       return [parcel.etaDate && t('fact.expected', {day: formatShortDate(parcel.etaDate)})];
     case 'dispute_opened':
       return [data.openedBy && t(`openedBy.${data.openedBy}`), phone];
+    case 'problem_reported':
+      return [data.reportedBy && t(`openedBy.${data.reportedBy}`), phone];
     case 'dispute_closed':
       return [data.outcome && t(`outcome.${data.outcome}`)];
   }

@@ -46,7 +46,7 @@ export function CloseDisputeForm({disputeId, form}: {disputeId: string; form: De
       />
       <button className="button">Close dispute</button>
       <p className="caption">
-        This is final. Whoever opened the dispute gets the outcome by SMS, and released photos
+        This is final. Everyone who reported a problem gets the outcome by SMS, and released photos
         become private again.
       </p>
     </PostForm>

@@ -42,7 +42,8 @@ test('the queue lists an open dispute with its waiting time', async () => {
 test("the parcel's page shows the opener, the report and every photo", async () => {
   const {text, body} = await reviewer.get(`/staff/parcels/${parcel.code}`);
 
-  expect(text).toContain('Dispute opened by the buyer, 0754 111 218');
+  expect(text).toContain('Dispute opened by the buyer');
+  expect(text).toContain('Reports from: buyer 0754 111 218.');
   expect(text).toContain('It never came');
   expect(body.match(/(?<=<img src="\/staff\/images\/)[\w-]+/g)).toEqual([pickupKey, goodsKey]);
 });

@@ -69,12 +69,16 @@ function SellerFacts({evidence: {seller}}: Props) {
   );
 }
 
-function DisputeNotice({evidence: {openDispute, releasedPhotoKeys, photos}}: Props) {
+function DisputeNotice({evidence: {openDispute, reporters, releasedPhotoKeys, photos}}: Props) {
   if (!openDispute) return null;
   const opener = partyLabels[openDispute.openedBy].toLowerCase();
+  const reporterLabels = reporters.map(
+    ({party, phone}) => `${partyLabels[party].toLowerCase()} ${formatPhone(phone)}`,
+  );
   return (
     <Notice icon="flag" tone="danger">
-      <b>{`Dispute opened by the ${opener}, ${formatOptionalPhone(openDispute.openerPhone)}, on ${formatDateTime(openDispute.openedAt, 'en')}`}</b>
+      <b>{`Dispute opened by the ${opener} on ${formatDateTime(openDispute.openedAt, 'en')}`}</b>
+      <p>{`Reports from: ${reporterLabels.join(', ')}.`}</p>
       <p>{`Public photos: ${releasedPhotoKeys.length} of ${photos.length}. Open a photo to release or withdraw it.`}</p>
     </Notice>
   );

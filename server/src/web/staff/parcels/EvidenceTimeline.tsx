@@ -25,6 +25,7 @@ function formatDetails({at, actorPhoneMasked, data}: ParcelEvent): string {
     formatDate(at, 'en'),
     data.purpose && PURPOSE_LABELS[data.purpose],
     data.openedBy && partyLabels[data.openedBy],
+    data.reportedBy && partyLabels[data.reportedBy],
     newValue && (oldValue ? `${oldValue} to ${newValue}` : `Set to ${newValue}`),
     data.isHandover && 'Confirmed by PIN',
     actorPhoneMasked,
