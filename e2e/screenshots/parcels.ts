@@ -57,6 +57,18 @@ test.describe('with parcels', () => {
     });
   });
 
+  test('failed next page', async ({app, api, server, capture}) => {
+    const {items} = await api.get('/parcels');
+    await stubResponse(app, server, '/parcels', createParcelPage(items.slice(0, 2), 'page-2'));
+    await app.route(/cursor=page-2/, route => route.abort());
+    await app.goto('/');
+    await expect(app.getByRole('button', {name: 'Try again'})).toBeVisible();
+    await capture('02-next-page-failed', {
+      prepare: () =>
+        app.getByTestId('parcel-list').evaluate(list => list.scrollBy(0, list.scrollHeight)),
+    });
+  });
+
   test('no results', async ({app, capture}) => {
     await app.goto('/');
     await app.getByRole('radio', {name: 'Needs attention'}).click();

@@ -45,7 +45,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 active:opacity-70 ${heightClass} ${paddingClass} ${variantClass} ${stateClass} ${className}`}>
+      className={`max-w-full flex-row items-center justify-center gap-2 active:opacity-70 ${heightClass} ${paddingClass} ${variantClass} ${stateClass} ${className}`}>
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!isLoading && icon && <Icon name={icon} color={color} />}
       <Text

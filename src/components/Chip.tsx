@@ -22,7 +22,7 @@ export function Chip({label, detail, icon, isSelected, onPress}: ChipProps) {
       onPress={() => onPress()}
       className="min-h-11 justify-center active:opacity-70">
       <View
-        className={`min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5 ${isSelected ? 'border-foreground bg-foreground' : 'border-border bg-card'}`}>
+        className={`min-h-9 flex-row items-center gap-1.5 rounded-full border px-3 ${isSelected ? 'border-foreground bg-foreground' : 'border-border bg-card'}`}>
         {icon && <Icon name={icon} size={16} color={secondaryColor} />}
         <Text variant="caption" weight="semibold" color={isSelected ? 'background' : 'foreground'}>
           {label}

@@ -3,6 +3,7 @@ import {Pressable, View} from 'react-native';
 import {getFieldBorderClass} from './fieldBorder';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
+import {useWindowSize} from './useWindowSize';
 
 type ChoiceProps = {
   title: string;
@@ -36,8 +37,19 @@ function ChoiceFrame({
   );
 }
 
-/** A tile that shares a `flex-row` with its alternatives. */
+/** Holds `ChoiceCard` children: tiles side by side, or rows in a narrow window. */
+export function ChoiceGroup({label, children}: {label: string; children: ReactNode}) {
+  const {isNarrow} = useWindowSize();
+  return (
+    <View role="radiogroup" aria-label={label} className={isNarrow ? 'gap-2' : 'flex-row gap-3'}>
+      {children}
+    </View>
+  );
+}
+
 export function ChoiceCard({icon, ...choice}: ChoiceProps & {icon: IconName}) {
+  const {isNarrow} = useWindowSize();
+  if (isNarrow) return <RadioRow {...choice} />;
   return (
     <ChoiceFrame {...choice} className="flex-1">
       <View className="p-3">

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {Illustration, type IllustrationName} from '../assets/illustrations/Illustration';
 import {Text} from './Text';
-import {useIsShortWindow} from './useIsShortWindow';
+import {useWindowSize} from './useWindowSize';
 
 type EmptyStateProps = {
   illustration: IllustrationName;
@@ -13,11 +13,10 @@ type EmptyStateProps = {
 };
 
 export function EmptyState({illustration, title, message, children}: EmptyStateProps) {
-  const isShortWindow = useIsShortWindow();
+  const {isShort} = useWindowSize();
   return (
-    <View
-      className={`grow items-center justify-center ${isShortWindow ? 'py-2' : 'px-4 pb-10 pt-4'}`}>
-      <Illustration name={illustration} size={isShortWindow ? 88 : 160} />
+    <View className={`grow items-center justify-center ${isShort ? 'py-2' : 'px-4 pb-10 pt-4'}`}>
+      <Illustration name={illustration} size={isShort ? 88 : 160} />
       <Text role="heading" variant="heading" className="mt-4 text-center">
         {title}
       </Text>

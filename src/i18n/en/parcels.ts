@@ -34,7 +34,7 @@ export const parcels = {
   },
   noResults: {
     searchTitle: 'No parcel found',
-    searchMessage: 'Check the code on the sticker. It looks like MWZ-7K4Q.',
+    searchMessage: 'Check the code on the sticker. It looks like MWZ-\u20607K4Q.',
     filterTitle: 'No parcels here',
     filterMessage: 'None of your parcels has this status now.',
     attentionTitle: 'Nothing needs attention',

@@ -1,13 +1,13 @@
 export const scan = {
   title: 'Scan sticker',
   instruction: 'Point the camera at the QR code',
-  checkInstruction: 'Scan the sticker to check that it is {{code}}',
+  checkInstruction: 'Scan the sticker to check that it is\n{{code}}',
   searching: 'Finding {{code}}',
   torchOn: 'Turn the torch on',
   torchOff: 'Turn the torch off',
   typeCode: 'Type the code',
   codeLabel: 'Parcel code',
-  codeHint: 'It is printed above the QR code, like MWZ-7K4Q.',
+  codeHint: 'It is printed above the QR code, like MWZ-\u20607K4Q.',
   codeRequired: 'Enter the parcel code.',
   codeInvalid: 'A code has 3 letters and then 4 characters, like MWZ-7K4Q.',
   find: 'Find parcel',
@@ -20,7 +20,8 @@ export const scan = {
   },
   foreign: {
     title: 'Not a Kabidhi sticker',
-    message: 'This QR code is for something else. Look for the sticker with a code like MWZ-7K4Q.',
+    message:
+      'This QR code is for something else. Look for the sticker with a code like MWZ-\u20607K4Q.',
   },
   unknown: {
     title: 'Not one of your parcels',

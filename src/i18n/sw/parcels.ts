@@ -36,7 +36,7 @@ export const parcels: typeof english = {
   },
   noResults: {
     searchTitle: 'Mzigo haukupatikana',
-    searchMessage: 'Hakiki namba iliyo kwenye stika. Inafanana na MWZ-7K4Q.',
+    searchMessage: 'Hakiki namba iliyo kwenye stika. Inafanana na MWZ-\u20607K4Q.',
     filterTitle: 'Hakuna mizigo hapa',
     filterMessage: 'Huna mzigo wenye hali hii kwa sasa.',
     attentionTitle: 'Hakuna cha kufuatilia',

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ChoiceCard, FieldMessage, SectionLabel, TextField} from '../../../components';
+import {ChoiceCard, ChoiceGroup, FieldMessage, SectionLabel, TextField} from '../../../components';
 import type {HandoverForm} from '../useHandoverForm';
 import {MAX_NOTE_LENGTH} from '../validation';
 
@@ -15,7 +15,7 @@ export function ConditionFields({form}: {form: HandoverForm}) {
     <View className="gap-4">
       <View className="gap-2">
         <SectionLabel label={t('condition.label')} />
-        <View role="radiogroup" aria-label={t('condition.label')} className="flex-row gap-2">
+        <ChoiceGroup label={t('condition.label')}>
           {CONDITIONS.map(({condition, icon}) => (
             <ChoiceCard
               key={condition}
@@ -26,7 +26,7 @@ export function ConditionFields({form}: {form: HandoverForm}) {
               onPress={() => form.setValue('condition', condition)}
             />
           ))}
-        </View>
+        </ChoiceGroup>
         <FieldMessage error={form.getError('condition')} hint={t('condition.hint')} />
       </View>
       {form.values.condition === 'damaged' && (

@@ -17,9 +17,9 @@ export function Receipt({parcelCode, event, purpose}: ReceiptProps) {
 
   return (
     <>
-      <View className="items-center pb-2 pt-8">
+      <View className="items-center pb-2 pt-4">
         <ReceiptSeal tone={condition === 'damaged' ? 'warning' : 'success'} />
-        <Text role="heading" variant="title" className="mt-5 text-center">
+        <Text role="heading" variant="title" className="mt-4 text-center">
           {title}
         </Text>
         <Text color="secondary" className="mt-1 text-center">

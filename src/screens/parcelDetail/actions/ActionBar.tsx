@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
-import {Button} from '../../../components';
+import {View} from 'react-native';
+import {Button, useWindowSize} from '../../../components';
 import type {ParcelDetail} from '../../../services/generatedApi';
 import {getPrimaryAction} from './actionMenu';
 import {ACTIONS, type DetailAction} from './actionTable';
 
-// In a narrower window, or with a longer label, the label needs the icon's space.
-const MIN_WIDTH_FOR_ICON = 340;
+/** A longer label needs the icon's space. */
 const MAX_LABEL_LENGTH_FOR_ICON = 20;
 
 type ActionBarProps = {
@@ -17,11 +16,10 @@ type ActionBarProps = {
 
 export function ActionBar({parcel, onSelect, onShowMore}: ActionBarProps) {
   const {t} = useTranslation(['detail', 'common']);
-  const {width, fontScale} = useWindowDimensions();
+  const {isNarrow} = useWindowSize();
   const action = getPrimaryAction(parcel);
   const label = action ? t(`action.${action}`) : '';
-  const hasIcon =
-    width / fontScale >= MIN_WIDTH_FOR_ICON && label.length <= MAX_LABEL_LENGTH_FOR_ICON;
+  const hasIcon = !isNarrow && label.length <= MAX_LABEL_LENGTH_FOR_ICON;
   return (
     <View className="flex-row gap-2.5">
       <Button

@@ -45,7 +45,7 @@ export function StatusFilters({selectedStatus, counts, onSelect}: StatusFiltersP
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       className="shrink-0 grow-0"
-      contentContainerClassName="gap-2 px-4 py-2">
+      contentContainerClassName="gap-1.5 px-4 py-2">
       {renderChip(undefined, t('all'), totalCount)}
       {renderChip('needs_attention', t('needsAttention'), counts?.needs_attention)}
       {STATUSES.map(status => renderChip(status, t(`status.${status}`), counts?.[status]))}

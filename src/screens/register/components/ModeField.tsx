@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ChoiceCard, SectionLabel} from '../../../components';
+import {ChoiceCard, ChoiceGroup, SectionLabel} from '../../../components';
 import type {RegistrationForm} from '../useRegistrationForm';
 
 const MODES = [
@@ -13,7 +13,7 @@ export function ModeField({form}: {form: RegistrationForm}) {
   return (
     <View className="gap-2">
       <SectionLabel label={t('fields.mode')} />
-      <View role="radiogroup" aria-label={t('fields.mode')} className="flex-row gap-3">
+      <ChoiceGroup label={t('fields.mode')}>
         {MODES.map(({mode, icon}) => (
           <ChoiceCard
             key={mode}
@@ -24,7 +24,7 @@ export function ModeField({form}: {form: RegistrationForm}) {
             onPress={() => form.setValue('mode', mode)}
           />
         ))}
-      </View>
+      </ChoiceGroup>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
-import {TextField} from '../../../components';
+import {TextField, useWindowSize} from '../../../components';
 import {formatNumber, parseAmount} from '../../../utils/amount';
 import {CityField} from '../../profile/components/CityField';
 import type {RegistrationForm} from '../useRegistrationForm';
@@ -12,9 +12,10 @@ export function ValueAndCityFields({form}: {form: RegistrationForm}) {
   const {t} = useTranslation('register');
   const valueProps = form.getTextProps('declaredValueTzs');
   const {fontScale} = useWindowDimensions();
+  const {isNarrow} = useWindowSize();
   const longestLength = Math.max(valueProps.value.length, form.values.destinationCity.length);
   const fieldClass =
-    longestLength * fontScale > MAX_HALF_ROW_CHARACTERS ? 'w-full' : 'min-w-[9.5rem] flex-1';
+    isNarrow || longestLength * fontScale > MAX_HALF_ROW_CHARACTERS ? 'w-full' : 'flex-1';
 
   function formatValue() {
     const result = parseAmount(valueProps.value);
