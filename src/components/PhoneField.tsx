@@ -49,7 +49,8 @@ export function PhoneField({
           aria-label={t('recentContacts')}
           keyboardShouldPersistTaps="handled"
           showsHorizontalScrollIndicator={false}
-          contentContainerClassName="gap-2">
+          className="-mx-4"
+          contentContainerClassName="gap-2 px-4">
           {suggestions.map(suggestion => (
             <Chip
               key={suggestion.phone}

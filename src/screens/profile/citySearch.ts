@@ -2,6 +2,17 @@ import type {City} from '../../services/generatedApi';
 
 export const MAX_TOWN_LENGTH = 40;
 const MIN_TOWN_LETTERS = 3;
+const MAIN_CITY_NAMES = [
+  'Dar es Salaam',
+  'Arusha',
+  'Dodoma',
+  'Mbeya',
+  'Morogoro',
+  'Moshi',
+  'Mwanza',
+  'Tanga',
+  'Zanzibar',
+];
 
 export interface CityMatch {
   city: City;
@@ -16,15 +27,16 @@ function extractLetters(text: string): string {
     .replace(/[^a-z]/g, '');
 }
 
-/** A region's capital is the first of its cities in the list, and gets the most parcels. */
-function sortCapitalsFirst(cities: City[]): City[] {
-  const isCapital = (city: City) => cities.find(({region}) => region === city.region) === city;
-  return [...cities.filter(isCapital), ...cities.filter(city => !isCapital(city))];
+/** Returns the main cities, then the others in alphabetical order. */
+function sortForBrowsing(cities: City[]): City[] {
+  const mainCities = MAIN_CITY_NAMES.flatMap(name => cities.filter(city => city.name === name));
+  const otherCities = cities.filter(city => !mainCities.includes(city));
+  return [...mainCities, ...otherCities.sort((a, b) => (a.name < b.name ? -1 : 1))];
 }
 
 /** Returns exact matches first, then matches by the name's start, its rest, an alias, the region. */
 export function searchCities(cities: City[], searchText: string): CityMatch[] {
-  if (searchText.trim() === '') return sortCapitalsFirst(cities).map(city => ({city}));
+  if (searchText.trim() === '') return sortForBrowsing(cities).map(city => ({city}));
   const letters = extractLetters(searchText);
   if (letters === '') return [];
 

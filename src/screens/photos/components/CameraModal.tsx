@@ -38,7 +38,7 @@ export function CameraModal({title, facing, onCapture, onClose}: CameraModalProp
       trailing={
         facing === 'back' && (
           <OverlayButton
-            icon={isTorchOn ? 'flash' : 'flash-off-outline'}
+            icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
             label={t(isTorchOn ? 'camera.torchOff' : 'camera.torchOn')}
             onPress={() => setIsTorchOn(!isTorchOn)}
           />
