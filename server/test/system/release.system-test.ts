@@ -54,6 +54,21 @@ test.each([
   });
 });
 
+test("npm start loads React's production build, whatever NODE_ENV is", async () => {
+  const probePath = join(directory, 'listLoadedModules.cjs');
+  await writeFile(
+    probePath,
+    `process.on('exit', () => console.log(Object.values(require.cache)
+      .filter(({id, loaded}) => loaded && id?.includes('/react')).map(({id}) => id).join()));`,
+  );
+  const settings = {NODE_ENV: 'development', NODE_OPTIONS: `--require=${probePath}`, PORT: 'none'};
+
+  const {stdout} = await runNpm(['start'], settings).catch(error => error);
+
+  expect(stdout).toContain('react.production.js');
+  expect(stdout).not.toContain('.development.js');
+});
+
 describe('after npm run migrate and npm start', () => {
   let server;
   let token;
@@ -98,21 +113,6 @@ describe('after npm run migrate and npm start', () => {
     const {body} = await get(`/parcels/${parcel.id}/proof`);
 
     expect(body).toMatch(/^%PDF-.*\+Inter-Bold/s);
-  });
-
-  test("React's production build renders the pages, whatever NODE_ENV is", async () => {
-    const script = `await import('./dist/production/environment.js');
-      await import('./dist/app.js');
-      const {cache} = (await import('node:module')).createRequire(process.cwd());
-      console.log(Object.keys(cache).filter(path => path.includes('/react')).join());`;
-
-    const {stdout} = await runProgram(process.execPath, ['--input-type=module', '-e', script], {
-      cwd: releaseDirectory,
-      env: {NODE_ENV: 'development'},
-    });
-
-    expect(stdout).toContain('react.production.js');
-    expect(stdout).not.toContain('.development.js');
   });
 
   test('npm run staff creates a reviewer', async () => {
