@@ -373,8 +373,10 @@ CREATE INDEX "notifications_seller_id_id_index" ON "notifications" USING btree (
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("seller_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "notifications_target_parcel_id_index" ON "notifications" USING btree ("target_parcel_id");--> statement-breakpoint
 CREATE INDEX "events_parcel_id_id_index" ON "events" USING btree ("parcel_id","id");--> statement-breakpoint
-CREATE INDEX "parcels_seller_id_sequence_index" ON "parcels" USING btree ("seller_id","sequence");--> statement-breakpoint
-CREATE INDEX "parcels_seller_id_status_sequence_index" ON "parcels" USING btree ("seller_id","status","sequence");--> statement-breakpoint
+CREATE INDEX "parcels_list_index" ON "parcels" USING btree ("seller_id","sequence","code","anonymized_at");--> statement-breakpoint
+CREATE INDEX "parcels_status_list_index" ON "parcels" USING btree ("seller_id","status","sequence","code","anonymized_at");--> statement-breakpoint
+CREATE INDEX "parcels_open_index" ON "parcels" USING btree ("seller_id","sequence") WHERE "parcels"."status" in ('registered', 'in_transit');--> statement-breakpoint
+CREATE INDEX "parcels_export_index" ON "parcels" USING btree ("seller_id","created_at") WHERE "parcels"."anonymized_at" is null;--> statement-breakpoint
 CREATE INDEX "parcels_buyer_phone_seller_id_index" ON "parcels" USING btree ("buyer_phone","seller_id");--> statement-breakpoint
 CREATE INDEX "parcels_carrier_phone_sequence_index" ON "parcels" USING btree ("carrier_phone","sequence");--> statement-breakpoint
 CREATE INDEX "subscriptions_seller_id_sequence_index" ON "subscriptions" USING btree ("seller_id","sequence");--> statement-breakpoint

@@ -130,8 +130,21 @@ export const parcels = pgTable(
     deletedAt: instant(),
   },
   table => [
-    index().on(table.sellerId, table.sequence),
-    index().on(table.sellerId, table.status, table.sequence),
+    // The last two columns of these indexes let a search by code read only the index.
+    index('parcels_list_index').on(table.sellerId, table.sequence, table.code, table.anonymizedAt),
+    index('parcels_status_list_index').on(
+      table.sellerId,
+      table.status,
+      table.sequence,
+      table.code,
+      table.anonymizedAt,
+    ),
+    index('parcels_open_index')
+      .on(table.sellerId, table.sequence)
+      .where(sql`${table.status} in ('registered', 'in_transit')`),
+    index('parcels_export_index')
+      .on(table.sellerId, table.createdAt)
+      .where(sql`${table.anonymizedAt} is null`),
     index().on(table.buyerPhone, table.sellerId),
     index().on(table.carrierPhone, table.sequence),
     check('parcels_change_count', sql`${table.changeCount} between 0 and 3`),

@@ -83,13 +83,13 @@ export const handleUnmatchedProblemReport: InboundSmsHandler = async (
   {phone, text},
 ) => {
   if (!parseProblemReport(text)) return false;
-  const [seller] = await transaction
-    .select({id: sellers.id, smsLanguage: sellers.smsLanguage})
+  const latestSellerId = transaction
+    .select({id: parcels.sellerId})
     .from(parcels)
-    .innerJoin(sellers, eq(sellers.id, parcels.sellerId))
     .where(or(eq(parcels.buyerPhone, phone), eq(parcels.carrierPhone, phone)))
     .orderBy(desc(parcels.sequence))
     .limit(1);
+  const [seller] = await transaction.select().from(sellers).where(eq(sellers.id, latestSellerId));
   if (!seller) return false;
   const replyNumber = dependencies.config.SMS_REPLY_NUMBER;
   await queueExplanation(transaction, dependencies, {

@@ -22,7 +22,8 @@ export function getAttentionReason(
 
 /** Matches the parcels that have an attention reason. Takes the placeholders `now` and `today`. */
 export const needsAttention = and(
-  inArray(parcels.status, openStatuses),
+  // A prepared statement can use parcels_open_index only if the statuses are literals.
+  inArray(parcels.status, openStatuses).inlineParams(),
   or(
     sql`${parcels.hasSmsFailure}`,
     gt(parcels.cancelRequestExpiresAt, sql.placeholder('now')),

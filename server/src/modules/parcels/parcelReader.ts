@@ -1,5 +1,5 @@
-import {and, desc, eq, isNull, lt, sql, type SQL} from 'drizzle-orm';
-import {events, parcels} from '../../db/schema/parcels.ts';
+import {and, desc, eq, getTableColumns, inArray, isNull, lt, sql, type SQL} from 'drizzle-orm';
+import {events, parcels, type ParcelEvent} from '../../db/schema/parcels.ts';
 import {sellers} from '../../db/schema/sellers.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../errors.ts';
@@ -21,30 +21,52 @@ const isVisibleToSeller = and(
 );
 const matchesSearch = sql`strpos(replace(${parcels.code}, '-', ''), ${sql.placeholder('search')}) > 0`;
 
+type EventJson = Omit<ParcelEvent, 'parcelId' | 'at'> & {at: string};
+
+/** Selected with the parcel, so that both come from one round trip and one snapshot. */
+const eventsJson = sql<EventJson[]>`(
+  select json_agg(
+    json_build_object(
+      'id', ${events.id}, 'type', ${events.type}, 'at', ${events.at}, 'data', ${events.data},
+      'actorPhoneMasked', ${events.actorPhoneMasked}, 'photoKeys', ${events.photoKeys}
+    ) order by ${events.id}
+  )
+  from ${events} where ${events.parcelId} = ${sql.placeholder('parcelId')}
+)`;
+
 /** Prepares the statements of the two most frequent requests once per process. */
 export function createParcelReader({database, clock}: Pick<Dependencies, 'database' | 'clock'>) {
-  function preparePageQuery(name: string, filter?: SQL) {
-    return database
-      .select(summaryColumns)
+  function preparePageQueries(name: string, filter?: SQL) {
+    const isOnPage = and(
+      isVisibleToSeller,
+      lt(parcels.sequence, sql.placeholder('cursor')),
+      filter,
+    );
+    // Selecting only the code lets a search scan the seller's index without reading every row.
+    const matchingCodes = database
+      .select({code: parcels.code})
       .from(parcels)
-      .where(
-        and(
-          isVisibleToSeller,
-          lt(parcels.sequence, sql.placeholder('cursor')),
-          matchesSearch,
-          filter,
-        ),
-      )
+      .where(and(isOnPage, matchesSearch))
       .orderBy(desc(parcels.sequence))
-      .limit(PAGE_SIZE + 1)
-      .prepare(name);
+      .limit(PAGE_SIZE + 1);
+    const selectPage = (condition?: SQL) =>
+      database
+        .select(summaryColumns)
+        .from(parcels)
+        .where(condition)
+        .orderBy(desc(parcels.sequence))
+        .limit(PAGE_SIZE + 1);
+    return {
+      listQuery: selectPage(isOnPage).prepare(name),
+      searchQuery: selectPage(inArray(parcels.code, matchingCodes)).prepare(`${name}_search`),
+    };
   }
-  const allPageQuery = preparePageQuery('parcel_page');
-  const statusPageQuery = preparePageQuery(
+  const allPageQueries = preparePageQueries('parcel_page');
+  const statusPageQueries = preparePageQueries(
     'parcel_page_by_status',
     eq(parcels.status, sql.placeholder('status')),
   );
-  const attentionPageQuery = preparePageQuery('parcel_page_by_attention', needsAttention);
+  const attentionPageQueries = preparePageQueries('parcel_page_by_attention', needsAttention);
   const countsQuery = database
     .select({
       statusCounts: sellers.statusCounts,
@@ -54,20 +76,14 @@ export function createParcelReader({database, clock}: Pick<Dependencies, 'databa
     .where(eq(sellers.id, sql.placeholder('sellerId')))
     .prepare('parcel_counts');
   const parcelQuery = database
-    .select()
+    .select({...getTableColumns(parcels), eventsJson})
     .from(parcels)
     .where(and(eq(parcels.id, sql.placeholder('parcelId')), isVisibleToSeller))
     .prepare('parcel_by_id');
-  const eventsQuery = database
-    .select()
-    .from(events)
-    .where(eq(events.parcelId, sql.placeholder('parcelId')))
-    .orderBy(events.id)
-    .prepare('events_by_parcel');
 
-  function selectPageQuery(status: ParcelListQuery['status']) {
-    if (!status) return allPageQuery;
-    return status === 'needs_attention' ? attentionPageQuery : statusPageQuery;
+  function selectPageQueries(status: ParcelListQuery['status']) {
+    if (!status) return allPageQueries;
+    return status === 'needs_attention' ? attentionPageQueries : statusPageQueries;
   }
 
   async function listParcels(
@@ -84,8 +100,9 @@ export function createParcelReader({database, clock}: Pick<Dependencies, 'databa
       now,
       today: toLocalDate(now),
     };
+    const {listQuery, searchQuery} = selectPageQueries(status);
     const [rows, [counts]] = await Promise.all([
-      selectPageQuery(status).execute(parameters),
+      (parameters.search ? searchQuery : listQuery).execute(parameters),
       cursor ? [] : countsQuery.execute(parameters),
     ]);
     const {items, nextCursor} = toCursorPage(rows, PAGE_SIZE, ({sequence}) => sequence);
@@ -99,7 +116,12 @@ export function createParcelReader({database, clock}: Pick<Dependencies, 'databa
   async function getParcel({sellerId, parcelId}: ParcelReference): Promise<ParcelState> {
     const [parcel] = await parcelQuery.execute({sellerId, parcelId});
     if (!parcel) throw new ApiError('not_found');
-    return {parcel, events: await eventsQuery.execute({parcelId}), now: clock.now()};
+    const parcelEvents = parcel.eventsJson.map(event => ({
+      ...event,
+      parcelId,
+      at: new Date(event.at),
+    }));
+    return {parcel, events: parcelEvents, now: clock.now()};
   }
 
   return {listParcels, getParcel};
