@@ -1,7 +1,10 @@
+import {useEffect} from 'react';
+import {useAppDispatch} from '../hooks/useAppStore';
 import {AccountScreen} from '../screens/account/AccountScreen';
 import {ApiKeysScreen} from '../screens/apiKeys/ApiKeysScreen';
 import {DeleteAccountScreen} from '../screens/deleteAccount/DeleteAccountScreen';
 import {ExportScreen} from '../screens/export/ExportScreen';
+import {discardAbandonedDrafts} from '../screens/handover/draftLifecycle';
 import {HandoverScreen} from '../screens/handover/HandoverScreen';
 import {ReceiptScreen} from '../screens/handover/ReceiptScreen';
 import {InboxWatcher} from '../screens/inbox/InboxWatcher';
@@ -17,6 +20,9 @@ import {TabNavigator} from './TabNavigator';
 
 /** The screens of a signed-in seller who has a profile. */
 export function SellerNavigator() {
+  const dispatch = useAppDispatch();
+  useEffect(() => void dispatch(discardAbandonedDrafts()), [dispatch]);
+
   return (
     <>
       <Stack.Navigator screenOptions={{headerShown: false}}>

@@ -12,7 +12,7 @@ export interface HandoverValues {
 }
 
 /** The latest confirmation request, stored before it is sent because its response can be lost. */
-export interface HandoverAttempt {
+interface HandoverAttempt {
   attemptId: string;
   /** Identifies the challenge's PIN and attempt count when the request was sent. */
   challengeVersion: string;
@@ -54,6 +54,15 @@ export const {handoverEdited, attemptStarted, handoverDiscarded} = handoverDraft
 /** Also the `draftId` of the handover's photos. */
 export function getHandoverDraftId(parcelId: string, purpose: PinPurpose): string {
   return `handover:${parcelId}:${purpose}`;
+}
+
+/** The parcels that have a handover's values or photos on this phone. */
+export function selectDraftedParcelIds({handoverDrafts, photoDrafts}: RootState): string[] {
+  const draftIds = [
+    ...Object.keys(handoverDrafts.byId),
+    ...photoDrafts.photos.map(photo => photo.draftId),
+  ];
+  return [...new Set(draftIds.flatMap(draftId => /^handover:(.+):/.exec(draftId)?.[1] ?? []))];
 }
 
 export function selectHandoverDraft(state: RootState, draftId: string): HandoverDraft {

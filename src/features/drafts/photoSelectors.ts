@@ -6,7 +6,7 @@ import type {DraftPhoto} from './photoDraftsSlice';
 /** A `queued` photo waits for its turn, and an `offline` photo for a connection. */
 export type UploadStatus = 'queued' | 'offline' | 'uploading' | 'uploaded' | 'failed';
 
-export type DraftPhotoWithStatus = DraftPhoto & {status: UploadStatus; error?: ApiError};
+type DraftPhotoWithStatus = DraftPhoto & {status: UploadStatus; error?: ApiError};
 
 export const selectDraftPhotos = createSelector(
   [

@@ -4,7 +4,7 @@ import {ConfirmSheet, Notice} from '../../components';
 import {useAppDispatch} from '../../hooks/useAppStore';
 import {useConfirmation} from '../../hooks/useConfirmation';
 import {useDeleteParcelMutation} from '../../services/changesApi';
-import {discardFinishedDrafts} from '../handover/draftLifecycle';
+import {discardParcelDrafts} from '../handover/draftLifecycle';
 import type {ChangeSheetProps} from './types';
 
 export function DeleteParcelSheet({parcel, onClose}: ChangeSheetProps) {
@@ -16,7 +16,7 @@ export function DeleteParcelSheet({parcel, onClose}: ChangeSheetProps) {
     sendRequest: () => deleteParcel({id: parcel.id}).unwrap(),
     successMessage: t('delete.deleted', {code: parcel.code}),
     onSuccess() {
-      dispatch(discardFinishedDrafts({...parcel, availableActions: []}));
+      dispatch(discardParcelDrafts(parcel.id));
       onClose();
       navigation.navigate('Tabs', {screen: 'Parcels'}, {pop: true});
     },

@@ -13,7 +13,7 @@ import {
   typePin,
 } from '../../../test/handover';
 import {doubleTapButton, enterText, pressButton} from '../../../test/interactions';
-import {failWithNetworkError} from '../../../test/renderApp';
+import {failWithNetworkError, respondWithError} from '../../../test/renderApp';
 
 const DETAIL_URL = `/parcels/${PARCEL_ID}`;
 
@@ -161,6 +161,25 @@ test('opening a cancelled parcel discards its draft photos', async () => {
 
   await screen.findAllByText('Cancelled');
   expect(store.getState().photoDrafts.photos).toEqual([]);
+});
+
+test.each([
+  [
+    'discards the draft of a cancelled parcel',
+    {...REGISTERED_PARCEL, status: 'cancelled', availableActions: []},
+    0,
+  ],
+  ['discards the draft of a deleted parcel', respondWithError(404, 'not_found'), 0],
+  ['keeps the draft of an open handover', REGISTERED_PARCEL, 1],
+  ['keeps the draft without a connection', failWithNetworkError, 1],
+])('a start on the list %s', async (_name, parcelResponse, expectedPhotoCount) => {
+  const {phone, closeApp} = await renderHandover();
+  await addPhoto();
+  await closeApp();
+
+  const {store} = await renderHandover({[GET_PARCEL]: parcelResponse}, {phone, initialUrl: '/'});
+
+  expect(store.getState().photoDrafts.photos).toHaveLength(expectedPhotoCount);
 });
 
 test('offline, the PIN waits and is sent on reconnection', async () => {

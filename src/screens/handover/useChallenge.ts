@@ -9,7 +9,7 @@ import {getRecipientPhone} from './purposes';
 const POLL_INTERVAL_MS = 2000;
 
 /** `receivedAtMs` is the start of the durations in the response. */
-export type Timed<Value> = Value & {receivedAtMs: number};
+type Timed<Value> = Value & {receivedAtMs: number};
 
 /** Starts or resumes the parcel's challenge as soon as there is a recipient and a connection. */
 export function useChallenge(parcel: ParcelDetail, purpose: PinPurpose) {
