@@ -101,6 +101,18 @@ test('a detail requested before a mutation does not replace its result', async (
   expect(selectDetail(store, 'parcel-1').status).toBe('in_transit');
 });
 
+test('a parcel registered during a lookup that finds none stays in the cache', async () => {
+  const {store, setResponse} = await createTestStore();
+  setResponse('GET /parcels/:id', () => {
+    store.dispatch(cacheParcel(createParcel({id: 'parcel-1'})));
+    return respondWithError(404, 'not_found')();
+  });
+
+  await store.dispatch(getParcel.initiate({id: 'parcel-1'}));
+
+  expect(selectDetail(store, 'parcel-1').code).toBe('MWZ-7K4Q');
+});
+
 test('a change whose response is lost refetches the detail', async () => {
   const {store, setResponse} = await createTestStore({
     responses: {

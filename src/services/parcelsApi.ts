@@ -55,10 +55,12 @@ export const parcelsApi = taggedApi.enhanceEndpoints({
       providesTags: (_parcel, _error, {id}) => [{type: 'Parcel', id}],
       keepUnusedDataFor: OFFLINE_RETENTION_SECONDS,
       async onQueryStarted({id}, {dispatch, queryFulfilled, getCacheEntry}) {
+        const previousData = getCacheEntry().data;
         await queryFulfilled.catch(() => undefined);
         const {data, error, isSuccess} = getCacheEntry();
         if (isSuccess && data) dispatch(updateListItems(data));
-        else if (error?.code === 'not_found') dispatch(evictParcel(id));
+        // Newer data comes from a registration that overtook this request.
+        if (error?.code === 'not_found' && data === previousData) dispatch(evictParcel(id));
       },
     },
   },

@@ -56,6 +56,8 @@ describe('registration draft', () => {
     const restartedApp = await restartApp(app, {
       responses: {'GET /parcels/:id': respondWithError(404, 'not_found')},
     });
+    // The sticker loads the parcel once the repeated request has created it.
+    restartedApp.setResponse('GET /parcels/:id', createParcel());
 
     await pressButton('Register parcel');
 
