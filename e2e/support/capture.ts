@@ -50,7 +50,7 @@ const DESKTOP_VARIANTS: Variant[] = (['light', 'dark'] as const).map((colorSchem
   insets: {top: 0, bottom: 0},
 }));
 
-export interface CaptureOptions {
+interface CaptureOptions {
   /** `phonePage` and `desktopPage` are web pages: captured whole, in the language of their URL. */
   target?: 'app' | 'phonePage' | 'desktopPage';
   /** Runs in each variant, for example to scroll. The language is then that of the variant. */

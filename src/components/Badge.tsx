@@ -3,7 +3,7 @@ import {TONES, type Tone} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
-export type BadgeProps = {label: string; icon: IconName; tone: Tone};
+type BadgeProps = {label: string; icon: IconName; tone: Tone};
 
 /** Shows a state as icon, word and colour together. */
 export function Badge({label, icon, tone}: BadgeProps) {

@@ -5,7 +5,7 @@ import {Icon, type IconName} from './Icon';
 import {IconBox} from './IconBox';
 import {Text} from './Text';
 
-export type ListRowProps = {
+type ListRowProps = {
   title: string;
   subtitle?: string;
   icon?: IconName;

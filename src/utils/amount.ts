@@ -1,15 +1,16 @@
-export type AmountError = 'empty' | 'invalid' | 'fractional' | 'tooSmall' | 'tooLarge';
-export type AmountResult = {isValid: true; amount: number} | {isValid: false; error: AmountError};
+import {removeSpacing} from './typedText';
+
+type AmountError = 'empty' | 'invalid' | 'fractional' | 'tooSmall' | 'tooLarge';
+type AmountResult = {isValid: true; amount: number} | {isValid: false; error: AmountError};
 
 const MAX_AMOUNT_TZS = 50_000_000;
 const CURRENCY_MARKS = /^(tshs?|tzs|shs?)\.?|(\/[=-]|tshs?|tzs)$/gi;
-const WHITESPACE = /[\s\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 const WHOLE_NUMBER = /^(\d+|[1-9]\d{0,2}([,.]\d{3})+)$/;
 const DECIMAL_NUMBER = /^[\d,.]*[,.]\d{1,2}$/;
 
 /** Parses whole shillings. A comma or dot is accepted only as a thousands separator. */
 export function parseAmount(input: string): AmountResult {
-  const numberText = input.replace(WHITESPACE, '').replace(CURRENCY_MARKS, '');
+  const numberText = removeSpacing(input).replace(CURRENCY_MARKS, '');
   if (numberText === '') return {isValid: false, error: 'empty'};
   if (!WHOLE_NUMBER.test(numberText)) {
     return {isValid: false, error: DECIMAL_NUMBER.test(numberText) ? 'fractional' : 'invalid'};

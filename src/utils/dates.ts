@@ -1,7 +1,7 @@
 import {i18n} from '../i18n';
 
 /** An ISO 8601 instant, a `YYYY-MM-DD` date, or epoch milliseconds. */
-export type DateInput = string | number;
+type DateInput = string | number;
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;

@@ -1,12 +1,13 @@
+import {removeSpacingAndDashes} from './typedText';
+
 const PUBLIC_URL = /\/p\/([^/?#\s]+)/i;
-const SEPARATORS = /[\s\-\u2010-\u2015\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 const COMPACT_CODE = /^([A-Z01]{3})([2-9BCDFGHJ-NP-TV-Z]{4})$/;
 
 /** Returns the canonical `MWZ-7K4Q` form of a typed code or public URL, or undefined if invalid. */
 export function parseParcelCode(input: string): string | undefined {
   const codeText = PUBLIC_URL.exec(input)?.[1] ?? input;
   const [, prefix, suffix] =
-    COMPACT_CODE.exec(codeText.replace(SEPARATORS, '').toUpperCase()) ?? [];
+    COMPACT_CODE.exec(removeSpacingAndDashes(codeText).toUpperCase()) ?? [];
   if (!prefix || !suffix) return undefined;
   return `${prefix.replace(/0/g, 'O').replace(/1/g, 'I')}-${suffix}`;
 }

@@ -1,23 +1,24 @@
-export type PhoneError =
-  'empty' | 'invalidCharacters' | 'foreign' | 'notMobile' | 'tooShort' | 'tooLong';
-export type PhoneResult = {isValid: true; phone: string} | {isValid: false; error: PhoneError};
+import {removeSpacingAndDashes} from './typedText';
+
+type PhoneError = 'empty' | 'invalidCharacters' | 'foreign' | 'notMobile' | 'tooShort' | 'tooLong';
+type PhoneResult = {isValid: true; phone: string} | {isValid: false; error: PhoneError};
 
 const COUNTRY_CODE = '255';
 const NATIONAL_LENGTH = 9;
-// Includes the Unicode dashes and the format characters that chat apps add to a copied number.
-const SEPARATORS =
-  /[\s().\-\u00ad\u061c\u2010-\u2015\u2212\ufe58\ufe63\uff0d\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+
+function removeSeparators(input: string): string {
+  return removeSpacingAndDashes(input).replace(/[().]/g, '');
+}
 
 /** Strips separators, the country code and the trunk prefix from a complete or partial number. */
 export function getNationalDigits(input: string): string {
-  return input
-    .replace(SEPARATORS, '')
+  return removeSeparators(input)
     .replace(/^(\+|00)?255/, '')
     .replace(/^0/, '');
 }
 
 function findPhoneError(input: string): PhoneError | undefined {
-  const compactInput = input.replace(SEPARATORS, '');
+  const compactInput = removeSeparators(input);
   const nationalDigits = getNationalDigits(input);
   if (compactInput === '') return 'empty';
   if (!/^\+?\d+$/.test(compactInput)) return 'invalidCharacters';

@@ -1,7 +1,7 @@
 import {useFocusEffect, useLinkTo} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, EmptyState, Notice, Screen, TitleHeader} from '../../components';
+import {Button, EmptyState, Screen, TitleHeader} from '../../components';
 import {useToast} from '../../context/ToastProvider';
 import {useInboxUpdates} from '../../features/inbox/useInboxUpdates';
 import {useNextPage} from '../../hooks/useNextPage';
@@ -14,13 +14,14 @@ import {
   useMarkNotificationReadMutation,
 } from '../../services/inboxApi';
 import {useSeller} from '../../services/sellersApi';
+import {NextPageError} from '../errors/NextPageError';
 import {QueryErrorState} from '../errors/QueryErrorState';
 import {InboxList} from './components/InboxList';
 import {InboxSkeleton} from './components/InboxSkeleton';
 import {getTargetPath, isKnownItem} from './itemKinds';
 
 export function InboxScreen() {
-  const {t} = useTranslation(['inbox', 'common']);
+  const {t} = useTranslation('inbox');
   const openPath = useLinkTo();
   const {showToast} = useToast();
   const describeError = useDescribeError();
@@ -60,16 +61,7 @@ export function InboxScreen() {
   function renderFooter() {
     if (!query.hasNextPage) return null;
     if (!query.isError) return <InboxSkeleton rowCount={1} />;
-    return (
-      <Notice tone="warning" message={t('loadMoreError')}>
-        <Button
-          variant="secondary"
-          isCompact
-          label={t('common:retry')}
-          onPress={query.fetchNextPage}
-        />
-      </Notice>
-    );
+    return <NextPageError message={t('loadMoreError')} onRetry={query.fetchNextPage} />;
   }
 
   const markAllButton = newestItem && hasUnread && (

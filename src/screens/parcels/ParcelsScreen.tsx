@@ -9,9 +9,9 @@ import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import type {TabScreenProps} from '../../navigation/types';
 import {dropDeepPages} from '../../services/parcelListApi';
 import {useSeller} from '../../services/sellersApi';
+import {NextPageError} from '../errors/NextPageError';
 import {QueryErrorState} from '../errors/QueryErrorState';
 import {DraftHint} from './components/DraftHint';
-import {ListFooter} from './components/ListFooter';
 import {NoResults} from './components/NoResults';
 import {ParcelList} from './components/ParcelList';
 import {ParcelListSkeleton} from './components/ParcelListSkeleton';
@@ -67,9 +67,10 @@ export function ParcelsScreen({navigation}: TabScreenProps<'Parcels'>) {
 
   function renderFooter() {
     if (parcels.length === 0 || (isLoaded && !query.hasNextPage)) return null;
+    if (!query.isError) return <ParcelListSkeleton cardCount={1} />;
     return (
-      <ListFooter
-        hasFailed={query.isError}
+      <NextPageError
+        message={t('loadMoreError')}
         onRetry={isLoaded ? query.fetchNextPage : query.refetch}
       />
     );

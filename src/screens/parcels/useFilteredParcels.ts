@@ -2,11 +2,12 @@ import {useMemo} from 'react';
 import type {ParcelSummary} from '../../services/generatedApi';
 import {useParcelList, type ParcelFilters} from '../../services/parcelListApi';
 import {parseParcelCode} from '../../utils/parcelCode';
+import {removeSpacingAndDashes} from '../../utils/typedText';
 
 export type StatusFilter = ParcelFilters['status'];
 
 function compactCode(text: string): string {
-  return text.toUpperCase().replace(/[\s-]/g, '');
+  return removeSpacingAndDashes(text).toUpperCase();
 }
 
 function matchesStatus(parcel: ParcelSummary, status: StatusFilter): boolean {

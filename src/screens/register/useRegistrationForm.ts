@@ -13,7 +13,7 @@ import {toApiError} from '../../services/apiErrors';
 import {useDraftPhotos} from '../photos';
 import {createRegistrationSchema} from './registrationSchema';
 
-export type FieldName = keyof RegistrationValues;
+type FieldName = keyof RegistrationValues;
 
 /** The form's sections from top to bottom, with the request fields that each one shows. */
 const SECTIONS = [

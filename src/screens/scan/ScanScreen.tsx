@@ -88,7 +88,7 @@ export function ScanScreen({navigation, route}: StackScreenProps<'Scan'>) {
             <Button
               variant="secondary"
               label={t('common:openSettings')}
-              onPress={() => device.permissions.openSettings()}
+              onPress={() => device.permissions.openSettings().catch(device.reportError)}
             />
           )}
         </EmptyState>

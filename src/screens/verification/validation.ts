@@ -1,14 +1,13 @@
 import {object, string} from 'yup';
 import {i18n} from '../../i18n';
 import {getToday} from '../../utils/dates';
+import {removeSpacingAndDashes} from '../../utils/typedText';
 
 const ID_NUMBER_LENGTH = 20;
 const EARLIEST_BIRTH_DATE = '1900-01-01';
-/** Spaces, dots, dashes, and the invisible marks that come with a paste. */
-const SEPARATORS = /[\s.\-\u2010-\u2015\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 export function removeSeparators(text: string): string {
-  return text.replace(SEPARATORS, '');
+  return removeSpacingAndDashes(text).replaceAll('.', '');
 }
 
 function startsWithPastDate(digits: string): boolean {

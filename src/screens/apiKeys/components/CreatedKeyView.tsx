@@ -11,7 +11,7 @@ type CreatedKeyViewProps = {apiKey: CreatedApiKey; keyList: ApiKeyList; onDone: 
 
 export function CreatedKeyView({apiKey, keyList, onDone}: CreatedKeyViewProps) {
   const {t} = useTranslation('apiKeys');
-  const {shareSheet} = useDevice();
+  const {shareSheet, reportError} = useDevice();
   const {showToast} = useToast();
 
   // The back button and gesture would discard the only copy of the secret.
@@ -22,7 +22,9 @@ export function CreatedKeyView({apiKey, keyList, onDone}: CreatedKeyViewProps) {
       <Button
         icon="share-social-outline"
         label={t('created.share')}
-        onPress={() => shareSheet.shareText(formatRequest(keyList.endpointUrl, apiKey.secret))}
+        onPress={() =>
+          shareSheet.shareText(formatRequest(keyList.endpointUrl, apiKey.secret)).catch(reportError)
+        }
       />
       <Button variant="secondary" label={t('created.done')} onPress={onDone} />
     </>

@@ -21,7 +21,7 @@ export type DetailAction = ParcelAction | (typeof LOCAL_ACTIONS)[number];
 
 export type ActionSheetProps = {parcel: ParcelDetail; onClose: () => void};
 
-export type ActionNavigation = Pick<NavigationProp<RootStackParamList>, 'navigate'>;
+type ActionNavigation = Pick<NavigationProp<RootStackParamList>, 'navigate'>;
 
 type ActionDefinition = {
   icon: IconName;
