@@ -33,6 +33,7 @@ export {SectionLabel} from './SectionLabel';
 export {SelectField} from './SelectField';
 export {SHADOWS} from './shadows';
 export {Skeleton, SkeletonGroup} from './Skeleton';
+export {StatusHeading} from './StatusHeading';
 export {StepHeading} from './StepHeading';
 export {Text} from './Text';
 export {TextField, type TextFieldProps} from './TextField';

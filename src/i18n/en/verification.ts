@@ -37,6 +37,7 @@ export const verification = {
   pending: {
     title: 'Your details are in review',
     message: 'The result will come to your inbox. You can keep sending parcels meanwhile.',
+    received: 'Received',
   },
   verified: {
     title: 'Your identity is verified',

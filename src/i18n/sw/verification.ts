@@ -39,6 +39,7 @@ export const verification: typeof english = {
   pending: {
     title: 'Taarifa zako zinakaguliwa',
     message: 'Tutakujulisha majibu. Unaweza kuendelea kutuma mizigo.',
+    received: 'Imepokelewa',
   },
   verified: {
     title: 'Utambulisho wako umehakikiwa',

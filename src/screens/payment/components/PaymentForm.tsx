@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {object} from 'yup';
 import {Button, KeyValueRow, Notice, RowGroup, Screen, Text} from '../../../components';
 import {useForm} from '../../../hooks/useForm';
@@ -43,9 +44,7 @@ export function PaymentForm({offer, overview}: {offer: PlanOffer; overview: Plan
           {isOnline ? (
             <ErrorNotice error={formError} />
           ) : (
-            <Text variant="caption" className="text-center">
-              {t('payment.offline')}
-            </Text>
+            <Notice tone="warning" icon="cloud-offline" message={t('payment.offline')} />
           )}
           <Button
             label={t('payment.submit', {amount})}
@@ -55,6 +54,17 @@ export function PaymentForm({offer, overview}: {offer: PlanOffer; overview: Plan
           />
         </>
       }>
+      <View className="gap-1 rounded-card bg-hero p-4">
+        <Text variant="label" color="on-hero">
+          {t('payment.planPeriod', {
+            plan: t(`common:planName.${offer.plan}`),
+            days: offer.periodDays,
+          })}
+        </Text>
+        <Text variant="title" color="on-fill">
+          {amount}
+        </Text>
+      </View>
       {note.text ? (
         <Notice tone={note.isWarning ? 'warning' : 'accent'} message={note.text} />
       ) : null}
@@ -68,13 +78,6 @@ export function PaymentForm({offer, overview}: {offer: PlanOffer; overview: Plan
         onChangeText={form.handleChange('payerPhone')}
       />
       <RowGroup>
-        <KeyValueRow
-          label={t('payment.plan')}
-          value={t('payment.planPeriod', {
-            plan: t(`common:planName.${offer.plan}`),
-            days: offer.periodDays,
-          })}
-        />
         <KeyValueRow label={t('usage.activeUntil')} value={formatDate(offer.expiresAt)} />
         <KeyValueRow
           label={t('payment.remaining')}
@@ -83,7 +86,6 @@ export function PaymentForm({offer, overview}: {offer: PlanOffer; overview: Plan
             total: offer.parcelsPerMonth,
           })}
         />
-        <KeyValueRow label={t('payment.amount')} value={amount} />
       </RowGroup>
       <Text variant="small" className="text-center">
         {t('wallets')}

@@ -1,9 +1,15 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
-import {Button, Checkbox, ListRow, RowGroup, SectionLabel} from '../../../components';
+import {
+  Button,
+  Checkbox,
+  ListRow,
+  RowGroup,
+  SectionLabel,
+  StatusHeading,
+} from '../../../components';
 import {useOpenPrivacyNotice} from '../../../hooks/useOpenPrivacyNotice';
-import {VerificationHero} from './VerificationHero';
 import {VerificationLayout} from './VerificationLayout';
 
 type ConsentStepProps = {retentionDays: number; onConsent: () => void};
@@ -25,7 +31,7 @@ export function ConsentStep({retentionDays, onConsent}: ConsentStepProps) {
     <VerificationLayout
       scrollRef={scrollRef}
       footer={<Button label={t('common:continue')} onPress={submit} />}>
-      <VerificationHero
+      <StatusHeading
         icon="id-card"
         tone="accent"
         title={t('intro.title')}

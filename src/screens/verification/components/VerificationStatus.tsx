@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   Card,
-  Icon,
   KeyValueRow,
   ListRow,
   Notice,
   RowGroup,
+  StatusHeading,
   Text,
 } from '../../../components';
 import type {Verification} from '../../../services/generatedApi';
@@ -15,13 +15,12 @@ import {useSeller} from '../../../services/sellersApi';
 import {formatDateTime} from '../../../utils/dates';
 import {PublicLink} from '../../profile/components/PublicLink';
 import {SellerIdentity} from '../../profile/components/SellerIdentity';
-import {VerificationHero} from './VerificationHero';
 import {VerificationLayout} from './VerificationLayout';
 
 const APPEARANCES = {
-  pending: {icon: 'hourglass', tone: 'warning'},
+  pending: {icon: 'hourglass-outline', tone: 'warning'},
   verified: {icon: 'shield-checkmark', tone: 'success'},
-  rejected: {icon: 'alert-circle', tone: 'danger'},
+  rejected: {icon: 'close', tone: 'danger'},
 } as const;
 
 const DOCUMENTS = [
@@ -50,7 +49,7 @@ export function VerificationStatus({verification, onResubmit}: VerificationStatu
           <Button label={t('common:done')} onPress={navigation.goBack} />
         )
       }>
-      <VerificationHero
+      <StatusHeading
         {...APPEARANCES[state]}
         title={t(`${state}.title`)}
         message={t(`${state}.message`)}
@@ -76,7 +75,7 @@ export function VerificationStatus({verification, onResubmit}: VerificationStatu
               key={name}
               icon={icon}
               title={t(`form.${name}`)}
-              trailing={<Icon name="checkmark-circle" color="success" />}
+              subtitle={t('pending.received')}
             />
           ))}
         </RowGroup>
