@@ -2,6 +2,7 @@ import {getInitials} from './initials';
 
 test.each([
   ['Neema Fashion House', 'NF'],
+  ['Duka la Zuhura', 'DZ'],
   ['  neema ', 'N'],
   ['🌸 Neema', '🌸N'],
   ['', ''],
