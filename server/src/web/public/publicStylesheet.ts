@@ -30,7 +30,7 @@ footer a { margin: 0 12px }
 .photos { display: grid; grid-template-columns: 1fr 1fr; gap: 8px }
 .photos img { display: block; width: 100%; aspect-ratio: 1; object-fit: cover; border-radius: 14px; background: var(--muted) }
 
-.profile { --secondary: #c7d2fe; justify-items: center; gap: 4px; padding: 24px 16px; border: 0; background: var(--hero); color: #fff; text-align: center; overflow-wrap: anywhere }
+.profile { --secondary: #c7d2fe; justify-items: center; gap: 4px; padding: 24px 16px; border-color: var(--accent-tint); background: var(--hero); color: #fff; text-align: center; overflow-wrap: anywhere }
 .profile > .tinted { width: 72px; height: 72px; margin-bottom: 8px; border-radius: 22px; background: var(--primary); color: #fff; font-size: 30px }
 .profile .badges { justify-content: center; margin-top: 8px }
 .counts { display: grid; grid-template-columns: repeat(2, minmax(min-content, 1fr)); gap: 12px }

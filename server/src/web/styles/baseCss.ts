@@ -12,7 +12,7 @@ export const baseCss = /* css */ `
 @media (prefers-color-scheme: dark) {
   :root {
     --background: #0f172a; --card: #1e293b; --muted: #283548; --border: #334155;
-    --text: #f1f5f9; --secondary: #9fb0c6; --primary: #5b54ec; --hero: #2b2f66;
+    --text: #f1f5f9; --secondary: #9fb0c6; --primary: #5b54ec;
     --accent: #a5b4fc; --accent-tint: #2b2f66;
     --success: #6ee7b7; --success-tint: #0b3f35;
     --warning: #fcd34d; --warning-tint: #453312;
