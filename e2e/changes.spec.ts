@@ -111,7 +111,7 @@ test("correcting the buyer's phone tells both numbers", async ({app, api, server
   await app.getByLabel('Correct number').fill(buyerPhone);
   await app.getByRole('button', {name: 'Save'}).click();
 
-  await expect(app.getByText("Buyer's phone corrected")).toBeVisible();
+  await expect(app.getByRole('list', {name: 'History'})).toContainText("Buyer's phone corrected");
   expect(await server.waitForSms(parcel.buyerPhone)).toContain('to another number');
   expect(await server.waitForSms(buyerPhone)).toContain(parcel.publicUrl);
 });
