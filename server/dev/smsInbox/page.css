@@ -24,7 +24,8 @@ body {
   background: var(--background);
   color: var(--text);
   font:
-    15px/1.45 Inter, system-ui,
+    15px/1.45 Inter,
+    system-ui,
     sans-serif;
 }
 h1 {
