@@ -1,3 +1,4 @@
+import type {Page} from '@playwright/test';
 import {createParcelPage} from '../../test/fixtures';
 import {expect, test} from '../support/fixtures';
 import {matchPath, stubResponse} from '../support/stubResponse';
@@ -36,6 +37,10 @@ const STATES = [
   {mode: 'self'},
 ];
 
+function scrollListToEnd(app: Page) {
+  return app.getByTestId('parcel-list').evaluate(list => list.scrollBy(0, list.scrollHeight));
+}
+
 test.describe('with parcels', () => {
   test.use({sellerOptions: {plan: 'pro', parcelCount: 8}});
 
@@ -51,22 +56,18 @@ test.describe('with parcels', () => {
     await app.goto('/');
     await expect(app.getByTestId('parcel-list').locator('img')).toHaveCount(8);
     await capture('01-list');
-    await capture('02-list-end', {
-      prepare: () =>
-        app.getByTestId('parcel-list').evaluate(list => list.scrollBy(0, list.scrollHeight)),
-    });
+    await capture('02-list-end', {prepare: () => scrollListToEnd(app)});
   });
 
   test('failed next page', async ({app, api, server, capture}) => {
     const {items} = await api.get('/parcels');
-    await stubResponse(app, server, '/parcels', createParcelPage(items.slice(0, 2), 'page-2'));
+    await stubResponse(app, server, '/parcels', createParcelPage(items, 'page-2'));
     await app.route(/cursor=page-2/, route => route.abort());
     await app.goto('/');
+    await expect(app.getByTestId('parcel-list').locator('img')).toHaveCount(8);
+    await scrollListToEnd(app);
     await expect(app.getByRole('button', {name: 'Try again'})).toBeVisible();
-    await capture('02-next-page-failed', {
-      prepare: () =>
-        app.getByTestId('parcel-list').evaluate(list => list.scrollBy(0, list.scrollHeight)),
-    });
+    await capture('02-next-page-failed', {prepare: () => scrollListToEnd(app)});
   });
 
   test('no results', async ({app, capture}) => {
