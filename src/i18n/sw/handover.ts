@@ -31,7 +31,7 @@ export const handover: typeof english = {
   resendWait: 'Unaweza kutuma tena baada ya {{duration}}.',
   restartWait: 'Nafasi za kutuma tena zimeisha. Tuma namba mpya baada ya {{duration}}.',
   restartReady: 'Sasa unaweza kutuma namba mpya.',
-  upgrade: 'Angalia mipango mikubwa',
+  upgrade: 'Angalia mipango',
   lastPin: 'Hii ni ya mwisho',
   resend: 'Tuma tena',
   resendIn: 'Tuma tena: {{duration}}',

@@ -3,7 +3,7 @@ import type {parcels as english} from '../en/parcels';
 export const parcels: typeof english = {
   title: 'Mizigo',
   quotaLifetime: 'Imebaki {{remaining}} kati ya {{limit}}',
-  quotaMonthly: 'Imebaki {{remaining}} kati ya {{limit}} mwezi huu',
+  quotaMonthly: 'Imebaki {{remaining}}/{{limit}} mwezi huu',
   notifications: 'Taarifa zako',
   notificationsUnread: 'Taarifa zako, {{count}} hazijasomwa',
   account: 'Akaunti',
