@@ -55,7 +55,8 @@ const byteCounts = {android: buildBytecode('android'), ios: buildBytecode('ios')
 for (const [platform, byteCount] of Object.entries(byteCounts)) {
   console.log(`${platform} Hermes bytecode: ${byteCount.toLocaleString('en')} bytes`);
 }
-const verdict = byteCounts.android < ANDROID_BUDGET_BYTES ? 'met' : 'missed';
-console.log(
-  `The Android budget of ${ANDROID_BUDGET_BYTES.toLocaleString('en')} bytes is ${verdict}.`,
-);
+if (byteCounts.android >= ANDROID_BUDGET_BYTES) {
+  throw new Error(
+    `The Android bytecode must be under ${ANDROID_BUDGET_BYTES.toLocaleString('en')} bytes`,
+  );
+}
