@@ -1,16 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {Animated, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from './IconButton';
+import {KeyboardInsetView} from './KeyboardInsetView';
 import {Text} from './Text';
 import {useEntrance} from './useEntrance';
 import {useSwipeDown} from './useSwipeDown';
@@ -50,10 +43,7 @@ function SheetContent({
   });
   const transform = [{translateY: entranceOffset}, {translateY: swipe.offset}];
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      className="flex-1">
+    <KeyboardInsetView bottomInset={insets.bottom} className="flex-1">
       <Animated.View style={[StyleSheet.absoluteFill, {opacity: progress}]}>
         <Pressable
           aria-hidden
@@ -88,7 +78,7 @@ function SheetContent({
           {footer && <View className="gap-2 px-4 pb-3 pt-2">{footer}</View>}
         </View>
       </Animated.View>
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }
 

@@ -1,6 +1,7 @@
-import {useRef, useState, type ReactNode, type Ref} from 'react';
-import {KeyboardAvoidingView, ScrollView, View, type ScrollViewProps} from 'react-native';
+import type {ReactNode, Ref} from 'react';
+import {ScrollView, View, type ScrollViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {KeyboardInsetView} from './KeyboardInsetView';
 
 type ScreenProps = {
   children: ReactNode;
@@ -26,8 +27,6 @@ export function Screen({
   scrollRef,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
-  const containerRef = useRef<View>(null);
-  const [windowOffset, setWindowOffset] = useState(0);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const insetStyle = {
     paddingTop: insets.top,
@@ -36,16 +35,8 @@ export function Screen({
     paddingRight: insets.right,
   };
   return (
-    // The offline banner moves the screen down, and the keyboard covers the bottom inset.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={windowOffset - bottomInset}
-      className="flex-1 bg-background">
-      <View
-        ref={containerRef}
-        onLayout={() => containerRef.current?.measureInWindow((_x, y) => setWindowOffset(y))}
-        className="flex-1"
-        style={insetStyle}>
+    <KeyboardInsetView bottomInset={bottomInset} className="flex-1 bg-background">
+      <View className="flex-1" style={insetStyle}>
         {header}
         {isScrollable ? (
           <ScrollView
@@ -61,6 +52,6 @@ export function Screen({
         )}
         {footer && <View className="gap-2 border-t border-border px-4 py-3">{footer}</View>}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 }

@@ -24,6 +24,12 @@ type ConfirmationStepProps = {
   header: ReactNode;
 };
 
+/** Android's back button hides the keyboard but keeps the focus, and `focus` then does nothing. */
+function openKeyboard(input: TextInput | null) {
+  if (input?.isFocused() && !Keyboard.isVisible()) input.blur();
+  input?.focus();
+}
+
 export function ConfirmationStep(props: ConfirmationStepProps) {
   const {parcel, purpose, recipientPhone, control, header} = props;
   const {t} = useTranslation('handover');
@@ -36,7 +42,7 @@ export function ConfirmationStep(props: ConfirmationStepProps) {
 
   function showSection(section: SectionName) {
     scrollToSection(section);
-    if (section === 'pin') pinInputRef.current?.focus();
+    if (section === 'pin') openKeyboard(pinInputRef.current);
   }
 
   // The keypad opens when only the PIN remains. A damaged parcel first needs the keyboard for a note.
@@ -44,7 +50,7 @@ export function ConfirmationStep(props: ConfirmationStepProps) {
   const isOnlyPinMissing =
     isPinExpected && photos.length > 0 && (!isCollection || form.values.condition === 'intact');
   useEffect(() => {
-    if (isOnlyPinMissing) pinInputRef.current?.focus();
+    if (isOnlyPinMissing) openKeyboard(pinInputRef.current);
   }, [isOnlyPinMissing]);
 
   // The card at the top explains why the PIN is unusable.
