@@ -11,8 +11,9 @@ export function IosDatePicker(props: DatePickerProps) {
   const {value, minimumDate, maximumDate} = toPickerDates(props);
   const [selectedDate, setSelectedDate] = useState(value);
 
+  // Not animated: a sheet that unmounts while this Modal is being dismissed stays on screen.
   return (
-    <Modal transparent animationType="fade" onRequestClose={props.onCancel}>
+    <Modal transparent onRequestClose={props.onCancel}>
       <View className="flex-1 items-center justify-center bg-black/50">
         <View className="rounded-card bg-card pb-4">
           <DateTimePicker

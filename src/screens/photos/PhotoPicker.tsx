@@ -8,6 +8,7 @@ import {uploadsRetried} from '../../features/drafts/photoDraftsSlice';
 import {removeDraftPhoto} from '../../features/drafts/photoThunks';
 import {useAppDispatch} from '../../hooks/useAppStore';
 import {useDescribeError} from '../../services/apiErrors';
+import {runAfterSheetCloses} from '../../utils/runAfterSheetCloses';
 import {AddPhotoTile} from './components/AddPhotoTile';
 import {CameraDeniedSheet} from './components/CameraDeniedSheet';
 import {CameraModal} from './components/CameraModal';
@@ -112,7 +113,9 @@ export function PhotoPicker({
       )}
       {sources.overlay === 'cameraDenied' && (
         <CameraDeniedSheet
-          onOpenGallery={() => sources.openSource('gallery')}
+          onOpenGallery={() =>
+            runAfterSheetCloses(sources.closeOverlay, () => sources.openSource('gallery'))
+          }
           onClose={sources.closeOverlay}
         />
       )}

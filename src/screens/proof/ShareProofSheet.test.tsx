@@ -16,18 +16,29 @@ async function openSheet() {
   return {...app, download};
 }
 
-test('shares the PDF in the chosen language, and closes', async () => {
+test('shares the PDF in the chosen language', async () => {
   const {download, controls} = await openSheet();
 
   await userEvent.press(screen.getByRole('radio', {name: 'Kiswahili'}));
   await pressButton('Share PDF');
 
-  await waitFor(() => expect(screen.queryByText('Share PDF')).not.toBeOnTheScreen());
-  expect(controls.log.sharedFiles).toMatchObject([FILE]);
+  await waitFor(() => expect(controls.log.sharedFiles).toMatchObject([FILE]));
   expect(download.mock.calls[0][0]).toMatchObject({
     url: `https://api.test/parcels/${PARCEL_ID}/proof?lang=sw`,
     fileName: 'Kabidhi-MWZ-7K4Q.pdf',
   });
+});
+
+test('closes without waiting for the share sheet', async () => {
+  const {device} = await openSheet();
+  const shareFile = jest
+    .spyOn(device.shareSheet, 'shareFile')
+    .mockReturnValue(new Promise(() => {}));
+
+  await pressButton('Share PDF');
+
+  await waitFor(() => expect(shareFile).toHaveBeenCalled());
+  expect(screen.queryByText('Share PDF')).not.toBeOnTheScreen();
 });
 
 test('renews an expired access token and downloads again', async () => {

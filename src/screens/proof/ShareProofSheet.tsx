@@ -44,7 +44,7 @@ export function ShareProofSheet({parcel, onClose}: ShareProofSheetProps) {
   const {t} = useTranslation(['proof', 'detail', 'account']);
   const isOnline = useIsOnline();
   const [language, setLanguage] = useState(useLanguage().language);
-  const {shareProof, isDownloading, downloadError, hasShareFailed} = useProofShare(parcel, onClose);
+  const {shareProof, isDownloading, downloadError} = useProofShare(parcel, onClose);
 
   return (
     <BottomSheet
@@ -58,7 +58,6 @@ export function ShareProofSheet({parcel, onClose}: ShareProofSheetProps) {
           ) : (
             <Notice tone="warning" icon="cloud-offline" message={t('offline')} />
           )}
-          {hasShareFailed && <Notice tone="danger" message={t('shareFailed')} />}
           <Button
             icon="share-social-outline"
             label={t(isDownloading ? 'preparing' : 'share')}
