@@ -10,8 +10,9 @@ jest.mock('react-native-camera-kit', () => ({
   Camera: jest.fn(),
 }));
 
+const capture = jest.fn(async () => ({uri: 'file:///caches/ckcap.jpg'}));
 Camera.mockImplementation(function MockCamera({ref}) {
-  useImperativeHandle(ref, () => ({capture: async () => ({uri: 'file:///caches/ckcap.jpg'})}));
+  useImperativeHandle(ref, () => ({capture}));
   return null;
 });
 
@@ -24,6 +25,18 @@ test('moves a captured photo to the directory that sign-out deletes', async () =
 
   expect(uri).toMatch(/^file:\/\/\/caches\/temporary\/[\w-]+\/ckcap\.jpg$/);
   expect(storedFiles.has('/caches/ckcap.jpg')).toBe(false);
+});
+
+test('rejects a capture that the camera never answers', async () => {
+  jest.useFakeTimers();
+  const ref = createRef();
+  capture.mockReturnValueOnce(new Promise(() => {}));
+  render(<CameraView ref={ref} facing="back" />);
+
+  const photo = ref.current.capturePhoto();
+  jest.advanceTimersByTime(8000);
+
+  await expect(photo).rejects.toThrow('Camera capture timed out after 8000 ms');
 });
 
 test('uses the front camera for a selfie', () => {
