@@ -14,7 +14,8 @@ export function startSession(tokens: Tokens): AppThunk<Promise<void>> {
 /** Signs out at once, also offline, and then asks the server to revoke the refresh token. */
 export function endSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {device}) => {
-    const refreshToken = await device.keychain.getRefreshToken();
+    // Android's Keystore can lose its key, and signing in again is the only recovery.
+    const refreshToken = await device.keychain.getRefreshToken().catch(() => null);
     dispatch(signedOut());
     if (refreshToken !== null) {
       await dispatch(

@@ -71,6 +71,15 @@ test('signs out when the server rejects the refresh token', async () => {
   expect(await device.keychain.getRefreshToken()).toBeNull();
 });
 
+test('signs out when the keychain is unreadable', async () => {
+  const {store, device} = await createStoreWithExpiredToken();
+  jest.spyOn(device.keychain, 'getRefreshToken').mockRejectedValue(new Error('Decryption failed'));
+
+  await store.dispatch(endSession());
+
+  expect(store.getState().auth.isSignedIn).toBe(false);
+});
+
 test('discards tokens that arrive after sign-out', async () => {
   const {store, device, setResponse} = await createStoreWithExpiredToken();
   const refreshResponse = new Promise(resolve =>
