@@ -1,7 +1,10 @@
 import type {LinkingOptions} from '@react-navigation/native';
 import type {RootStackParamList} from './types';
 
-/** Deep links such as `kabidhi://parcels/<id>`. The same paths are the preview's URLs. */
+/**
+ * The paths of notification targets, which are also the preview's URLs. The native projects
+ * register no URL scheme: a link from a web page could open a handover, which sends an SMS.
+ */
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ['kabidhi://'],
   config: {
