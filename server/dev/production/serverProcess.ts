@@ -13,6 +13,8 @@ function deriveSecret(name: string): string {
 
 /** Production settings, apart from DATABASE_URL, SMTP_URL and MEDIA_DIRECTORY. */
 export const localEnvironment = {
+  // As `npm start` sets it.
+  MALLOC_ARENA_MAX: '2',
   HOST: '127.0.0.1',
   PUBLIC_URL: 'https://kabidhi.example',
   TRUSTED_PROXIES: 'none',

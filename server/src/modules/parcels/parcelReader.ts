@@ -109,7 +109,7 @@ export function createParcelReader({database, clock}: Pick<Dependencies, 'databa
     return {
       items: items.map(row => toParcelSummary(row, now)),
       nextCursor,
-      statusCounts: counts && {...counts.statusCounts, needs_attention: counts.attentionCount},
+      statusCounts: counts && {needs_attention: counts.attentionCount, ...counts.statusCounts},
     };
   }
 
@@ -117,8 +117,8 @@ export function createParcelReader({database, clock}: Pick<Dependencies, 'databa
     const [parcel] = await parcelQuery.execute({sellerId, parcelId});
     if (!parcel) throw new ApiError('not_found');
     const parcelEvents = parcel.eventsJson.map(event => ({
-      ...event,
       parcelId,
+      ...event,
       at: new Date(event.at),
     }));
     return {parcel, events: parcelEvents, now: clock.now()};

@@ -55,8 +55,6 @@ export function toParcelDetail(config: Config, state: ParcelState): ParcelDetail
   const {parcel, events, now} = state;
   const {cancelRequestExpiresAt} = parcel;
   return {
-    ...toParcelSummary(parcel, now),
-    ...listActions(state),
     publicUrl: getParcelUrl(config, parcel.code),
     buyerPhone: parcel.buyerPhone,
     buyerName: parcel.buyerName,
@@ -75,5 +73,8 @@ export function toParcelDetail(config: Config, state: ParcelState): ParcelDetail
     custodyChain: buildCustodyChain(parcel, events),
     events: events.map(event => ({...event, at: event.at.toISOString()})),
     createdAt: parcel.createdAt.toISOString(),
+    // Last, because V8 builds an object that starts with a spread many times more slowly.
+    ...toParcelSummary(parcel, now),
+    ...listActions(state),
   };
 }
