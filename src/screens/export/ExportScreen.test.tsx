@@ -72,6 +72,16 @@ test('an empty range says so and cannot be exported', async () => {
   expect(screen.getByRole('button', {name: 'Export and share'})).toBeDisabled();
 });
 
+test('an account without parcels leads to Register', async () => {
+  const {setResponse} = await renderExport();
+  setResponse('GET /export/count', {rowCount: 0});
+  await userEvent.press(screen.getByRole('radio', {name: 'All'}));
+
+  await pressButton('Register a parcel');
+
+  expect(await screen.findByLabelText('What is inside')).toBeOnTheScreen();
+});
+
 test('an end date before the start date moves the start date', async () => {
   const {getRequests} = await renderExport();
   await userEvent.press(screen.getByRole('radio', {name: 'Choose dates'}));

@@ -14,7 +14,7 @@ import {getPresetRange, type Preset} from './dateRanges';
 import {useCsvExport} from './useCsvExport';
 
 export function ExportScreen({navigation}: StackScreenProps<'Export'>) {
-  const {t} = useTranslation('export');
+  const {t} = useTranslation(['export', 'parcels']);
   const [preset, setPreset] = useState<Preset>('thisMonth');
   const [range, setRange] = useState(() => getPresetRange(preset, getToday()));
   const countQuery = useCountExportRowsQuery(range, refetchOptions);
@@ -64,8 +64,15 @@ export function ExportScreen({navigation}: StackScreenProps<'Export'>) {
         <EmptyState
           illustration="emptyDocument"
           title={t(`${emptyTextKey}.title`)}
-          message={t(`${emptyTextKey}.message`)}
-        />
+          message={t(`${emptyTextKey}.message`)}>
+          {preset === 'all' && (
+            <Button
+              icon="add"
+              label={t('parcels:empty.action')}
+              onPress={() => navigation.replace('Register')}
+            />
+          )}
+        </EmptyState>
       )}
       {rowCount ? <ExportSummary rowCount={rowCount} range={range} /> : null}
     </Screen>
