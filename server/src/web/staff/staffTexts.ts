@@ -20,10 +20,6 @@ export function formatSeller(handle: string | null): string {
   return handle ? `@${handle}` : 'Deleted account';
 }
 
-export function formatAmount(amountTzs: number): string {
-  return `TSh ${amountTzs.toLocaleString('en')}`;
-}
-
 export function formatAge(since: Date, now: Date): string {
   const seconds = getSecondsUntil(now, since);
   if (seconds >= 2 * DAY_SECONDS) return `${Math.floor(seconds / DAY_SECONDS)} days`;

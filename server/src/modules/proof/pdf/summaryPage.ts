@@ -1,3 +1,4 @@
+import {formatAmount} from '../../../lib/amount.ts';
 import {formatDate} from '../../../lib/dates.ts';
 import {maskPhone} from '../../../lib/phone.ts';
 import {getLocalMidnight} from '../../../lib/time.ts';
@@ -55,7 +56,7 @@ function listDetails({parcel, seller, texts, language}: Proof): [string, string 
   const carrier = parcel.carrierPhone && maskPhone(parcel.carrierPhone);
   return [
     [labels.contents, parcel.description],
-    [labels.value, `TSh ${parcel.declaredValueTzs.toLocaleString('en')}`],
+    [labels.value, formatAmount(parcel.declaredValueTzs)],
     [labels.seller, joinPresent([seller.displayName, `@${seller.handle}`, seller.city, badge])],
     [labels.buyer, joinPresent([parcel.buyerName, maskPhone(parcel.buyerPhone)])],
     [labels.carrier, parcel.mode === 'self' ? labels.selfCarry : carrier],

@@ -1,8 +1,9 @@
+import {formatAmount} from '../../../lib/amount.ts';
 import type {listOpenDisputes} from '../../../modules/disputes/disputeQueries.ts';
 import {Message} from '../../components/Message.tsx';
 import {PageHeading, StatusBadge} from '../parts.tsx';
 import {ReviewCells} from '../ReviewCells.tsx';
-import {formatAmount, formatSeller, partyLabels} from '../staffTexts.ts';
+import {formatSeller, partyLabels} from '../staffTexts.ts';
 import {QueuePager, Table} from '../Table.tsx';
 
 interface Props {

@@ -1,3 +1,4 @@
+import {formatAmount} from '../../../lib/amount.ts';
 import {formatDate, formatDateTime} from '../../../lib/dates.ts';
 import {formatPhone} from '../../../lib/phone.ts';
 import {getLocalMidnight} from '../../../lib/time.ts';
@@ -9,7 +10,7 @@ import {SellerBadges} from '../../components/SellerBadges.tsx';
 import {Notice} from '../../components/tinted.tsx';
 import {CloseDisputeForm, type DecisionForm} from '../disputes/CloseDisputeForm.tsx';
 import {Facts, PageHeading, Section, StatusBadge} from '../parts.tsx';
-import {formatAmount, formatSeller, partyLabels} from '../staffTexts.ts';
+import {formatSeller, partyLabels} from '../staffTexts.ts';
 import {EvidenceTimeline} from './EvidenceTimeline.tsx';
 
 interface Props {
