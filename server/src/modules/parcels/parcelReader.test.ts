@@ -38,6 +38,30 @@ test('the first page counts the parcels by status', async () => {
   });
 });
 
+test.each(['status=needs_attention', 'status=delivered', 'search=MWZ', 'search=ZZZ'])(
+  'the first page of %s counts all parcels',
+  async query => {
+    const seller = await server.createSeller();
+    await registerParcel(seller, {etaDate: '2027-01-10'});
+    await registerParcel(seller);
+    server.clock.advance(DAY_SECONDS);
+
+    const {statusCounts} = (await seller.get(`/parcels?${query}`)).body;
+
+    expect(statusCounts).toMatchObject({registered: 2, needs_attention: 1});
+  },
+);
+
+test('a later page has no counts', async () => {
+  const seller = await server.createSeller();
+  await registerParcel(seller);
+
+  const {body} = await seller.get('/parcels?cursor=999999999');
+
+  expect(body.items).toHaveLength(1);
+  expect(body).not.toHaveProperty('statusCounts');
+});
+
 test('the status filter omits other statuses', async () => {
   const seller = await server.createSeller();
   const {code} = await registerParcel(seller);

@@ -21,6 +21,17 @@ const isVisibleToSeller = and(
 );
 const matchesSearch = sql`strpos(replace(${parcels.code}, '-', ''), ${sql.placeholder('search')}) > 0`;
 
+const statusCounts = sql<ParcelPage['statusCounts']>`(
+  select ${sellers.statusCounts} || jsonb_build_object('needs_attention', (
+    select count(*) from ${parcels} where ${and(isVisibleToSeller, needsAttention)}))
+  from ${sellers} where ${eq(sellers.id, sql.placeholder('sellerId'))}
+)`;
+
+/** The first row of the first page carries the counts, which saves a round trip. */
+const statusCountsOnFirstRow = sql<ParcelPage['statusCounts'] | null>`case
+  when ${sql.placeholder('isFirstPage')} and row_number() over (order by ${parcels.sequence} desc) = 1
+  then ${statusCounts} end`;
+
 type EventJson = Omit<ParcelEvent, 'parcelId' | 'at'> & {at: string};
 
 /** Selected with the parcel, so that both come from one round trip and one snapshot. */
@@ -51,7 +62,7 @@ export function createParcelReader({database, clock}: Pick<Dependencies, 'databa
       .limit(PAGE_SIZE + 1);
     const selectPage = (condition?: SQL) =>
       database
-        .select(summaryColumns)
+        .select({...summaryColumns, statusCounts: statusCountsOnFirstRow})
         .from(parcels)
         .where(condition)
         .orderBy(desc(parcels.sequence))
@@ -68,10 +79,7 @@ export function createParcelReader({database, clock}: Pick<Dependencies, 'databa
   );
   const attentionPageQueries = preparePageQueries('parcel_page_by_attention', needsAttention);
   const countsQuery = database
-    .select({
-      statusCounts: sellers.statusCounts,
-      attentionCount: database.$count(parcels, and(isVisibleToSeller, needsAttention)),
-    })
+    .select({statusCounts})
     .from(sellers)
     .where(eq(sellers.id, sql.placeholder('sellerId')))
     .prepare('parcel_counts');
@@ -97,19 +105,18 @@ export function createParcelReader({database, clock}: Pick<Dependencies, 'databa
       // Text without a letter or digit matches no code; an empty search matches all.
       search: compactParcelCode(search) || (search.trim() && '?'),
       cursor: cursor ?? Number.MAX_SAFE_INTEGER,
+      isFirstPage: !cursor,
       now,
       today: toLocalDate(now),
     };
     const {listQuery, searchQuery} = selectPageQueries(status);
-    const [rows, [counts]] = await Promise.all([
-      (parameters.search ? searchQuery : listQuery).execute(parameters),
-      cursor ? [] : countsQuery.execute(parameters),
-    ]);
+    const rows = await (parameters.search ? searchQuery : listQuery).execute(parameters);
+    const [firstRow] = rows.length > 0 || cursor ? rows : await countsQuery.execute(parameters);
     const {items, nextCursor} = toCursorPage(rows, PAGE_SIZE, ({sequence}) => sequence);
     return {
       items: items.map(row => toParcelSummary(row, now)),
       nextCursor,
-      statusCounts: counts && {needs_attention: counts.attentionCount, ...counts.statusCounts},
+      statusCounts: firstRow?.statusCounts ?? undefined,
     };
   }
 
