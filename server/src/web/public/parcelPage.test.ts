@@ -55,7 +55,8 @@ test('the page holds no phone number, photo, description or event data', async (
   const {body} = await getPage();
 
   expect(body).not.toMatch(/•••|<img|Asha|Nyegezi|Running shoes|145,000|WB-77120|Torn sole/);
-  expect(readText(body)).not.toMatch(/754|713|\+255/);
+  // The random code can contain the same digits as a phone's prefix.
+  expect(readText(body).replaceAll(parcel.code, '')).not.toMatch(/754|713|\+255/);
   for (const key of events.flatMap(({photoKeys}) => photoKeys)) expect(body).not.toContain(key);
 });
 
