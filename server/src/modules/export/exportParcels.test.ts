@@ -78,16 +78,14 @@ test('501 parcels arrive in two pages', async () => {
   const seller = await server.createSeller();
   await registerParcel(seller);
   const [template] = await server.database.select().from(parcels);
-  await server.database
-    .insert(parcels)
-    .values(
-      Array.from({length: 500}, (_, index) => ({
-        ...template,
-        id: randomUUID(),
-        sequence: undefined,
-        code: `ARU-${index}`,
-      })),
-    );
+  await server.database.insert(parcels).values(
+    Array.from({length: 500}, (_, index) => ({
+      ...template,
+      id: randomUUID(),
+      sequence: undefined,
+      code: `ARU-${index}`,
+    })),
+  );
 
   const firstPage = (await seller.get('/export')).body;
   const secondPage = (await seller.get(`/export?cursor=${firstPage.nextCursor}`)).body;
