@@ -23,6 +23,15 @@ textarea {
   scrollbar-width: none;
 }
 
+/*
+ * A phone keeps the layout of a covered screen. On the web the stack navigator sets `display: none`,
+ * under which a FlatList reads its scroll offset and row heights as 0 and unmounts the visible rows.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .preview-desk {
   display: flex;
   flex: 1;
