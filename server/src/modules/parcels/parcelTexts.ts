@@ -8,7 +8,7 @@ const en = {
     delivered: 'Delivered – intact',
     delivered_damaged: 'Delivered – damaged',
     cancelled: 'Cancelled',
-    failed: 'Not delivered',
+    failed: 'Failed',
   } satisfies Record<DisplayStatus, string>,
   events: {
     registered: 'Registered',

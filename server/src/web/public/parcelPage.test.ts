@@ -77,7 +77,7 @@ test('a failed delivery shows the broken link and the last holder', async () => 
 
   const {body} = await getPage();
 
-  expect(readText(body)).toContain('Not delivered It was last confirmed with the carrier.');
+  expect(readText(body)).toContain('Failed It was last confirmed with the carrier.');
   expect(body.match(/aria-label="Handover [^"]+"/g)).toEqual([
     'aria-label="Handover confirmed"',
     'aria-label="Handover did not happen"',
