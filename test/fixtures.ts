@@ -73,6 +73,8 @@ export function createParcel(overrides: Partial<ParcelDetail> = {}): ParcelDetai
     attentionReason: null,
     changeCount: 0,
     changeLimit: 3,
+    pinAttemptLimit: 5,
+    pinResendLimit: 3,
     cancelRequestExpiresInSeconds: null,
     hasOpenDispute: false,
     custodyChain: [

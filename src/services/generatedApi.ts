@@ -819,9 +819,9 @@ export type DisputeOutcome =
   | "inconclusive";
 export type EventData = {
   purpose?: PinPurpose;
-  /** pin_wrong: 1 to 5. */
+  /** pin_wrong: 1 to pinAttemptLimit. */
   attemptNumber?: number;
-  /** pin_resent: 1 to 3. */
+  /** pin_resent: 1 to pinResendLimit. */
   resendNumber?: number;
   /** pickup_confirmed and carrier_changed. */
   waybillNumber?: string;
@@ -885,6 +885,8 @@ export type ParcelDetail = {
   noShowAvailableDate: string | null;
   changeCount: number;
   changeLimit: number;
+  pinAttemptLimit: number;
+  pinResendLimit: number;
   cancelRequestExpiresInSeconds: number | null;
   hasOpenDispute: boolean;
   custodyChain: CustodyNode[];

@@ -62,7 +62,7 @@ export const errors = {
     dispute_open: 'This parcel has an open dispute.',
     carrier_phone_required: "Enter the carrier's phone number.",
     pin_wrong: 'Wrong PIN. Attempts left: {{attemptsLeft}}.',
-    pin_locked: 'PIN locked after 5 wrong attempts.',
+    pin_locked: 'PIN locked after too many wrong attempts.',
     pin_expired: 'PIN expired',
     pin_not_active: 'This PIN no longer works. Send a new one.',
     pin_resend_too_early: 'You can resend in {{wait}}.',

@@ -63,7 +63,7 @@ export const errors: typeof english = {
     dispute_open: 'Mzigo huu una mgogoro ambao haujafungwa.',
     carrier_phone_required: 'Andika namba ya simu ya msafirishaji.',
     pin_wrong: 'Namba ya uthibitisho si sahihi. Majaribio yaliyobaki:\u00a0{{attemptsLeft}}.',
-    pin_locked: 'Namba ya uthibitisho imefungwa baada ya makosa 5.',
+    pin_locked: 'Namba ya uthibitisho imefungwa baada ya makosa mengi mno.',
     pin_expired: 'Muda wa namba ya uthibitisho umeisha',
     pin_not_active: 'Namba hii ya uthibitisho haitumiki tena. Tuma nyingine.',
     pin_resend_too_early: 'Unaweza kutuma tena baada ya {{wait}}.',

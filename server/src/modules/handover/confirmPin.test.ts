@@ -23,6 +23,10 @@ async function countEvents(type) {
   return (await listEventTypes(seller, parcel)).filter(eventType => eventType === type).length;
 }
 
+test('the parcel states the limits that its PIN events count towards', async () => {
+  expect(await getParcel(seller, parcel)).toMatchObject({pinAttemptLimit: 5, pinResendLimit: 3});
+});
+
 describe('a wrong PIN', () => {
   test('reports the attempts left', async () => {
     expect(await handover.confirmWrong()).toMatchObject({

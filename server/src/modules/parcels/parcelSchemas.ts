@@ -55,8 +55,8 @@ const EventDataSchema = defineSchema(
   Type.Partial(
     Type.Object({
       purpose: PinPurposeSchema,
-      attemptNumber: Type.Integer({description: 'pin_wrong: 1 to 5.'}),
-      resendNumber: Type.Integer({description: 'pin_resent: 1 to 3.'}),
+      attemptNumber: Type.Integer({description: 'pin_wrong: 1 to pinAttemptLimit.'}),
+      resendNumber: Type.Integer({description: 'pin_resent: 1 to pinResendLimit.'}),
       waybillNumber: Type.String({description: 'pickup_confirmed and carrier_changed.'}),
       condition: ConditionSchema,
       note: Type.String({description: 'collection_confirmed, problem_reported and dispute_*.'}),
@@ -136,6 +136,8 @@ export const ParcelDetailSchema = defineSchema(
     noShowAvailableDate: allowNull(CalendarDate),
     changeCount: Type.Integer(),
     changeLimit: Type.Integer(),
+    pinAttemptLimit: Type.Integer(),
+    pinResendLimit: Type.Integer(),
     cancelRequestExpiresInSeconds: allowNull(Type.Integer()),
     hasOpenDispute: Type.Boolean(),
     custodyChain: Type.Array(CustodyNodeSchema),

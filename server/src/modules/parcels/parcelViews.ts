@@ -4,6 +4,7 @@ import {parcels, type Parcel} from '../../db/schema/parcels.ts';
 import {maskPhone} from '../../lib/phone.ts';
 import {getParcelUrl} from '../../lib/publicUrls.ts';
 import {addDays, getSecondsUntil} from '../../lib/time.ts';
+import {MAX_ATTEMPT_COUNT, MAX_RESEND_COUNT} from '../handover/challengeRules.ts';
 import {getAttentionReason} from './attention.ts';
 import {buildCustodyChain, getCustodyState} from './custody.ts';
 import {hasOpenDispute, listActions, MAX_CHANGE_COUNT, type ParcelState} from './parcelRules.ts';
@@ -69,6 +70,8 @@ export function toParcelDetail(config: Config, state: ParcelState): ParcelDetail
     noShowAvailableDate: parcel.etaDate && addDays(parcel.etaDate, 1),
     changeCount: parcel.changeCount,
     changeLimit: MAX_CHANGE_COUNT,
+    pinAttemptLimit: MAX_ATTEMPT_COUNT,
+    pinResendLimit: MAX_RESEND_COUNT,
     cancelRequestExpiresInSeconds:
       (cancelRequestExpiresAt && getSecondsUntil(cancelRequestExpiresAt, now)) || null,
     hasOpenDispute: hasOpenDispute(events),

@@ -28,3 +28,12 @@ test.each([
 ])('describes %j', (event, expectedFacts) => {
   expect(describeEventFacts(createEvent(event), createParcel())).toBe(expectedFacts);
 });
+
+test.each([
+  [{type: 'pin_wrong', data: {attemptNumber: 2}}, 'Attempt 2 of 8'],
+  [{type: 'pin_resent', data: {resendNumber: 1}}, 'Resend 1 of 4'],
+])("counts %j towards the server's limit", (event, expectedFacts) => {
+  const parcel = createParcel({pinAttemptLimit: 8, pinResendLimit: 4});
+
+  expect(describeEventFacts(createEvent(event), parcel)).toBe(expectedFacts);
+});

@@ -31,9 +31,15 @@ function listFacts(event: ParcelEvent, parcel: ParcelDetail): Fact[] {
     case 'collection_confirmed':
       return [phone && t('fact.pinFrom', {phone}), waybill];
     case 'pin_wrong':
-      return [purpose, t('fact.attempt', {attemptNumber: data.attemptNumber})];
+      return [
+        purpose,
+        t('fact.attempt', {attemptNumber: data.attemptNumber, limit: parcel.pinAttemptLimit}),
+      ];
     case 'pin_resent':
-      return [purpose, t('fact.resend', {resendNumber: data.resendNumber})];
+      return [
+        purpose,
+        t('fact.resend', {resendNumber: data.resendNumber, limit: parcel.pinResendLimit}),
+      ];
     case 'sms_failed':
       return [purpose, phone && t('fact.sentTo', {phone})];
     case 'cancel_requested':
