@@ -5,9 +5,14 @@ export const SUFFIX_ALPHABET = '23456789BCDFGHJKLMNPQRSTVWXYZ';
 
 const COMPACT_CODE = new RegExp(`^[A-Z]{3}[${SUFFIX_ALPHABET}]{4}$`);
 
+function generateSuffix(): string {
+  return Array.from({length: 4}, () => SUFFIX_ALPHABET[randomInt(SUFFIX_ALPHABET.length)]).join('');
+}
+
+/** The suffix always has a letter, because a spreadsheet reads a code such as MAR-2345 as a date. */
 export function generateParcelCode(prefix: string): string {
-  const suffix = Array.from({length: 4}, () => SUFFIX_ALPHABET[randomInt(SUFFIX_ALPHABET.length)]);
-  return `${prefix}-${suffix.join('')}`;
+  const suffix = generateSuffix();
+  return /[A-Z]/.test(suffix) ? `${prefix}-${suffix}` : generateParcelCode(prefix);
 }
 
 /** Reduces a typed code, part of a code or a public URL to upper-case letters and digits. */
