@@ -106,6 +106,19 @@ test("another seller's parcel id is refused", async () => {
   expect(response.body.code).toBe('parcel_id_taken');
 });
 
+test('concurrent registrations of one id by different sellers create one parcel', async () => {
+  const id = randomUUID();
+  const sellers = await Promise.all(Array.from({length: 6}, () => server.createSeller()));
+  const newParcels = await Promise.all(sellers.map(seller => buildNewParcel(seller, {id})));
+
+  const responses = await Promise.all(
+    sellers.map((seller, index) => seller.post('/parcels', newParcels[index])),
+  );
+
+  expect(responses.filter(({status}) => status === 200)).toHaveLength(1);
+  expect(responses.filter(({body}) => body.code === 'parcel_id_taken')).toHaveLength(5);
+});
+
 test('10 concurrent registrations for the last quota slot create one parcel', async () => {
   const seller = await server.createSeller();
   await registerParcel(seller);

@@ -60,9 +60,13 @@ async function insertParcel(
     const [parcel] = await transaction
       .insert(parcels)
       .values({...values, code: generateParcelCode(city.prefix)})
-      .onConflictDoNothing({target: parcels.code})
+      .onConflictDoNothing()
       .returning();
     if (parcel) return parcel;
+    // The seller's lock does not exclude another seller's concurrent insert of the same id.
+    if ((await transaction.$count(parcels, eq(parcels.id, id))) > 0) {
+      throw new ApiError('parcel_id_taken');
+    }
   }
   throw new Error(`No unused code with prefix ${city.prefix} in ${MAX_CODE_ATTEMPTS} attempts.`);
 }

@@ -50,6 +50,15 @@ test("another seller's former handle stays taken", async () => {
   expect((await seller.patch('/me', {handle: 'duka-asha'})).body.code).toBe('handle_taken');
 });
 
+test('concurrent requests for one handle give it to one seller', async () => {
+  const sellers = await Promise.all(Array.from({length: 6}, () => server.createSeller()));
+
+  const responses = await Promise.all(sellers.map(seller => seller.patch('/me', {handle: 'duka'})));
+
+  expect(responses.filter(({status}) => status === 200)).toHaveLength(1);
+  expect(responses.filter(({body}) => body.code === 'handle_taken')).toHaveLength(5);
+});
+
 test('a seller can return to their own former handle', async () => {
   const seller = await server.createSeller({handle: 'duka-asha'});
   await seller.patch('/me', {handle: 'asha-store'});
