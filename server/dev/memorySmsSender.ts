@@ -1,4 +1,4 @@
-import type {SmsSender} from '../src/gateways/smsSender.ts';
+import {SmsRefusedError, type SmsSender} from '../src/gateways/smsSender.ts';
 
 export interface RecordedSms {
   phone: string;
@@ -19,7 +19,7 @@ export function createMemorySmsSender(): MemorySmsSender {
     messages,
     failingPhones,
     async send(phone, text) {
-      if (failingPhones.has(phone)) throw new Error('The recipient is in failingPhones.');
+      if (failingPhones.has(phone)) throw new SmsRefusedError('The recipient is in failingPhones.');
       messages.push({phone, text});
     },
   };

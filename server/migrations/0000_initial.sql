@@ -28,6 +28,7 @@ CREATE TABLE "one_time_codes" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"subject_hash" text NOT NULL,
 	"code_hash" text,
+	"is_send_unconfirmed" boolean DEFAULT false NOT NULL,
 	"sent_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -1,9 +1,10 @@
 import {once} from 'node:events';
-import type {AddressInfo} from 'node:net';
+import type {AddressInfo, Socket} from 'node:net';
 import {text} from 'node:stream/consumers';
 import {inspect} from 'node:util';
 import {SMTPServer, type SMTPServerOptions} from 'smtp-server';
 import {describe, expect, it, onTestFinished} from 'vitest';
+import {SmsRefusedError} from './smsSender.ts';
 import {createSmtpSmsSender, type SmtpSmsSenderOptions} from './smtpSmsSender.ts';
 
 async function startSmtpServer(options: SMTPServerOptions = {}) {
@@ -21,11 +22,14 @@ async function startSmtpServer(options: SMTPServerOptions = {}) {
     },
     ...options,
   });
+  const sockets: Socket[] = [];
+  server.server.on('connection', socket => sockets.push(socket));
+  const dropConnections = () => sockets.forEach(socket => socket.destroy());
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const {port} = server.server.address() as AddressInfo;
   const stop = () => new Promise<void>(resolve => server.close(resolve));
   onTestFinished(stop);
-  return {smtpUrl: `smtp://127.0.0.1:${port}`, messages, stop};
+  return {smtpUrl: `smtp://127.0.0.1:${port}`, messages, stop, dropConnections};
 }
 
 function sendPin(smtpUrl: string, options: Partial<SmtpSmsSenderOptions> = {}) {
@@ -68,20 +72,40 @@ describe('SMTP SMS sender', () => {
   it('rejects with the SMTP status when the gateway refuses the recipient', async () => {
     const {smtpUrl} = await startSmtpServer(refuseRecipient);
 
-    await expect(sendPin(smtpUrl)).rejects.toThrow('EENVELOPE, SMTP status 550');
+    const result = sendPin(smtpUrl);
+
+    await expect(result).rejects.toThrow('EENVELOPE, SMTP status 550');
+    await expect(result).rejects.toBeInstanceOf(SmsRefusedError);
   });
 
   it('rejects when the gateway is down', async () => {
     const {smtpUrl, stop} = await startSmtpServer();
     await stop();
 
-    await expect(sendPin(smtpUrl)).rejects.toThrow('ESOCKET');
+    const result = sendPin(smtpUrl);
+
+    await expect(result).rejects.toThrow('ESOCKET');
+    await expect(result).rejects.toBeInstanceOf(SmsRefusedError);
   });
 
   it('rejects at the timeout when the gateway never acknowledges the message', async () => {
     const {smtpUrl} = await startSmtpServer({onData: stream => void stream.resume()});
 
-    await expect(sendPin(smtpUrl, {timeoutMs: 300})).rejects.toThrow('timeout after 300 ms');
+    const result = sendPin(smtpUrl, {timeoutMs: 300});
+
+    await expect(result).rejects.toThrow('timeout after 300 ms');
+    await expect(result).rejects.not.toBeInstanceOf(SmsRefusedError);
+  });
+
+  it('reports no refusal when the connection drops after the message', async () => {
+    const {smtpUrl, dropConnections} = await startSmtpServer({
+      onData: stream => void stream.resume().on('end', () => dropConnections()),
+    });
+
+    const result = sendPin(smtpUrl);
+
+    await expect(result).rejects.toThrow('did not confirm');
+    await expect(result).rejects.not.toBeInstanceOf(SmsRefusedError);
   });
 
   it('omits the phone from the error when the refusal quotes it', async () => {

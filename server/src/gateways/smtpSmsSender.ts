@@ -1,11 +1,12 @@
 import {createTransport} from 'nodemailer';
-import type {SmsSender} from './smsSender.ts';
+import {SmsRefusedError, type SmsSender} from './smsSender.ts';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 
 interface SmtpError {
   code?: string;
   responseCode?: number;
+  syscall?: string;
 }
 
 export interface SmtpSmsSenderOptions {
@@ -33,16 +34,20 @@ export function createSmtpSmsSender({
       const to = recipientTemplate
         .replaceAll('{phone}', phone)
         .replaceAll('{digits}', phone.replace('+', ''));
-      const failure = await transport.sendMail({from: fromAddress, to, subject, text, signal}).then(
-        () => null,
-        (error: SmtpError) =>
-          signal.aborted ? `timeout after ${timeoutMs} ms` : describeSmtpError(error),
-      );
-      if (failure !== null) {
-        throw new Error(`SMS gateway did not accept the message: ${failure}`);
-      }
+      const message = {from: fromAddress, to, subject, text, signal};
+      await transport.sendMail(message).catch((error: SmtpError) => {
+        if (signal.aborted) throw new Error(`SMS gateway timeout after ${timeoutMs} ms.`);
+        throw isRefusal(error)
+          ? new SmsRefusedError(`SMS gateway refused the message: ${describeSmtpError(error)}`)
+          : new Error(`SMS gateway did not confirm the message: ${describeSmtpError(error)}`);
+      });
     },
   };
+}
+
+/** A connection that drops without an SMTP reply may already have carried the whole message. */
+function isRefusal({code, responseCode, syscall}: SmtpError): boolean {
+  return responseCode !== undefined || code === 'EDNS' || syscall === 'connect';
 }
 
 /** Uses codes only, because an SMTP reply can quote the recipient's phone or the message text. */

@@ -1,4 +1,4 @@
-import {index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {boolean, index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
 import {instant} from '../columns.ts';
 import {sellers} from './sellers.ts';
 
@@ -23,6 +23,8 @@ export const oneTimeCodes = pgTable(
       .references(() => codeSubjects.subjectHash, {onDelete: 'cascade'}),
     /** Null once the code is used or replaced. */
     codeHash: text(),
+    /** The gateway neither accepted nor refused the SMS, which may have been sent. */
+    isSendUnconfirmed: boolean().notNull().default(false),
     sentAt: instant().notNull(),
   },
   table => [index().on(table.subjectHash, table.sentAt)],

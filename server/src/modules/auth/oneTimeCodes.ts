@@ -5,6 +5,7 @@ import {getOnlyRow, type Transaction} from '../../db/client.ts';
 import {codeSubjects, oneTimeCodes} from '../../db/schema/auth.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../errors.ts';
+import {SmsRefusedError} from '../../gateways/smsSender.ts';
 import {createKeyedHash, isSameSecret} from '../../lib/secrets.ts';
 import {
   addSeconds,
@@ -73,9 +74,10 @@ async function issueCode(
       .orderBy(desc(oneTimeCodes.sentAt));
 
     const [latestCode] = recentCodes;
-    const resendInSeconds = latestCode
-      ? getSecondsUntil(addSeconds(latestCode.sentAt, config.CODE_RESEND_SECONDS), now)
-      : 0;
+    const resendInSeconds =
+      latestCode && !latestCode.isSendUnconfirmed
+        ? getSecondsUntil(addSeconds(latestCode.sentAt, config.CODE_RESEND_SECONDS), now)
+        : 0;
     if (resendInSeconds > 0) {
       if (latestCode?.codeHash) return {resendInSeconds};
       throw new ApiError('code_limit_reached', {retryAfterSeconds: resendInSeconds});
@@ -107,8 +109,11 @@ export async function sendOneTimeCode(
   try {
     await smsSender.send(subject.phone, formatSms(code.digits));
   } catch (err) {
-    logger.warn({err, purpose: subject.purpose}, 'SMS gateway rejected a one-time code');
-    await database.delete(oneTimeCodes).where(eq(oneTimeCodes.id, code.id));
+    logger.warn({err, purpose: subject.purpose}, 'SMS gateway did not accept a one-time code');
+    const isCode = eq(oneTimeCodes.id, code.id);
+    // An SMS that may have been sent keeps its row, which counts toward the hourly limit.
+    if (err instanceof SmsRefusedError) await database.delete(oneTimeCodes).where(isCode);
+    else await database.update(oneTimeCodes).set({isSendUnconfirmed: true}).where(isCode);
     throw new ApiError('sms_failed');
   }
   return {resendInSeconds};

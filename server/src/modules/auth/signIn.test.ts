@@ -1,4 +1,4 @@
-import {expect, test} from 'vitest';
+import {afterEach, describe, expect, test, vi} from 'vitest';
 import {createApiClient} from '../../../test/support/apiClient.ts';
 import {createTestServer} from '../../../test/support/testServer.ts';
 
@@ -114,4 +114,46 @@ test('a failed SMS can be retried at once', async () => {
   await sendCode();
 
   expect(server.listSms(PHONE)).toHaveLength(1);
+});
+
+test('refused SMS do not count toward the hourly limit', async () => {
+  server.smsSender.failingPhones.add(PHONE);
+  for (let sendCount = 0; sendCount < 5; sendCount++) await sendCode();
+  server.smsSender.failingPhones.clear();
+
+  expect((await sendCode()).status).toBe(200);
+});
+
+describe('a gateway that delivers and then times out', () => {
+  afterEach(() => {
+    vi.restoreAllMocks();
+  });
+
+  function sendCodeWithTimeout() {
+    vi.spyOn(server.smsSender, 'send').mockImplementationOnce(async (phone, text) => {
+      server.smsSender.messages.push({phone, text});
+      throw new Error('timeout after 10000 ms');
+    });
+    return sendCode();
+  }
+
+  test('allows a retry at once', async () => {
+    expect((await sendCodeWithTimeout()).body.code).toBe('sms_failed');
+
+    await sendCode();
+
+    expect(server.listSms(PHONE)).toHaveLength(2);
+  });
+
+  test('sends 5 codes an hour', async () => {
+    for (let sendCount = 0; sendCount < 5; sendCount++) await sendCodeWithTimeout();
+
+    expect((await sendCode()).body.code).toBe('code_limit_reached');
+  });
+
+  test('leaves the delivered code valid', async () => {
+    await sendCodeWithTimeout();
+
+    expect((await verifyCode()).status).toBe(200);
+  });
 });

@@ -1,6 +1,6 @@
 import {and, eq, isNull, lte, or} from 'drizzle-orm';
 import {pinChallenges, type PinChallenge} from '../../db/schema/handover.ts';
-import {parcels} from '../../db/schema/parcels.ts';
+import {parcels, type ParcelEvent, type PinPurpose} from '../../db/schema/parcels.ts';
 import type {Seller} from '../../db/schema/sellers.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {maskPhone} from '../../lib/phone.ts';
@@ -10,7 +10,8 @@ import {createNotification} from '../inbox/createNotification.ts';
 import {appendEvent, lockParcel, updateParcel, type LockedParcel} from '../parcels/parcelStore.ts';
 import {getChallengeState, PIN_LIFETIME_SECONDS, STALLED_SEND_SECONDS} from './challengeRules.ts';
 import {getChallenge, updateChallenge} from './challengeStore.ts';
-import {releaseSend} from './hourlyLimit.ts';
+
+const MAX_CONSECUTIVE_FAILURE_EVENTS = 5;
 
 function notifySeller(
   {transaction, parcel, now}: LockedParcel<Seller>,
@@ -31,16 +32,27 @@ export async function recordSmsAcceptance(locked: LockedParcel<Seller>, challeng
   return updateChallenge(locked.transaction, challenge, {state: 'sent'});
 }
 
-/** Every failure is an event, but only the first of a series reaches the inbox. */
+function countConsecutiveFailures(events: ParcelEvent[], purpose: PinPurpose): number {
+  const startIndex = events.findLastIndex(({type}) => type !== 'sms_failed') + 1;
+  return events.slice(startIndex).filter(({data}) => data.purpose === purpose).length;
+}
+
+/**
+ * Only the first failure of a series reaches the inbox. Retries after a refusal are unlimited, so
+ * the series' events are capped.
+ */
 export async function recordSmsFailure(locked: LockedParcel<Seller>, challenge: PinChallenge) {
-  const {purpose, recipientPhone, sendId} = challenge;
+  const {purpose, recipientPhone} = challenge;
   if (!locked.parcel.hasSmsFailure) await notifySeller(locked, 'sms_failed', challenge);
-  await appendEvent(
-    locked,
-    {type: 'sms_failed', actorPhoneMasked: maskPhone(recipientPhone), data: {purpose}},
-    {hasSmsFailure: true},
-  );
-  await releaseSend(locked.transaction, sendId);
+  if (countConsecutiveFailures(locked.events, purpose) < MAX_CONSECUTIVE_FAILURE_EVENTS) {
+    await appendEvent(
+      locked,
+      {type: 'sms_failed', actorPhoneMasked: maskPhone(recipientPhone), data: {purpose}},
+      {hasSmsFailure: true},
+    );
+  } else {
+    await updateParcel(locked, {hasSmsFailure: true});
+  }
   return updateChallenge(locked.transaction, challenge, {state: 'failed'});
 }
 

@@ -8,6 +8,7 @@ import {
   registerParcel,
 } from '../../../test/support/parcels.ts';
 import {createTestServer} from '../../../test/support/testServer.ts';
+import {pinSends} from '../../db/schema/handover.ts';
 
 const server = await createTestServer();
 let seller, parcel;
@@ -59,6 +60,14 @@ describe('a refusing gateway', () => {
     expect(await listNotifications(seller)).toMatchObject([
       {kind: 'sms_failed', targetParcelId: parcel.id},
     ]);
+  });
+
+  test('logs the first 5 failures of a series', async () => {
+    for (let count = 0; count < 8; count++) await sendPin(seller, parcel);
+
+    const {events, attentionReason} = await getParcel(seller, parcel);
+    expect(events.filter(({type}) => type === 'sms_failed')).toHaveLength(5);
+    expect(attentionReason).toBe('sms_failed');
   });
 
   test('a successful retry uses no resend and clears the reason for attention', async () => {
@@ -114,6 +123,17 @@ describe('a slow gateway', () => {
     expect(await listEventTypes(seller, parcel)).toEqual(['registered', 'sms_failed']);
   });
 
+  test('counts each timeout toward the hourly limit', async () => {
+    vi.useFakeTimers({toFake: ['setTimeout', 'clearTimeout']});
+    for (let count = 0; count < 10; count++) {
+      const {response} = await startUnansweredSend();
+      vi.advanceTimersByTime(10_000);
+      expect((await response).body).toMatchObject({nextSendInSeconds: 0, resendsLeft: 3});
+    }
+
+    expect((await sendPin(seller, parcel)).body.code).toBe('pin_limit_reached');
+  });
+
   test('holds no lock on the parcel', async () => {
     const {response, accept} = await startUnansweredSend();
 
@@ -161,6 +181,12 @@ describe('a process killed between the commit and the SMS', () => {
     await server.runPeriodicOperations();
 
     expect(await listEventTypes(seller, parcel)).toEqual(['registered', 'sms_failed']);
+  });
+
+  test('the send counts toward the hourly limit', async () => {
+    await server.runPeriodicOperations();
+
+    expect(await server.database.$count(pinSends)).toBe(1);
   });
 
   test("a late result does not change the next send's PIN", async () => {

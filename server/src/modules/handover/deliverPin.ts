@@ -1,16 +1,18 @@
 import type {PinChallenge} from '../../db/schema/handover.ts';
 import type {Dependencies} from '../../dependencies.ts';
+import {SmsRefusedError} from '../../gateways/smsSender.ts';
 import {lockParcel, type ParcelReference} from '../parcels/parcelStore.ts';
 import {recordSmsAcceptance, recordSmsFailure} from './challengeOutcomes.ts';
 import {SMS_TIMEOUT_SECONDS} from './challengeRules.ts';
 import {getChallenge} from './challengeStore.ts';
+import {releaseSend} from './hourlyLimit.ts';
 
-/** Resolves to whether the gateway accepted the SMS within the timeout. */
+/** Resolves to `unknown` when the SMS may have been sent, as after a timeout. */
 async function trySendSms(
   {smsSender, logger}: Dependencies,
   {id, recipientPhone}: PinChallenge,
   text: string,
-): Promise<boolean> {
+): Promise<'accepted' | 'refused' | 'unknown'> {
   let timer: NodeJS.Timeout | undefined;
   const timeout = new Promise<never>((_resolve, reject) => {
     timer = setTimeout(
@@ -20,10 +22,10 @@ async function trySendSms(
   });
   try {
     await Promise.race([smsSender.send(recipientPhone, text), timeout]);
-    return true;
+    return 'accepted';
   } catch (err) {
     logger.warn({err, challengeId: id}, 'SMS gateway did not accept a PIN');
-    return false;
+    return err instanceof SmsRefusedError ? 'refused' : 'unknown';
   } finally {
     clearTimeout(timer);
   }
@@ -36,15 +38,16 @@ export async function deliverPin(
   issuedChallenge: PinChallenge,
   text: string,
 ): Promise<PinChallenge> {
-  const isAccepted = await trySendSms(dependencies, issuedChallenge, text);
+  const result = await trySendSms(dependencies, issuedChallenge, text);
   return dependencies.database.transaction(async transaction => {
     const locked = await lockParcel(transaction, dependencies, reference);
     const challenge = await getChallenge(locked, issuedChallenge.id);
+    if (result === 'refused') await releaseSend(transaction, issuedChallenge.sendId);
     // While the gateway was answering, the PIN may have been voided or replaced.
     if (challenge.state !== 'sending' || challenge.sendId !== issuedChallenge.sendId) {
       return challenge;
     }
-    return isAccepted
+    return result === 'accepted'
       ? recordSmsAcceptance(locked, challenge)
       : recordSmsFailure(locked, challenge);
   });

@@ -60,7 +60,7 @@ test('a resend at the limit is refused and leaves the challenge as it was', asyn
   expect((await handover.confirm()).body.status).toBe('in_transit');
 });
 
-test('a failed SMS does not count', async () => {
+test('a refused SMS does not count', async () => {
   const {seller, parcel} = await createSellerWithSends('free', 9);
   server.smsSender.failingPhones.add(CARRIER_PHONE);
   await sendPin(seller, parcel);

@@ -30,7 +30,7 @@ export async function reserveSend({transaction, seller, now}: LockedParcel): Pro
   return getOnlyRow(rows).id;
 }
 
-/** A failed send does not count, so that a gateway outage cannot use up the seller's hour. */
+/** Only for an SMS that was certainly not sent, so that an outage does not use up the seller's hour. */
 export async function releaseSend(transaction: Transaction, sendId: number): Promise<void> {
   await transaction.delete(pinSends).where(eq(pinSends.id, sendId));
 }
