@@ -1,9 +1,8 @@
 import {answerQuestion, selectAction} from './support/changes';
 import {DAY_SECONDS} from './support/clock';
 import {expect, test} from './support/fixtures';
-import {confirmHandover} from './support/handover';
 
-async function askBuyer(app, parcel) {
+async function requestCancellation(app, parcel) {
   await app.goto(`/parcels/${parcel.id}`);
   await selectAction(app, 'Request cancel');
   await app.getByRole('button', {name: 'Ask the buyer'}).click();
@@ -14,9 +13,9 @@ test('acceptance check 7: NO leaves the status, with an event and a notification
   app,
   api,
   server,
+  parcel,
 }) => {
-  const parcel = await api.registerParcel();
-  await askBuyer(app, parcel);
+  await requestCancellation(app, parcel);
 
   await answerQuestion(server, parcel, 'NO');
 
@@ -32,9 +31,12 @@ test('acceptance check 7: NO leaves the status, with an event and a notification
   ).toBeVisible();
 });
 
-test('YES cancels a parcel in transit and tells the carrier', async ({app, api, server}) => {
-  const parcel = await confirmHandover({api, server}, await api.registerParcel(), 'pickup');
-  await askBuyer(app, parcel);
+test('YES cancels a parcel in transit and tells the carrier', async ({
+  app,
+  server,
+  inTransitParcel: parcel,
+}) => {
+  await requestCancellation(app, parcel);
 
   await answerQuestion(server, parcel, 'ndiyo');
 
@@ -42,8 +44,8 @@ test('YES cancels a parcel in transit and tells the carrier', async ({app, api, 
   expect(await server.waitForSms(parcel.carrierPhone, /cancelled/)).toContain(parcel.code);
 });
 
-test('an unanswered request expires after 48 hours', async ({app, api, server}) => {
-  await askBuyer(app, await api.registerParcel());
+test('an unanswered request expires after 48 hours', async ({app, server, parcel}) => {
+  await requestCancellation(app, parcel);
 
   await server.advanceClock(2 * DAY_SECONDS);
 
@@ -53,8 +55,12 @@ test('an unanswered request expires after 48 hours', async ({app, api, server}) 
   await expect(app.getByRole('heading', {name: 'Ready for the carrier'})).toBeVisible();
 });
 
-test('a developer answers as the buyer on the SMS inbox page', async ({page, api, server}) => {
-  const parcel = await api.registerParcel();
+test('a developer answers as the buyer on the SMS inbox page', async ({
+  page,
+  api,
+  server,
+  parcel,
+}) => {
   await page.goto(`${server.url}/dev`);
   await api.post(`/parcels/${parcel.id}/cancel-request`);
   const conversation = page.getByRole('article').filter({hasText: parcel.code});

@@ -2,7 +2,7 @@ import {selectAction} from './support/changes';
 import {DAY_SECONDS, getServerDate} from './support/clock';
 import {pickDate} from './support/device';
 import {createPhone, expect, test} from './support/fixtures';
-import {confirmHandover, submitPin} from './support/handover';
+import {submitPin} from './support/handover';
 import {takePhoto} from './support/registration';
 
 test('acceptance check 6: a fourth change is refused with "Change limit reached"', async ({
@@ -48,8 +48,8 @@ test("a carrier change after pickup counts with the new carrier's PIN", async ({
   app,
   api,
   server,
+  inTransitParcel: parcel,
 }) => {
-  const parcel = await confirmHandover({api, server}, await api.registerParcel(), 'pickup');
   const carrierPhone = createPhone();
   await app.goto(`/parcels/${parcel.id}`);
   await selectAction(app, 'Change carrier');
@@ -68,8 +68,7 @@ test("a carrier change after pickup counts with the new carrier's PIN", async ({
   expect((await api.getParcel(parcel.id)).carrierPhone).toBe(carrierPhone);
 });
 
-test('a pending carrier change can be abandoned', async ({app, api, server}) => {
-  const parcel = await confirmHandover({api, server}, await api.registerParcel(), 'pickup');
+test('a pending carrier change can be abandoned', async ({app, api, inTransitParcel: parcel}) => {
   await api.post(`/parcels/${parcel.id}/carrier`, {carrierPhone: createPhone()});
   await app.goto(`/parcels/${parcel.id}`);
 
@@ -81,10 +80,9 @@ test('a pending carrier change can be abandoned', async ({app, api, server}) => 
 
 test('a no-show without an ETA sets one, and fails the parcel after it', async ({
   app,
-  api,
   server,
+  inTransitParcel: parcel,
 }) => {
-  const parcel = await confirmHandover({api, server}, await api.registerParcel(), 'pickup');
   await app.goto(`/parcels/${parcel.id}`);
   await selectAction(app, 'Mark no-show');
   await app.getByRole('button', {name: 'Expected arrival'}).click();
@@ -102,8 +100,7 @@ test('a no-show without an ETA sets one, and fails the parcel after it', async (
   await expect(app.getByLabel('Handover failed')).toBeVisible();
 });
 
-test("correcting the buyer's phone tells both numbers", async ({app, api, server}) => {
-  const parcel = await api.registerParcel();
+test("correcting the buyer's phone tells both numbers", async ({app, server, parcel}) => {
   const buyerPhone = createPhone();
   await app.goto(`/parcels/${parcel.id}`);
 
@@ -116,8 +113,10 @@ test("correcting the buyer's phone tells both numbers", async ({app, api, server
   expect(await server.waitForSms(buyerPhone)).toContain(parcel.publicUrl);
 });
 
-test('a deleted parcel leaves the list and still counts toward the quota', async ({app, api}) => {
-  const parcel = await api.registerParcel();
+test('a deleted parcel leaves the list and still counts toward the quota', async ({
+  app,
+  parcel,
+}) => {
   await app.goto('/');
   await app.getByRole('button', {name: parcel.code}).click();
 

@@ -1,8 +1,7 @@
 import {selectAction} from './support/changes';
 import {expect, test} from './support/fixtures';
 
-test('the seller opens a dispute', async ({app, api}) => {
-  const parcel = await api.registerParcel();
+test('the seller opens a dispute', async ({app, api, parcel}) => {
   await app.goto(`/parcels/${parcel.id}`);
 
   await selectAction(app, 'Open a dispute');
@@ -18,11 +17,9 @@ test('the seller opens a dispute', async ({app, api}) => {
 
 test("the buyer's SMS is acknowledged and reaches the seller's inbox", async ({
   app,
-  api,
   server,
+  parcel,
 }) => {
-  const parcel = await api.registerParcel();
-
   await server.replyBySms(parcel.buyerPhone, `tatizo ${parcel.code.toLowerCase()} haujafika`);
 
   await server.waitForSms(parcel.buyerPhone, /We received your report/);

@@ -1,14 +1,14 @@
 import {getDeviceLog} from './support/device';
 import {createPhone, expect, test} from './support/fixtures';
-import {confirmHandover, lockChallenge, openHandover, submitPin} from './support/handover';
+import {lockChallenge, openHandover, submitPin} from './support/handover';
 import {takePhoto} from './support/registration';
 
 test("acceptance check 2: the carrier's PIN puts the parcel in transit with a pickup event", async ({
   app,
   api,
   server,
+  parcel,
 }) => {
-  const parcel = await api.registerParcel();
   await app.goto(`/parcels/${parcel.id}`);
 
   await app.getByRole('button', {name: 'Hand to carrier'}).click();
@@ -18,6 +18,9 @@ test("acceptance check 2: the carrier's PIN puts the parcel in transit with a pi
   await app.getByRole('button', {name: 'Done'}).click();
 
   await expect(app.getByRole('heading', {name: 'On its way to Mwanza'})).toBeVisible();
+  await expect(
+    app.getByRole('list', {name: 'History'}).getByRole('listitem').filter({hasText: 'pickup'}),
+  ).toContainText(/\d\d:\d\d/);
   const {status, events} = await api.getParcel(parcel.id);
   expect(status).toBe('in_transit');
   expect(events.at(-1)).toMatchObject({
@@ -31,8 +34,8 @@ test('acceptance check 3: five wrong PINs lock the challenge and log five events
   app,
   api,
   server,
+  parcel,
 }) => {
-  const parcel = await api.registerParcel();
   await openHandover(app, parcel, 'pickup');
   await takePhoto(app);
 
@@ -45,10 +48,9 @@ test('acceptance check 3: five wrong PINs lock the challenge and log five events
 
 test('acceptance check 4: a PIN sent 16 minutes ago is expired and can be resent', async ({
   app,
-  api,
   server,
+  parcel,
 }) => {
-  const parcel = await api.registerParcel();
   await openHandover(app, parcel, 'pickup');
   await takePhoto(app);
   await server.advanceClock(16 * 60);
@@ -66,8 +68,8 @@ test('acceptance check 5: a damaged collection shows on the public page without 
   app,
   api,
   server,
+  inTransitParcel: parcel,
 }) => {
-  const parcel = await confirmHandover({api, server}, await api.registerParcel(), 'pickup');
   await app.goto(`/parcels/${parcel.id}`);
 
   await app.getByRole('button', {name: 'Buyer collecting'}).click();
@@ -84,8 +86,11 @@ test('acceptance check 5: a damaged collection shows on the public page without 
   await expect(app.getByText('Box crushed')).toHaveCount(0);
 });
 
-test('pickup takes four taps and six digits from the detail screen', async ({app, api, server}) => {
-  const parcel = await api.registerParcel();
+test('pickup takes four taps and six digits from the detail screen', async ({
+  app,
+  server,
+  parcel,
+}) => {
   await app.goto(`/parcels/${parcel.id}`);
 
   await app.getByRole('button', {name: 'Hand to carrier'}).click();
@@ -96,7 +101,7 @@ test('pickup takes four taps and six digits from the detail screen', async ({app
   await app.getByRole('button', {name: 'Confirm pickup'}).click();
 
   await expect(app.getByRole('heading', {name: 'Pickup confirmed'})).toBeVisible();
-  expect((await getDeviceLog(app)).haptics).toContain('success');
+  await expect.poll(async () => (await getDeviceLog(app)).haptics).toContain('success');
 });
 
 test("a self-carry parcel is delivered with the buyer's PIN alone", async ({app, api, server}) => {
@@ -131,8 +136,12 @@ test("pickup asks for a missing carrier's phone, which uses no change", async ({
   expect(await api.getParcel(parcel.id)).toMatchObject({carrierPhone, changeCount: 0});
 });
 
-test("the new carrier's PIN completes a carrier change", async ({app, api, server}) => {
-  const parcel = await confirmHandover({api, server}, await api.registerParcel(), 'pickup');
+test("the new carrier's PIN completes a carrier change", async ({
+  app,
+  api,
+  server,
+  inTransitParcel: parcel,
+}) => {
   const carrierPhone = createPhone();
   await api.post(`/parcels/${parcel.id}/carrier`, {carrierPhone});
 

@@ -1,6 +1,7 @@
 import {createPhone, expect, test} from './support/fixtures';
 import {openHandover, submitPin} from './support/handover';
 import {takePhoto} from './support/registration';
+import {waitForStoredText} from './support/storage';
 
 /** Lets the next confirmation reach the server, and then drops every response to the app. */
 async function dropConfirmationResponse(app, serverUrl) {
@@ -14,13 +15,14 @@ test('a reload in mid-handover keeps the draft and sends no new SMS', async ({
   app,
   api,
   server,
+  parcel,
 }) => {
-  const parcel = await api.registerParcel();
   await openHandover(app, parcel, 'pickup');
   await app.getByRole('button', {name: 'Add waybill number'}).click();
   await app.getByLabel('Waybill number').fill('AB 2041');
   await takePhoto(app);
-  await expect(app.getByRole('button', {name: 'Photo 1, uploaded'})).toBeVisible();
+  await waitForStoredText(app, 'AB 2041');
+  await waitForStoredText(app, '.jpg');
 
   await app.reload();
   await expect(app.getByText('PIN sent to')).toBeVisible();
@@ -31,8 +33,7 @@ test('a reload in mid-handover keeps the draft and sends no new SMS', async ({
   expect((await api.getParcel(parcel.id)).waybillNumber).toBe('AB 2041');
 });
 
-test('a failed SMS is logged and can be retried at once', async ({app, api, server}) => {
-  const parcel = await api.registerParcel();
+test('a failed SMS is logged and can be retried at once', async ({app, api, server, parcel}) => {
   await server.setSmsFailure(parcel.carrierPhone, true);
   await app.goto(`/parcels/${parcel.id}/handover/pickup`);
   await expect(app.getByRole('alert').filter({hasText: 'SMS failed'})).toBeVisible();
@@ -49,8 +50,8 @@ test('a confirmation repeated after a lost response gives the receipt', async ({
   app,
   api,
   server,
+  parcel,
 }) => {
-  const parcel = await api.registerParcel();
   await openHandover(app, parcel, 'pickup');
   await takePhoto(app);
   await dropConfirmationResponse(app, server.url);
@@ -68,10 +69,9 @@ test('a confirmation repeated after a lost response gives the receipt', async ({
 
 test('the parcel opens on its receipt when the app is killed after a lost response', async ({
   app,
-  api,
   server,
+  parcel,
 }) => {
-  const parcel = await api.registerParcel();
   await openHandover(app, parcel, 'pickup');
   await takePhoto(app);
   await dropConfirmationResponse(app, server.url);
@@ -87,11 +87,10 @@ test('the parcel opens on its receipt when the app is killed after a lost respon
 
 test('a handover started offline finishes after reconnecting', async ({
   app,
-  api,
   server,
   context,
+  parcel,
 }) => {
-  const parcel = await api.registerParcel();
   await app.goto(`/parcels/${parcel.id}`);
   await expect(app.getByRole('button', {name: 'Hand to carrier'})).toBeVisible();
   await context.setOffline(true);
@@ -109,8 +108,8 @@ test('correcting a wrong number sends a new PIN and keeps the photo', async ({
   app,
   api,
   server,
+  parcel,
 }) => {
-  const parcel = await api.registerParcel();
   const carrierPhone = createPhone();
   await openHandover(app, parcel, 'pickup');
   await takePhoto(app);
@@ -126,10 +125,9 @@ test('correcting a wrong number sends a new PIN and keeps the photo', async ({
 
 test('going back in mid-handover loses nothing and sends no new SMS', async ({
   app,
-  api,
   server,
+  parcel,
 }) => {
-  const parcel = await api.registerParcel();
   await app.goto(`/parcels/${parcel.id}`);
   await app.getByRole('button', {name: 'Hand to carrier'}).click();
   await takePhoto(app);

@@ -10,16 +10,14 @@ test('the parcel list has no serious accessibility violation', async ({app}) => 
   await expectNoSeriousViolation(app);
 });
 
-test('the parcel detail has no serious accessibility violation', async ({app, api}) => {
-  const parcel = await api.registerParcel();
+test('the parcel detail has no serious accessibility violation', async ({app, parcel}) => {
   await app.goto(`/parcels/${parcel.id}`);
   await expect(app.getByText('Ready for the carrier')).toBeVisible();
 
   await expectNoSeriousViolation(app);
 });
 
-test('the More sheet has no serious accessibility violation', async ({app, api}) => {
-  const parcel = await api.registerParcel();
+test('the More sheet has no serious accessibility violation', async ({app, parcel}) => {
   await app.goto(`/parcels/${parcel.id}`);
   await app.getByRole('button', {name: 'More'}).click();
   await expect(app.getByRole('dialog')).toBeVisible();

@@ -15,8 +15,7 @@ test('acceptance check 8: a self-carry parcel has Buyer collecting and no pickup
   await expect(app.getByText('Hand to carrier')).toHaveCount(0);
 });
 
-test("another seller's parcel is not found", async ({page, api, server}) => {
-  const parcel = await api.registerParcel();
+test("another seller's parcel is not found", async ({page, server, parcel}) => {
   const otherSeller = await server.createSeller();
   await storeSession(page, otherSeller.refreshToken);
 

@@ -41,10 +41,9 @@ test.describe('with 40 parcels', () => {
 
 test('a change far down the list shows in place, with two page requests', async ({
   app,
-  api,
   server,
+  parcel,
 }) => {
-  const parcel = await api.registerParcel();
   const pageCursors = [];
   await app.route(matchPath(server, '/parcels'), route => {
     const pageIndex = Number(new URL(route.request().url()).searchParams.get('cursor'));
@@ -74,8 +73,7 @@ test('a change far down the list shows in place, with two page requests', async 
   await expect.poll(() => pageCursors).toEqual([0, 1, 2, 3, 0, 1]);
 });
 
-test('a search finds a parcel by its code as people type it', async ({app, api}) => {
-  const parcel = await api.registerParcel();
+test('a search finds a parcel by its code as people type it', async ({app, api, parcel}) => {
   await api.registerParcel({destinationCity: 'Arusha'});
   await app.goto('/');
 
@@ -85,8 +83,7 @@ test('a search finds a parcel by its code as people type it', async ({app, api})
   await expect(app.getByRole('button', {name: CARD_NAME})).toHaveCount(1);
 });
 
-test('a search without a match offers all parcels', async ({app, api}) => {
-  const parcel = await api.registerParcel();
+test('a search without a match offers all parcels', async ({app, parcel}) => {
   await app.goto('/');
 
   await app.getByRole('searchbox').fill('ARU-2222');
@@ -96,8 +93,7 @@ test('a search without a match offers all parcels', async ({app, api}) => {
   await expect(app.getByText(parcel.code)).toBeVisible();
 });
 
-test('a status filter shows only the parcels with that status', async ({app, api}) => {
-  const parcel = await api.registerParcel();
+test('a status filter shows only the parcels with that status', async ({app, parcel}) => {
   await app.goto('/');
 
   await app.getByRole('radio', {name: 'In transit, 0'}).click();

@@ -1,10 +1,8 @@
 import {selectAction} from './support/changes';
 import {captureSharedFile} from './support/device';
 import {expect, test} from './support/fixtures';
-import {confirmHandover} from './support/handover';
 
-test('the proof is shared as a PDF from the receipt', async ({app, api, server}) => {
-  const parcel = await confirmHandover({api, server}, await api.registerParcel(), 'pickup');
+test('the proof is shared as a PDF from the receipt', async ({app, inTransitParcel: parcel}) => {
   await app.goto(`/parcels/${parcel.id}/receipt/${parcel.events.at(-1).id}`);
   await app.getByRole('button', {name: 'Share proof'}).click();
 
@@ -16,8 +14,7 @@ test('the proof is shared as a PDF from the receipt', async ({app, api, server})
   expect(file.contents.toString('latin1')).toMatch(/^%PDF-[^]*\/Lang \(en\)/);
 });
 
-test('the proof is shared in Swahili from the detail screen', async ({app, api}) => {
-  const parcel = await api.registerParcel();
+test('the proof is shared in Swahili from the detail screen', async ({app, parcel}) => {
   await app.goto(`/parcels/${parcel.id}`);
   await selectAction(app, 'Share proof');
   await app.getByRole('radio', {name: 'Kiswahili'}).click();

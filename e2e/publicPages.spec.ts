@@ -45,10 +45,10 @@ test('a lookup works without JavaScript, and keeps a mistyped code', async ({
 
 test('the chosen language follows the link from a parcel to its seller', async ({
   page,
-  api,
   seller,
+  parcel,
 }) => {
-  await page.goto((await api.registerParcel()).publicUrl);
+  await page.goto(parcel.publicUrl);
 
   await page.getByRole('link', {name: 'Kiswahili'}).click();
   await page.getByRole('link', {name: `@${seller.handle}`}).click();
@@ -58,11 +58,11 @@ test('the chosen language follows the link from a parcel to its seller', async (
 
 test('the parcel and seller pages each load styled in one request', async ({
   page,
-  api,
   server,
   seller,
+  parcel,
 }) => {
-  const expectedUrls = [(await api.registerParcel()).publicUrl, `${server.url}/s/${seller.handle}`];
+  const expectedUrls = [parcel.publicUrl, `${server.url}/s/${seller.handle}`];
   const requestedUrls = [];
   page.on('request', request => requestedUrls.push(request.url()));
 

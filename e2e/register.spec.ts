@@ -4,6 +4,7 @@ import {getDeviceLog, pickDate, setPermission} from './support/device';
 import {expect, test} from './support/fixtures';
 import {fillRequiredFields, getRegisterButton, takePhoto} from './support/registration';
 import type {SellerApi} from './support/sellerApi';
+import {waitForStoredText} from './support/storage';
 
 async function listParcels(api: SellerApi) {
   const {items} = await api.get<ParcelPage>('/parcels');
@@ -65,7 +66,7 @@ test('a registration continues after going offline and a restart, with nothing r
   await fillRequiredFields(app);
   await context.setOffline(true);
   await takePhoto(app);
-  await app.waitForFunction(() => localStorage.getItem('persist:photoDrafts')?.includes('.jpg'));
+  await waitForStoredText(app, '.jpg');
 
   await app.reload();
   await expect(app.getByText('1 photo is waiting for a connection')).toBeVisible();
@@ -171,6 +172,6 @@ test.describe('with the camera denied', () => {
   test('the system settings are one tap away', async ({app}) => {
     await app.getByRole('button', {name: 'Open settings'}).click();
 
-    expect((await getDeviceLog(app)).settingsOpenCount).toBe(1);
+    await expect.poll(() => getDeviceLog(app)).toMatchObject({settingsOpenCount: 1});
   });
 });

@@ -2,8 +2,7 @@ import {selectAction} from './support/changes';
 import {scanQrCode, setPermission} from './support/device';
 import {expect, test} from './support/fixtures';
 
-test("a sticker's QR code opens its parcel", async ({app, api}) => {
-  const parcel = await api.registerParcel();
+test("a sticker's QR code opens its parcel", async ({app, parcel}) => {
   await app.goto('/');
 
   await app.getByRole('button', {name: 'Scan sticker'}).click();
@@ -12,8 +11,7 @@ test("a sticker's QR code opens its parcel", async ({app, api}) => {
   await expect(app.getByRole('heading', {name: parcel.code})).toBeVisible();
 });
 
-test('Scan sticker on a detail confirms the matching sticker', async ({app, api}) => {
-  const parcel = await api.registerParcel();
+test('Scan sticker on a detail confirms the matching sticker', async ({app, parcel}) => {
   await app.goto(`/parcels/${parcel.id}`);
 
   await selectAction(app, 'Scan sticker');
@@ -22,8 +20,7 @@ test('Scan sticker on a detail confirms the matching sticker', async ({app, api}
   await expect(app.getByText('The sticker matches')).toBeVisible();
 });
 
-test('with the camera denied, a typed code opens its parcel', async ({app, api}) => {
-  const parcel = await api.registerParcel();
+test('with the camera denied, a typed code opens its parcel', async ({app, parcel}) => {
   await app.goto('/');
   await setPermission(app, 'camera', 'denied');
 

@@ -1,5 +1,6 @@
 import {createPhone, expect, test} from './support/fixtures';
 import {getWrongPin} from './support/handover';
+import {readStorage, waitForStoredText} from './support/storage';
 
 async function requestCode(page, phone) {
   await page.goto('/');
@@ -57,13 +58,11 @@ test('a lost refresh response signs nobody out', async ({app, server}) => {
   await expect(app.getByText('Neema Fashion')).toBeVisible();
 });
 
-test("signing out leaves none of the seller's data on the phone", async ({app, api, seller}) => {
-  const parcel = await api.registerParcel();
-  const readStorage = () => app.evaluate(() => JSON.stringify(localStorage));
+test("signing out leaves none of the seller's data on the phone", async ({app, seller, parcel}) => {
   await app.goto('/register');
   await app.getByLabel('What is inside').fill('Kitenge dresses');
-  await expect.poll(readStorage).toContain('Kitenge dresses');
-  await expect.poll(readStorage).toContain(parcel.code);
+  await waitForStoredText(app, 'Kitenge dresses');
+  await waitForStoredText(app, parcel.code);
 
   await app.goto('/account');
   await app.getByRole('button', {name: 'Sign out'}).click();
@@ -71,7 +70,7 @@ test("signing out leaves none of the seller's data on the phone", async ({app, a
 
   await expect(app.getByText('Proof of every handover')).toBeVisible();
   await expect
-    .poll(readStorage)
+    .poll(() => readStorage(app))
     .not.toMatch(new RegExp(`Kitenge dresses|${parcel.code}|${seller.handle}|refreshToken`));
 });
 

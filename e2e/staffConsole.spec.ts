@@ -40,10 +40,9 @@ test('buyer texts a problem, reviewer releases one photo, only that photo is pub
 
 test("a reviewer finds a parcel by the buyer's phone, and the photo view is audited", async ({
   page,
-  api,
   server,
+  parcel,
 }) => {
-  const parcel = await api.registerParcel();
   const {username} = await signInReviewer(page, server);
 
   await page.getByRole('link', {name: 'Parcels'}).click();

@@ -1,8 +1,10 @@
 import path from 'node:path';
 import {test as baseTest, type Page} from '@playwright/test';
+import type {ParcelDetail} from '../../src/services/generatedApi';
 import {createCapture} from './capture';
 import {skipNearMidnight} from './clock';
 import {createDevServer, type DevServer, type SellerOptions, type TestSeller} from './devServer';
+import {confirmHandover} from './handover';
 import {createSellerApi, type SellerApi} from './sellerApi';
 import {PREVIEW_URL, servePreview, storeSession} from './servePreview';
 import {startServer} from './startServer';
@@ -16,6 +18,10 @@ interface TestFixtures {
   sellerOptions: SellerOptions;
   seller: TestSeller;
   api: SellerApi;
+  /** A registered parcel of `seller`, with a carrier. */
+  parcel: ParcelDetail;
+  /** `parcel` after its pickup. */
+  inTransitParcel: ParcelDetail;
   /** `page`, signed in as `seller`. Open a screen with `app.goto('/account')`. */
   app: Page;
   /** Saves `screenshots/<scenario file name>/<name>.<variant>.png`. */
@@ -47,6 +53,9 @@ export const test = baseTest.extend<TestFixtures, {serverUrl: string}>({
     provide(await server.createSeller(sellerOptions)),
   api: ({request, serverUrl, seller}, provide) =>
     provide(createSellerApi(request, serverUrl, seller.accessToken)),
+  parcel: async ({api}, provide) => provide(await api.registerParcel()),
+  inTransitParcel: async ({api, server, parcel}, provide) =>
+    provide(await confirmHandover({api, server}, parcel, 'pickup')),
   app: async ({page, seller}, provide) => {
     await storeSession(page, seller.refreshToken);
     await provide(page);

@@ -1,4 +1,5 @@
 import {expect, type Page} from '@playwright/test';
+import {waitForStoredText} from './storage';
 
 export function getRegisterButton(page: Page) {
   return page.getByRole('button', {name: 'Register parcel', exact: true});
@@ -28,7 +29,5 @@ export async function fillRequiredFields(page: Page): Promise<void> {
 export async function createRegistrationDraft(page: Page): Promise<void> {
   await page.goto('/register');
   await page.getByLabel('What is inside').fill('Running shoes, 2 pairs');
-  await expect
-    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-    .toContain('Running shoes, 2 pairs');
+  await waitForStoredText(page, 'Running shoes, 2 pairs');
 }

@@ -1,12 +1,15 @@
-import {randomInt, randomUUID} from 'node:crypto';
+import {randomUUID} from 'node:crypto';
 import type {APIRequestContext} from '@playwright/test';
 import {PNG} from 'pngjs';
 import type {NewParcel, ParcelDetail} from '../../src/services/generatedApi';
 import {createJsonClient} from './jsonClient';
 
+/** Each worker has its own server, so a counter in the worker makes a number unique there. */
+let phoneCounter = 2_481_730;
+
 /** A number of its own keeps a test's SMS apart from those of other tests. */
 export function createPhone(): string {
-  return `+25575${String(randomInt(10_000_000)).padStart(7, '0')}`;
+  return `+25575${phoneCounter++}`;
 }
 
 function createPhoto(): Buffer {

@@ -1,4 +1,3 @@
-import {randomInt} from 'node:crypto';
 import type {Plan} from '../src/db/schema/sellers.ts';
 import type {Dependencies} from '../src/dependencies.ts';
 import type {Language} from '../src/lib/language.ts';
@@ -6,6 +5,7 @@ import {addSeconds, DAY_SECONDS} from '../src/lib/time.ts';
 import {findOrCreateSeller} from '../src/modules/sellers/findOrCreateSeller.ts';
 import {updateProfile} from '../src/modules/sellers/profile.ts';
 import {updateSeller} from '../src/modules/sellers/sellerQueries.ts';
+import {createUniqueDigits} from './uniqueDigits.ts';
 
 export interface SellerOptions {
   plan?: Plan;
@@ -17,11 +17,11 @@ export interface SellerOptions {
 
 /** Creates a seller with a complete profile and, on a paid plan, 30 days left. */
 export async function createSeller(dependencies: Dependencies, options: SellerOptions = {}) {
-  const randomDigits = String(randomInt(10_000_000)).padStart(7, '0');
+  const digits = createUniqueDigits();
   const {
     plan = 'free',
-    phone = `+25562${randomDigits}`,
-    handle = `neema-${randomDigits}`,
+    phone = `+25562${digits}`,
+    handle = `neema-${digits}`,
     displayName = 'Neema Fashion',
     smsLanguage = 'en',
   } = options;

@@ -1,6 +1,6 @@
-import {randomInt} from 'node:crypto';
 import type {Dependencies} from '../src/dependencies.ts';
 import {createReviewer, listReviewers} from '../src/modules/staff/reviewers.ts';
+import {createUniqueDigits} from './uniqueDigits.ts';
 
 export const TEST_REVIEWER = {
   username: 'reviewer',
@@ -16,11 +16,11 @@ export async function createTestReviewerIfMissing(dependencies: Dependencies): P
 
 /** Has a phone of its own, so that its sign-in codes and their limits belong to one test. */
 export async function createUniqueReviewer(dependencies: Dependencies) {
-  const randomDigits = String(randomInt(10_000_000)).padStart(7, '0');
+  const digits = createUniqueDigits();
   const account = {
-    username: `reviewer-${randomDigits}`,
+    username: `reviewer-${digits}`,
     password: TEST_REVIEWER.password,
-    phone: `+25561${randomDigits}`,
+    phone: `+25561${digits}`,
   };
   await createReviewer(dependencies, account);
   return account;

@@ -7,8 +7,8 @@ export async function requestCancellation(server, seller, parcel) {
   const response = await seller.post(`/parcels/${parcel.id}/cancel-request`);
   expect(response).toMatchObject({status: 200});
   await server.deliverQueuedSms();
-  const question = server.listSms(parcel.buyerPhone).findLast(text => text.includes(' 48'));
-  return /(?:YES|NDIYO) (\d{4})/.exec(question)[1];
+  const messages = server.listSms(parcel.buyerPhone).join('\n');
+  return messages.match(/(?<=(?:YES|NDIYO) )\d{4}/g).at(-1);
 }
 
 /** Posts an inbound SMS as the gateway does. */

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {mkdtemp, rm} from 'node:fs/promises';
+import {mkdtemp, readdir, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {runOnce} from 'graphile-worker';
@@ -32,9 +32,14 @@ async function deleteAllRows(pool) {
   await pool.query(`with ${deletions.join(', ')} select`);
 }
 
+async function deleteAllFiles(directory) {
+  const names = await readdir(directory);
+  await Promise.all(names.map(name => rm(join(directory, name), {recursive: true})));
+}
+
 /**
  * Builds the app on a database of its own. Call it once, at the top level of a test file. Each test
- * starts with empty tables, no SMS, no log lines and the clock at START_TIME.
+ * starts with empty tables, no media files, SMS or log lines, and the clock at START_TIME.
  */
 export async function createTestServer({settings = {}, generateOtp = undefined} = {}) {
   const templateUrl = inject('templateUrl');
@@ -59,10 +64,12 @@ export async function createTestServer({settings = {}, generateOtp = undefined} 
 
   beforeEach(async () => {
     await deleteAllRows(database.$client);
+    await deleteAllFiles(mediaDirectory);
     clock.set(START_TIME);
     smsSender.messages.length = 0;
     smsSender.failingPhones.clear();
     paymentGateway.pushes.length = 0;
+    paymentGateway.statusOverrides.clear();
     logLines.length = 0;
   });
 

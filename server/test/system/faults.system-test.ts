@@ -24,7 +24,7 @@ const selectRows = async query => (await pool.query(query)).rows;
 afterAll(() => pool.end());
 
 let load;
-let survivor;
+let longRunningServer;
 let lockedSmsPhone;
 
 /** Kills the only running server while the gateway has not answered one of its queued SMS. */
@@ -53,16 +53,16 @@ beforeAll(async () => {
     sellerIds.push((await createSeller(dependencies, {plan: 'business'})).id);
   }
 
-  const firstVictim = await startServer(1);
+  const firstServer = await startServer(1);
   load = await startHandoverLoad({serverUrls, smsGateway, sellerIds});
-  lockedSmsPhone = await killDuringSmsJob(firstVictim);
-  survivor = await startServer(2);
+  lockedSmsPhone = await killDuringSmsJob(firstServer);
+  longRunningServer = await startServer(2);
   for (let killNumber = 2; killNumber <= KILL_COUNT; killNumber++) {
-    const victim = await startServer(1);
+    const restartedServer = await startServer(1);
     await load.waitForIncrease('acknowledged', 40);
     if (killNumber === KILL_COUNT / 2) await restartPostgres();
     await load.waitForIncrease('acknowledged', 20);
-    await victim.stop('SIGKILL');
+    await restartedServer.stop('SIGKILL');
   }
   await load.stop();
 
@@ -73,7 +73,7 @@ beforeAll(async () => {
 });
 
 test('the process that was never killed outlives the PostgreSQL restart', async () => {
-  expect((await fetch(`${survivor.url}/health`)).status).toBe(200);
+  expect((await fetch(`${longRunningServer.url}/health`)).status).toBe(200);
 });
 
 test('every acknowledged registration and handover is stored exactly once', async () => {
@@ -117,5 +117,6 @@ test('the log is JSON lines without a phone number or a parcel description', asy
   const log = await readFile(logPath, 'utf8');
 
   expect(log.split('\n').filter(line => line && !line.startsWith('{"level":'))).toEqual([]);
-  expect(log).not.toMatch(/\b255[67]\d{8}\b|Running shoes|Checked at the office/);
+  // The last group of a random UUID can also be 12 digits that start with 255.
+  expect(log).not.toMatch(/(?<![\w-])255[67]\d{8}\b|Running shoes|Checked at the office/);
 });
