@@ -12,6 +12,7 @@ import {expirePlans} from '../modules/plans/planExpiry.ts';
 import {reconcilePendingPayments} from '../modules/plans/reconcilePayments.ts';
 import {deleteOldSmsReceipts} from '../modules/sms/receipts.ts';
 import {requeueStalledSms} from '../modules/sms/smsQueue.ts';
+import {deleteExpiredPasswordAttempts} from '../modules/staff/authenticateReviewer.ts';
 import {deleteExpiredStaffSessions} from '../modules/staff/staffSessions.ts';
 import {deleteExpiredVerificationImages} from '../modules/verification/retention.ts';
 
@@ -21,6 +22,7 @@ export const periodicOperations: ((dependencies: Dependencies) => Promise<void>)
   deleteStaleCodes,
   deleteExpiredSessions,
   deleteExpiredStaffSessions,
+  deleteExpiredPasswordAttempts,
   recordPinTimeouts,
   deleteStalePinSends,
   closeStaleCancelRequests,

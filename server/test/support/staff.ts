@@ -4,12 +4,12 @@ import {auditEntries} from '../../src/db/schema/staff.ts';
 import {readText} from './html.ts';
 
 /** Keeps cookies as a browser does, and posts forms with the CSRF token of the last page. */
-export function createBrowser(server) {
+export function createBrowser(server, remoteAddress = '127.0.0.1') {
   const cookies = {};
   let csrfToken;
 
   async function sendRequest(options) {
-    const response = await server.app.inject({...options, cookies});
+    const response = await server.app.inject({...options, cookies, remoteAddress});
     response.cookies.forEach(({name, value}) => (cookies[name] = value));
     csrfToken = /name="_csrf" value="([^"]+)"/.exec(response.body)?.[1] ?? csrfToken;
     return {

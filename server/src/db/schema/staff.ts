@@ -1,4 +1,14 @@
-import {bigint, boolean, index, integer, pgEnum, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {instant} from '../columns.ts';
 import {parcels} from './parcels.ts';
 import {sellers} from './sellers.ts';
@@ -9,12 +19,24 @@ export const reviewers = pgTable('reviewers', {
   username: text().notNull().unique(),
   phone: text().notNull(),
   passwordHash: text().notNull(),
-  /** Password attempts since the last correct one. */
-  attemptCount: integer().notNull().default(0),
-  lastAttemptAt: instant(),
   createdAt: instant().notNull(),
   disabledAt: instant(),
 });
+
+/** One row per reviewer and client address, so that a stranger locks out only their own address. */
+export const passwordAttempts = pgTable(
+  'password_attempts',
+  {
+    reviewerId: uuid()
+      .notNull()
+      .references(() => reviewers.id),
+    addressHash: text().notNull(),
+    /** Attempts since the last correct one. */
+    attemptCount: integer().notNull(),
+    lastAttemptAt: instant().notNull(),
+  },
+  table => [primaryKey({columns: [table.reviewerId, table.addressHash]})],
+);
 
 export const staffSessions = pgTable('staff_sessions', {
   tokenHash: text().primaryKey(),

@@ -1,13 +1,10 @@
-import {and, eq, isNull, lt, lte, or, sql} from 'drizzle-orm';
-import {reviewers, staffSessions, type Reviewer} from '../../db/schema/staff.ts';
+import {eq} from 'drizzle-orm';
+import {passwordAttempts, reviewers, staffSessions, type Reviewer} from '../../db/schema/staff.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {normalizePhone} from '../../lib/phone.ts';
 import {cleanText} from '../../lib/text.ts';
-import {addSeconds, MINUTE_SECONDS} from '../../lib/time.ts';
-import {hashPassword, isSamePassword} from './passwords.ts';
+import {hashPassword} from './passwords.ts';
 
-export const MAX_PASSWORD_ATTEMPTS = 5;
-export const PASSWORD_LOCK_MINUTES = 15;
 const MIN_PASSWORD_LENGTH = 12;
 
 type ReviewerDependencies = Pick<Dependencies, 'database' | 'clock'>;
@@ -17,7 +14,7 @@ export interface Credentials {
   password: string;
 }
 
-function normalizeUsername(input: string): string {
+export function normalizeUsername(input: string): string {
   return cleanText(input).toLowerCase();
 }
 
@@ -58,6 +55,7 @@ async function updateReviewerAndEndSessions(
       .returning();
     if (!reviewer) throw new Error(`No reviewer has username "${username}".`);
     await transaction.delete(staffSessions).where(eq(staffSessions.reviewerId, reviewer.id));
+    await transaction.delete(passwordAttempts).where(eq(passwordAttempts.reviewerId, reviewer.id));
   });
 }
 
@@ -71,48 +69,9 @@ export async function setReviewerPassword(
   {username, password}: Credentials,
 ): Promise<void> {
   const passwordHash = await hashNewPassword(password);
-  await updateReviewerAndEndSessions(dependencies, username, {passwordHash, attemptCount: 0});
+  await updateReviewerAndEndSessions(dependencies, username, {passwordHash});
 }
 
 export function listReviewers({database}: ReviewerDependencies): Promise<Reviewer[]> {
   return database.select().from(reviewers).orderBy(reviewers.username);
-}
-
-/** Counts the attempt before the password is checked, so concurrent guesses share the limit. */
-async function countAttempt({database, clock}: ReviewerDependencies, username: string) {
-  const now = clock.now();
-  const isLockOver = lte(
-    reviewers.lastAttemptAt,
-    addSeconds(now, -PASSWORD_LOCK_MINUTES * MINUTE_SECONDS),
-  );
-  const [reviewer] = await database
-    .update(reviewers)
-    .set({
-      attemptCount: sql`case when ${isLockOver} then 1 else ${reviewers.attemptCount} + 1 end`,
-      lastAttemptAt: now,
-    })
-    .where(
-      and(
-        eq(reviewers.username, normalizeUsername(username)),
-        isNull(reviewers.disabledAt),
-        or(lt(reviewers.attemptCount, MAX_PASSWORD_ATTEMPTS), isLockOver),
-      ),
-    )
-    .returning();
-  return reviewer;
-}
-
-/** Resolves to null, after the same work, for a wrong password and an unknown, disabled or locked account. */
-export async function authenticateReviewer(
-  dependencies: ReviewerDependencies,
-  {username, password}: Credentials,
-): Promise<Reviewer | null> {
-  const reviewer = await countAttempt(dependencies, username);
-  const isCorrect = await isSamePassword(password, reviewer?.passwordHash ?? '');
-  if (!reviewer || !isCorrect) return null;
-  await dependencies.database
-    .update(reviewers)
-    .set({attemptCount: 0})
-    .where(eq(reviewers.id, reviewer.id));
-  return reviewer;
 }

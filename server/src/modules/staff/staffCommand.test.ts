@@ -1,6 +1,7 @@
 import {expect, test} from 'vitest';
 import {createTestServer} from '../../../test/support/testServer.ts';
-import {authenticateReviewer, listReviewers} from './reviewers.ts';
+import {authenticateReviewer} from './authenticateReviewer.ts';
+import {listReviewers} from './reviewers.ts';
 import {runStaffCommand} from './staffCommand.ts';
 
 const server = await createTestServer();
@@ -35,9 +36,15 @@ test('set-password replaces the password', async () => {
 
   await runCommand('set-password juma', 'another passphrase');
 
-  expect(await authenticateReviewer(server, {username: 'juma', password: PASSWORD})).toBeNull();
   expect(
-    await authenticateReviewer(server, {username: 'juma', password: 'another passphrase'}),
+    await authenticateReviewer(server, {username: 'juma', password: PASSWORD}, '127.0.0.1'),
+  ).toBeNull();
+  expect(
+    await authenticateReviewer(
+      server,
+      {username: 'juma', password: 'another passphrase'},
+      '127.0.0.1',
+    ),
   ).toMatchObject({username: 'juma'});
 });
 

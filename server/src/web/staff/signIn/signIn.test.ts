@@ -20,10 +20,10 @@ beforeEach(async () => {
   browser = createBrowser(server);
 });
 
-async function submitWrongPasswords(count) {
-  await browser.get('/staff/sign-in');
+async function submitWrongPasswords(count, sender = browser) {
+  await sender.get('/staff/sign-in');
   const credentials = {username: account.username, password: 'wrong-password'};
-  await Promise.all(Array.from({length: count}, () => browser.post('/staff/sign-in', credentials)));
+  await Promise.all(Array.from({length: count}, () => sender.post('/staff/sign-in', credentials)));
 }
 
 test('a password and an SMS code, as typed, open the console', async () => {
@@ -61,7 +61,7 @@ test('a wrong password and an unknown username get the same answer and no SMS', 
   expect(server.smsSender.messages).toEqual([]);
 });
 
-test('five wrong passwords lock the account for 15 minutes', async () => {
+test('five wrong passwords lock their address out of the account for 15 minutes', async () => {
   await submitWrongPasswords(5);
 
   server.clock.advance(15 * 60 - 1);
@@ -70,7 +70,41 @@ test('five wrong passwords lock the account for 15 minutes', async () => {
   expect(await submitPassword(browser, account)).toMatchObject({location: '/staff/sign-in/code'});
 });
 
-test('four wrong passwords do not lock the account', async () => {
+test("another address's wrong passwords do not lock the reviewer out", async () => {
+  await submitWrongPasswords(5, createBrowser(server, '192.0.2.7'));
+
+  expect(await submitPassword(browser, account)).toMatchObject({location: '/staff/sign-in/code'});
+});
+
+test("the reviewer's sign-in does not lift another address's lock", async () => {
+  const stranger = createBrowser(server, '192.0.2.7');
+  await submitWrongPasswords(5, stranger);
+
+  await submitPassword(browser, account);
+
+  expect(await submitPassword(stranger, account)).toMatchObject({status: 401});
+});
+
+test('the addresses of one IPv6 /64 subnet share a lock', async () => {
+  await submitWrongPasswords(5, createBrowser(server, '2001:db8::1'));
+
+  expect(await submitPassword(createBrowser(server, '2001:db8::2'), account)).toMatchObject({
+    status: 401,
+  });
+});
+
+test('a new password lifts the lock', async () => {
+  await submitWrongPasswords(5);
+  const credentials = {username: account.username, password: 'another-password'};
+
+  await setReviewerPassword(server, credentials);
+
+  expect(await submitPassword(browser, credentials)).toMatchObject({
+    location: '/staff/sign-in/code',
+  });
+});
+
+test('four wrong passwords lock nothing', async () => {
   await submitWrongPasswords(4);
 
   expect(await submitPassword(browser, account)).toMatchObject({location: '/staff/sign-in/code'});

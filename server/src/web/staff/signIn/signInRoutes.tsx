@@ -1,3 +1,4 @@
+import {normalizeIP} from '@fastify/rate-limit';
 import type {FastifyReply} from 'fastify';
 import {Type} from 'typebox';
 import type {RoutePlugin} from '../../../dependencies.ts';
@@ -5,7 +6,7 @@ import {
   authenticateReviewer,
   MAX_PASSWORD_ATTEMPTS,
   PASSWORD_LOCK_MINUTES,
-} from '../../../modules/staff/reviewers.ts';
+} from '../../../modules/staff/authenticateReviewer.ts';
 import {createStaffSession, deleteStaffSession} from '../../../modules/staff/staffSessions.ts';
 import {confirmStaffCode, sendStaffCode} from '../../../modules/staff/staffSignIn.ts';
 import {readSessionToken, sendStaffPage, SESSION_COOKIE, staffRouteConfig} from '../staffHttp.tsx';
@@ -14,7 +15,7 @@ import {describeFormError} from '../staffTexts.ts';
 import {requireSession} from './requireSession.ts';
 import {CodePage, PasswordPage} from './signInPages.tsx';
 
-const WRONG_CREDENTIALS_MESSAGE = `Wrong username or password. After ${MAX_PASSWORD_ATTEMPTS} failures, an account is locked for ${PASSWORD_LOCK_MINUTES} minutes.`;
+const WRONG_CREDENTIALS_MESSAGE = `Wrong username or password. After ${MAX_PASSWORD_ATTEMPTS} failures, the account is locked for your network for ${PASSWORD_LOCK_MINUTES} minutes.`;
 
 function sendCodePage(reply: FastifyReply, messages: {error?: string; status?: string} = {}) {
   return sendStaffPage(reply, <CodePage phone={reply.request.reviewer.phone} {...messages} />);
@@ -42,14 +43,14 @@ export const signInRoutes: RoutePlugin = async (app, dependencies) => {
       config: {...config, rateLimit},
       schema: {body: Type.Object({username: FormText, password: FormText})},
     },
-    async ({body}, reply) => {
+    async ({body, ip}, reply) => {
       const sendError = ({statusCode, message}: {statusCode: number; message: string}) =>
         sendStaffPage(
           reply.status(statusCode),
           <PasswordPage username={body.username} error={message} />,
         );
 
-      const reviewer = await authenticateReviewer(dependencies, body);
+      const reviewer = await authenticateReviewer(dependencies, body, normalizeIP(ip));
       if (!reviewer) return sendError({statusCode: 401, message: WRONG_CREDENTIALS_MESSAGE});
       try {
         await sendStaffCode(dependencies, reviewer);
