@@ -33,6 +33,7 @@ export const errorDefinitions = {
   handle_invalid: [422, 'handle must be 3 to 30 characters from a-z, 0-9 and "-".'],
   handle_reserved: [422, 'handle imitates an authority.'],
   handle_taken: [409, 'handle is or was used by another seller.'],
+  handle_limit_reached: [409, "The seller's phone number has reserved 20 handles."],
   profile_incomplete: [409, 'The seller has no displayName, handle or city.'],
 
   // Media

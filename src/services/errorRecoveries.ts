@@ -42,6 +42,7 @@ export const ERROR_RECOVERIES: Record<ApiErrorCode, Recovery> = {
   handle_invalid: 'edit',
   handle_reserved: 'edit',
   handle_taken: 'edit',
+  handle_limit_reached: 'edit',
   profile_incomplete: 'none',
 
   // Photos

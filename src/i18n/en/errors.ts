@@ -40,6 +40,7 @@ export const errors = {
     handle_invalid: 'Use 3 to 30 letters, digits or hyphens.',
     handle_reserved: 'This handle looks official, so it is reserved. Choose another.',
     handle_taken: 'This handle is taken. Choose another.',
+    handle_limit_reached: 'You have used the limit of 20 handles. Choose one that you have had.',
     profile_incomplete: 'Finish your profile first.',
     media_not_found: 'A photo has to be uploaded again.',
     media_not_image: 'This file is not a photo. Choose another.',

@@ -42,6 +42,7 @@ export const errors: typeof english = {
     handle_invalid: 'Tumia herufi, tarakimu au vistari 3 hadi 30.',
     handle_reserved: 'Jina hili linafanana na la taasisi, hivyo limezuiwa. Chagua lingine.',
     handle_taken: 'Jina hili limeshachukuliwa. Chagua lingine.',
+    handle_limit_reached: 'Umefikia kikomo cha majina 20. Chagua jina ulilowahi kutumia.',
     profile_incomplete: 'Kamilisha wasifu wako kwanza.',
     media_not_found: 'Picha moja inahitaji kupakiwa tena.',
     media_not_image: 'Faili hili si picha. Chagua lingine.',

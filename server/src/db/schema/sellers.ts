@@ -39,6 +39,8 @@ export const sellers = pgTable(
     phone: text().unique(),
     displayName: text(),
     handle: text().unique(),
+    /** Handles reserved by this account and by deleted accounts of the same phone. */
+    handleCount: integer().notNull().default(0),
     city: text(),
     smsLanguage: languageEnum().notNull().default('sw'),
     /** The last purchased plan; getActivePlan applies its expiry. */
@@ -77,10 +79,11 @@ export const handleReservations = pgTable('handle_reservations', {
     .references(() => sellers.id),
 });
 
-/** The quota used by deleted accounts, so that signing up again does not reset it. */
+/** The limits used by deleted accounts, so that signing up again does not reset them. */
 export const deletedPhones = pgTable('deleted_phones', {
   phoneHash: text().primaryKey(),
   lifetimeParcels: integer().notNull(),
+  handleCount: integer().notNull(),
 });
 
 export const contacts = pgTable(

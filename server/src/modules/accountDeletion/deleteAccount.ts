@@ -32,13 +32,13 @@ export async function sendDeletionCode(
 async function anonymizeSeller(
   transaction: Transaction,
   config: Config,
-  {id, phone, lifetimeParcels}: ActiveSeller,
+  {id, phone, lifetimeParcels, handleCount}: ActiveSeller,
   now: Date,
 ): Promise<void> {
   await transaction
     .insert(deletedPhones)
-    .values({phoneHash: hashSellerPhone(config, phone), lifetimeParcels})
-    .onConflictDoUpdate({target: deletedPhones.phoneHash, set: {lifetimeParcels}});
+    .values({phoneHash: hashSellerPhone(config, phone), lifetimeParcels, handleCount})
+    .onConflictDoUpdate({target: deletedPhones.phoneHash, set: {lifetimeParcels, handleCount}});
   await updateSeller(transaction, id, {
     phone: null,
     displayName: null,

@@ -29,7 +29,10 @@ export function findOrCreateSeller(
       .select()
       .from(deletedPhones)
       .where(eq(deletedPhones.phoneHash, hashSellerPhone(config, phone)));
-    if (!deletedAccount || deletedAccount.lifetimeParcels <= seller.lifetimeParcels) return seller;
-    return updateSeller(transaction, seller.id, {lifetimeParcels: deletedAccount.lifetimeParcels});
+    if (!deletedAccount) return seller;
+    return updateSeller(transaction, seller.id, {
+      lifetimeParcels: Math.max(seller.lifetimeParcels, deletedAccount.lifetimeParcels),
+      handleCount: Math.max(seller.handleCount, deletedAccount.handleCount),
+    });
   });
 }

@@ -1,9 +1,14 @@
+import {eq} from 'drizzle-orm';
 import type {Config} from '../../config.ts';
 import {getOnlyRow, type Transaction} from '../../db/client.ts';
-import {handleReservations} from '../../db/schema/sellers.ts';
+import {handleReservations, type Seller} from '../../db/schema/sellers.ts';
 import {ApiError} from '../../errors.ts';
 import {createKeyedHash} from '../../lib/secrets.ts';
 import {cleanText} from '../../lib/text.ts';
+import {updateSeller} from './sellerQueries.ts';
+
+/** A reservation is permanent, so without a limit one seller could reserve every good name. */
+const MAX_HANDLE_COUNT = 20;
 
 // A handle appears in SMS to strangers, so it must not pass for an authority or a wallet.
 const RESERVED_SUBSTRINGS = [
@@ -63,11 +68,11 @@ export function hashHandle(config: Config, handle: string): string {
   return createKeyedHash(config.HASH_SECRET, 'handle', handle);
 }
 
-/** Reserves the handle for `sellerId` permanently, and returns its normalised form. */
+/** Reserves the handle for the locked `seller` permanently, and returns its normalised form. */
 export async function reserveHandle(
   transaction: Transaction,
   config: Config,
-  sellerId: string,
+  seller: Seller,
   input: string,
 ): Promise<string> {
   const handle = normalizeHandle(input);
@@ -75,13 +80,25 @@ export async function reserveHandle(
   if (isReserved(handle)) throw new ApiError('handle_reserved', {field: 'handle'});
 
   const handleHash = hashHandle(config, handle);
-  const reservation = getOnlyRow(
-    await transaction
-      .insert(handleReservations)
-      .values({handleHash, sellerId})
-      .onConflictDoUpdate({target: handleReservations.handleHash, set: {handleHash}})
-      .returning(),
-  );
-  if (reservation.sellerId !== sellerId) throw new ApiError('handle_taken', {field: 'handle'});
+  const {rowCount} = await transaction
+    .insert(handleReservations)
+    .values({handleHash, sellerId: seller.id})
+    .onConflictDoNothing();
+  if (rowCount === 0) {
+    const {sellerId} = getOnlyRow(
+      await transaction
+        .select()
+        .from(handleReservations)
+        .where(eq(handleReservations.handleHash, handleHash)),
+    );
+    if (sellerId !== seller.id) throw new ApiError('handle_taken', {field: 'handle'});
+    return handle;
+  }
+
+  // An account is unusable without a handle, so its first one is allowed at any count.
+  if (seller.handle && seller.handleCount >= MAX_HANDLE_COUNT) {
+    throw new ApiError('handle_limit_reached', {field: 'handle'});
+  }
+  await updateSeller(transaction, seller.id, {handleCount: seller.handleCount + 1});
   return handle;
 }

@@ -1,4 +1,5 @@
-import {expect, test} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
+import {deleteAccount} from '../../../test/support/accountDeletion.ts';
 import {createTestServer} from '../../../test/support/testServer.ts';
 import {DAY_SECONDS} from '../../lib/time.ts';
 
@@ -64,6 +65,37 @@ test('a seller can return to their own former handle', async () => {
   await seller.patch('/me', {handle: 'asha-store'});
 
   expect((await seller.patch('/me', {handle: 'duka-asha'})).body.handle).toBe('duka-asha');
+});
+
+describe('a seller who has used 20 handles', () => {
+  let seller;
+
+  beforeEach(async () => {
+    seller = await server.createSeller({handle: 'duka-1'});
+    for (let number = 2; number <= 20; number++) {
+      expect((await seller.patch('/me', {handle: `duka-${number}`})).status).toBe(200);
+    }
+  });
+
+  test('is refused a new handle, which stays free for others', async () => {
+    const {body} = await seller.patch('/me', {handle: 'duka-21'});
+
+    expect(body).toMatchObject({code: 'handle_limit_reached', field: 'handle'});
+    expect(await server.createSeller({handle: 'duka-21'})).toMatchObject({handle: 'duka-21'});
+  });
+
+  test.each(['duka-20', 'duka-3'])('can save the profile with their own %s', async handle => {
+    expect((await seller.patch('/me', {handle})).body.handle).toBe(handle);
+  });
+
+  test('gets only a first handle on a new account with the same phone', async () => {
+    await deleteAccount(server, seller);
+    const returningSeller = await server.createSeller({phone: seller.phone, handle: 'duka-21'});
+
+    const {body} = await returningSeller.patch('/me', {handle: 'duka-22'});
+
+    expect(body.code).toBe('handle_limit_reached');
+  });
 });
 
 test('an expired plan shows as free', async () => {

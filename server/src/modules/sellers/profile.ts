@@ -49,7 +49,7 @@ export async function updateProfile(
       handle:
         handle === undefined
           ? seller.handle
-          : await reserveHandle(transaction, config, sellerId, handle),
+          : await reserveHandle(transaction, config, seller, handle),
       smsLanguage: smsLanguage ?? seller.smsLanguage,
     };
     if (profile.handle && !(profile.displayName && profile.city)) {
