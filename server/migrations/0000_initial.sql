@@ -80,6 +80,13 @@ CREATE TABLE "released_photos" (
 	"released_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "former_carriers" (
+	"phone" text NOT NULL,
+	"parcel_sequence" bigint NOT NULL,
+	"parcel_id" uuid NOT NULL,
+	CONSTRAINT "former_carriers_phone_parcel_sequence_pk" PRIMARY KEY("phone","parcel_sequence")
+);
+--> statement-breakpoint
 CREATE TABLE "pin_attempts" (
 	"challenge_id" uuid NOT NULL,
 	"attempt_id" uuid NOT NULL,
@@ -242,7 +249,8 @@ CREATE TABLE "contacts" (
 --> statement-breakpoint
 CREATE TABLE "deleted_phones" (
 	"phone_hash" text PRIMARY KEY NOT NULL,
-	"lifetime_parcels" integer NOT NULL
+	"lifetime_parcels" integer NOT NULL,
+	"handle_count" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "handle_reservations" (
@@ -255,6 +263,7 @@ CREATE TABLE "sellers" (
 	"phone" text,
 	"display_name" text,
 	"handle" text,
+	"handle_count" integer DEFAULT 0 NOT NULL,
 	"city" text,
 	"sms_language" "language" DEFAULT 'sw' NOT NULL,
 	"plan" "plan" DEFAULT 'free' NOT NULL,
@@ -288,13 +297,19 @@ CREATE TABLE "audit_entries" (
 	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "password_attempts" (
+	"reviewer_id" uuid NOT NULL,
+	"address_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"last_attempt_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "password_attempts_reviewer_id_address_hash_pk" PRIMARY KEY("reviewer_id","address_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "reviewers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"username" text NOT NULL,
 	"phone" text NOT NULL,
 	"password_hash" text NOT NULL,
-	"attempt_count" integer DEFAULT 0 NOT NULL,
-	"last_attempt_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"disabled_at" timestamp (3) with time zone,
 	CONSTRAINT "reviewers_username_unique" UNIQUE("username")
@@ -332,6 +347,7 @@ ALTER TABLE "disputes" ADD CONSTRAINT "disputes_seller_id_sellers_id_fk" FOREIGN
 ALTER TABLE "disputes" ADD CONSTRAINT "disputes_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "released_photos" ADD CONSTRAINT "released_photos_key_media_key_fk" FOREIGN KEY ("key") REFERENCES "public"."media"("key") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "released_photos" ADD CONSTRAINT "released_photos_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "former_carriers" ADD CONSTRAINT "former_carriers_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pin_attempts" ADD CONSTRAINT "pin_attempts_challenge_id_pin_challenges_id_fk" FOREIGN KEY ("challenge_id") REFERENCES "public"."pin_challenges"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pin_challenges" ADD CONSTRAINT "pin_challenges_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pin_sends" ADD CONSTRAINT "pin_sends_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -349,6 +365,7 @@ ALTER TABLE "handle_reservations" ADD CONSTRAINT "handle_reservations_seller_id_
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_reviewer_id_reviewers_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."reviewers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "password_attempts" ADD CONSTRAINT "password_attempts_reviewer_id_reviewers_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."reviewers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_reviewer_id_reviewers_id_fk" FOREIGN KEY ("reviewer_id") REFERENCES "public"."reviewers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verifications" ADD CONSTRAINT "verifications_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "code_subjects_updated_at_index" ON "code_subjects" USING btree ("updated_at");--> statement-breakpoint
@@ -362,6 +379,7 @@ CREATE INDEX "cancel_requests_expires_at_index" ON "cancel_requests" USING btree
 CREATE UNIQUE INDEX "disputes_open_parcel_index" ON "disputes" USING btree ("parcel_id") WHERE "disputes"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "disputes_queue_index" ON "disputes" USING btree ("opened_at") WHERE "disputes"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "released_photos_parcel_id_index" ON "released_photos" USING btree ("parcel_id");--> statement-breakpoint
+CREATE INDEX "former_carriers_parcel_id_index" ON "former_carriers" USING btree ("parcel_id");--> statement-breakpoint
 CREATE INDEX "pin_challenges_parcel_id_index" ON "pin_challenges" USING btree ("parcel_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "pin_challenges_open_index" ON "pin_challenges" USING btree ("parcel_id","purpose","recipient_phone") WHERE "pin_challenges"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX "pin_challenges_active_index" ON "pin_challenges" USING btree ("sent_at") WHERE "pin_challenges"."state" in ('sending', 'sent');--> statement-breakpoint
@@ -380,6 +398,8 @@ CREATE INDEX "parcels_open_index" ON "parcels" USING btree ("seller_id","sequenc
 CREATE INDEX "parcels_export_index" ON "parcels" USING btree ("seller_id","created_at") WHERE "parcels"."anonymized_at" is null;--> statement-breakpoint
 CREATE INDEX "parcels_buyer_phone_seller_id_index" ON "parcels" USING btree ("buyer_phone","seller_id");--> statement-breakpoint
 CREATE INDEX "parcels_carrier_phone_sequence_index" ON "parcels" USING btree ("carrier_phone","sequence");--> statement-breakpoint
+CREATE INDEX "parcels_previous_buyer_index" ON "parcels" USING btree ("previous_buyer_phone","sequence") WHERE "parcels"."previous_buyer_phone" is not null;--> statement-breakpoint
+CREATE INDEX "parcels_pending_carrier_index" ON "parcels" USING btree ("pending_carrier_phone","sequence") WHERE "parcels"."pending_carrier_phone" is not null;--> statement-breakpoint
 CREATE INDEX "subscriptions_seller_id_sequence_index" ON "subscriptions" USING btree ("seller_id","sequence");--> statement-breakpoint
 CREATE INDEX "subscriptions_pending_index" ON "subscriptions" USING btree ("checked_at") WHERE "subscriptions"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "contacts_seller_id_last_used_at_index" ON "contacts" USING btree ("seller_id","last_used_at");--> statement-breakpoint

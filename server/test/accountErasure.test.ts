@@ -128,6 +128,7 @@ test('no table and no stored file holds personal data after deletion', async () 
     'public.cancel_requests',
     'public.contacts',
     'public.events',
+    'public.former_carriers',
     'public.parcels',
     'public.pin_challenges',
     'public.queued_sms',

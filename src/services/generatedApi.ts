@@ -664,6 +664,7 @@ export type ErrorCode =
   | "handle_invalid"
   | "handle_reserved"
   | "handle_taken"
+  | "handle_limit_reached"
   | "profile_incomplete"
   | "media_not_found"
   | "media_not_image"

@@ -147,6 +147,12 @@ export const parcels = pgTable(
       .where(sql`${table.anonymizedAt} is null`),
     index().on(table.buyerPhone, table.sellerId),
     index().on(table.carrierPhone, table.sequence),
+    index('parcels_previous_buyer_index')
+      .on(table.previousBuyerPhone, table.sequence)
+      .where(sql`${table.previousBuyerPhone} is not null`),
+    index('parcels_pending_carrier_index')
+      .on(table.pendingCarrierPhone, table.sequence)
+      .where(sql`${table.pendingCarrierPhone} is not null`),
     check('parcels_change_count', sql`${table.changeCount} between 0 and 3`),
     check('parcels_declared_value', sql`${table.declaredValueTzs} between 1 and 50000000`),
     check(

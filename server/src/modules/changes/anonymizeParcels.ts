@@ -1,6 +1,7 @@
 import {inArray, sql, type SQL} from 'drizzle-orm';
 import type {Transaction} from '../../db/client.ts';
 import {cancelRequests} from '../../db/schema/cancellation.ts';
+import {formerCarriers} from '../../db/schema/formerCarriers.ts';
 import {media} from '../../db/schema/media.ts';
 import {notifications} from '../../db/schema/messages.ts';
 import {events, parcels, type EventData} from '../../db/schema/parcels.ts';
@@ -20,6 +21,7 @@ function selectParcelIds(transaction: Transaction, condition: SQL) {
 export async function anonymizeParcels(transaction: Transaction, condition: SQL, now: Date) {
   const parcelIds = selectParcelIds(transaction, condition);
   await deleteChallenges(transaction, parcelIds);
+  await transaction.delete(formerCarriers).where(inArray(formerCarriers.parcelId, parcelIds));
   await transaction.delete(cancelRequests).where(inArray(cancelRequests.parcelId, parcelIds));
   await transaction.delete(notifications).where(inArray(notifications.targetParcelId, parcelIds));
   await transaction

@@ -6,6 +6,7 @@ import {voidChallenges} from '../handover/challengeStore.ts';
 import {normalizeCarrierPhone} from '../parcels/parcelFields.ts';
 import {assertActionAllowed, isOpen, type ParcelState} from '../parcels/parcelRules.ts';
 import {appendEvent, withLockedParcel, type ParcelReference} from '../parcels/parcelStore.ts';
+import {recordFormerCarrier} from '../parcels/recordFormerCarrier.ts';
 import {countChange} from './countChange.ts';
 
 /** After pickup the change stays pending, and counts only when the new carrier's PIN is confirmed. */
@@ -33,6 +34,7 @@ export function changeCarrier(
         {pendingCarrierPhone: phone},
       );
     }
+    await recordFormerCarrier(locked);
     const counter = countChange(parcel, parcel.carrierPhone);
     return appendEvent(
       await voidChallenges(locked, 'pickup'),

@@ -6,6 +6,7 @@ import {maskPhone} from '../../lib/phone.ts';
 import {getParcelUrl} from '../../lib/publicUrls.ts';
 import {cleanMultilineText, cleanOptionalText} from '../../lib/text.ts';
 import {appendEvent, type LockedParcel, type NewEvent} from '../parcels/parcelStore.ts';
+import {recordFormerCarrier} from '../parcels/recordFormerCarrier.ts';
 import {recordDelivery} from '../sellers/recordDelivery.ts';
 import {queueSms} from '../sms/smsQueue.ts';
 import type {Confirmation} from './handoverSchemas.ts';
@@ -50,7 +51,7 @@ async function recordPickup(config: Config, locked: LockedParcel, handover: Carr
   );
 }
 
-function recordCarrierChange(locked: LockedParcel, handover: CarrierHandover) {
+async function recordCarrierChange(locked: LockedParcel, handover: CarrierHandover) {
   const {carrierPhone} = locked.parcel;
   const {recipientPhone, actorPhoneMasked, photoKeys, waybillNumber} = handover;
   const changeCount = locked.parcel.changeCount + 1;
@@ -61,6 +62,7 @@ function recordCarrierChange(locked: LockedParcel, handover: CarrierHandover) {
     changeCount,
     waybillNumber,
   };
+  await recordFormerCarrier(locked);
   return appendEvent(
     locked,
     {type: 'carrier_changed', actorPhoneMasked, photoKeys, data},

@@ -1,4 +1,5 @@
-import {and, desc, eq, isNull, lt, type SQL} from 'drizzle-orm';
+import {and, desc, eq, inArray, isNull, lt, type SQL} from 'drizzle-orm';
+import {formerCarriers} from '../../db/schema/formerCarriers.ts';
 import {parcels} from '../../db/schema/parcels.ts';
 import {handleReservations, sellers} from '../../db/schema/sellers.ts';
 import type {Dependencies} from '../../dependencies.ts';
@@ -8,8 +9,20 @@ import {parseParcelCode} from '../parcels/parcelCode.ts';
 import {hashHandle, normalizeHandle} from '../sellers/handles.ts';
 import {STAFF_PAGE_SIZE} from './paging.ts';
 
+/** Takes one page of ids from the primary key, however many parcels the carrier has handed on. */
+function matchFormerCarrier({database}: Dependencies, phone: string, cursorSequence: number): SQL {
+  const parcelIds = database
+    .select({id: formerCarriers.parcelId})
+    .from(formerCarriers)
+    .where(and(eq(formerCarriers.phone, phone), lt(formerCarriers.parcelSequence, cursorSequence)))
+    .orderBy(desc(formerCarriers.parcelSequence))
+    .limit(STAFF_PAGE_SIZE + 1);
+  return inArray(parcels.id, parcelIds);
+}
+
 /** One indexed condition for each reading of `input`: a code, a phone, a current or former handle. */
-function listConditions({config, database}: Dependencies, input: string): SQL[] {
+function listConditions(dependencies: Dependencies, input: string, cursorSequence: number): SQL[] {
+  const {config, database} = dependencies;
   const handleOwner = database
     .select({id: handleReservations.sellerId})
     .from(handleReservations)
@@ -28,7 +41,10 @@ function listConditions({config, database}: Dependencies, input: string): SQL[] 
       .where(eq(sellers.phone, phone));
     conditions.push(
       eq(parcels.buyerPhone, phone),
+      eq(parcels.previousBuyerPhone, phone),
       eq(parcels.carrierPhone, phone),
+      eq(parcels.pendingCarrierPhone, phone),
+      matchFormerCarrier(dependencies, phone, cursorSequence),
       eq(parcels.sellerId, phoneOwner),
     );
   }
@@ -37,14 +53,14 @@ function listConditions({config, database}: Dependencies, input: string): SQL[] 
 
 /** Newest first. Each condition has its own statement, because OR would sort every match. */
 export async function searchParcels(dependencies: Dependencies, input: string, cursor?: string) {
-  const isAfterCursor = lt(parcels.sequence, Number(cursor ?? Number.MAX_SAFE_INTEGER));
+  const cursorSequence = Number(cursor ?? Number.MAX_SAFE_INTEGER);
   const results = await Promise.all(
-    listConditions(dependencies, input).map(condition =>
+    listConditions(dependencies, input, cursorSequence).map(condition =>
       dependencies.database
         .select({parcel: parcels, sellerHandle: sellers.handle})
         .from(parcels)
         .innerJoin(sellers, eq(sellers.id, parcels.sellerId))
-        .where(and(condition, isAfterCursor, isNull(parcels.deletedAt)))
+        .where(and(condition, lt(parcels.sequence, cursorSequence), isNull(parcels.deletedAt)))
         .orderBy(desc(parcels.sequence))
         .limit(STAFF_PAGE_SIZE + 1),
     ),

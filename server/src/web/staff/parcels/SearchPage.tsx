@@ -58,7 +58,7 @@ export function SearchPage(props: {
           type="search"
           label="Code, phone or handle"
           placeholder="MWZ-7K4Q, 0712 345 678 or @handle"
-          hint="A phone number can be the buyer's, the current carrier's or the seller's."
+          hint="A phone number can be the seller's, or any current or earlier buyer's or carrier's."
           error={hasMatches ? undefined : findPhoneError(search)}
           defaultValue={search}
           autoComplete="off"

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {beforeEach, expect, test} from 'vitest';
+import {confirmCarrierChange, confirmPickup} from '../../../../test/support/handover.ts';
 import {createPhoto, registerParcel} from '../../../../test/support/parcels.ts';
 import {signInReviewer} from '../../../../test/support/staff.ts';
 import {createTestServer} from '../../../../test/support/testServer.ts';
@@ -42,6 +43,45 @@ test.each([
   ['the handle', '@Neema-Fashion'],
 ])('%s finds only its parcel', async (_name, input) => {
   expect(listCodes(await search(input))).toEqual([parcel.code]);
+});
+
+function changeCarrier(carrierPhone) {
+  return seller.post(`/parcels/${parcel.id}/carrier`, {carrierPhone});
+}
+
+test('a carrier who was replaced before pickup finds the parcel', async () => {
+  await changeCarrier('0688 222 014');
+
+  expect(listCodes(await search('0713 333 560'))).toEqual([parcel.code]);
+});
+
+test('a carrier who handed the parcel on finds it', async () => {
+  await confirmPickup(server, seller, parcel);
+  await changeCarrier('0688 222 014');
+  await confirmCarrierChange(server, seller, parcel);
+
+  expect(listCodes(await search('0713 333 560'))).toEqual([parcel.code]);
+});
+
+test('a carrier who was replaced twice finds the parcel once', async () => {
+  await changeCarrier('0688 222 014');
+  await changeCarrier('0713 333 560');
+
+  expect((await changeCarrier('0688 222 014')).status).toBe(200);
+  expect(listCodes(await search('0713 333 560'))).toEqual([parcel.code]);
+});
+
+test('a pending carrier finds the parcel', async () => {
+  await confirmPickup(server, seller, parcel);
+  await changeCarrier('0688 222 014');
+
+  expect(listCodes(await search('0688 222 014'))).toEqual([parcel.code]);
+});
+
+test("the buyer's number before a correction finds the parcel", async () => {
+  await seller.post(`/parcels/${parcel.id}/buyer-phone`, {buyerPhone: '0715 222 442'});
+
+  expect(listCodes(await search('0754 111 218'))).toEqual([parcel.code]);
 });
 
 test('a deleted parcel is not found', async () => {
