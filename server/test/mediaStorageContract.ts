@@ -1,5 +1,5 @@
 import {randomBytes, randomUUID} from 'node:crypto';
-import {describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import type {MediaStorage} from '../src/gateways/mediaStorage.ts';
 
 const createPath = () => `photos/ab/${randomUUID()}.jpg`;
@@ -7,7 +7,7 @@ const createPath = () => `photos/ab/${randomUUID()}.jpg`;
 /** Declares the tests that every MediaStorage implementation must pass. */
 export function describeMediaStorageContract(createStorage: () => MediaStorage): void {
   describe('MediaStorage contract', () => {
-    it('reads back the bytes that were written', async () => {
+    test('reads back the bytes that were written', async () => {
       const storage = createStorage();
       const path = createPath();
 
@@ -16,11 +16,11 @@ export function describeMediaStorageContract(createStorage: () => MediaStorage):
       expect(await storage.read(path)).toEqual(Buffer.from([0xff, 0xd8, 0x00, 0x80]));
     });
 
-    it('reads null from a path that was never written', async () => {
+    test('reads null from a path that was never written', async () => {
       expect(await createStorage().read(createPath())).toBeNull();
     });
 
-    it('replaces the object on a second write', async () => {
+    test('replaces the object on a second write', async () => {
       const storage = createStorage();
       const path = createPath();
 
@@ -30,7 +30,7 @@ export function describeMediaStorageContract(createStorage: () => MediaStorage):
       expect(await storage.read(path)).toEqual(Buffer.from('second'));
     });
 
-    it('keeps one whole version when writes to a path race', async () => {
+    test('keeps one whole version when writes to a path race', async () => {
       const storage = createStorage();
       const path = createPath();
       const versions = Array.from({length: 5}, () => randomBytes(300_000));
@@ -41,7 +41,7 @@ export function describeMediaStorageContract(createStorage: () => MediaStorage):
       expect(versions.filter(version => stored?.equals(version))).toHaveLength(1);
     });
 
-    it('deletes only the named object', async () => {
+    test('deletes only the named object', async () => {
       const storage = createStorage();
       const [deletedPath, keptPath] = [createPath(), createPath()];
       await storage.write(deletedPath, Buffer.from('deleted'));
@@ -53,11 +53,11 @@ export function describeMediaStorageContract(createStorage: () => MediaStorage):
       expect(await storage.read(keptPath)).toEqual(Buffer.from('kept'));
     });
 
-    it('accepts the deletion of a missing object', async () => {
+    test('accepts the deletion of a missing object', async () => {
       await expect(createStorage().delete(createPath())).resolves.toBeUndefined();
     });
 
-    it.each(['../outside.jpg', 'photos/../../outside.jpg', '/outside.jpg', 'a.jpg?acl', ''])(
+    test.each(['../outside.jpg', 'photos/../../outside.jpg', '/outside.jpg', 'a.jpg?acl', ''])(
       'refuses the path %j',
       async path => {
         await expect(createStorage().read(path)).rejects.toThrow('Invalid storage path');

@@ -1,5 +1,5 @@
 import {AwsClient} from 'aws4fetch';
-import {beforeAll, describe, expect, it} from 'vitest';
+import {beforeAll, describe, expect, test} from 'vitest';
 import {describeMediaStorageContract} from './mediaStorageContract.ts';
 import {createS3MediaStorage} from '../src/gateways/s3MediaStorage.ts';
 
@@ -20,7 +20,7 @@ describe('S3 media storage', () => {
 
   describeMediaStorageContract(() => createS3MediaStorage(options));
 
-  it('rejects a write signed with the wrong secret', async () => {
+  test('rejects a write signed with the wrong secret', async () => {
     const storage = createS3MediaStorage({...options, secretAccessKey: 'wrong-secret-key'});
 
     await expect(storage.write('photo.jpg', Buffer.from('photo'))).rejects.toThrow(
@@ -28,7 +28,7 @@ describe('S3 media storage', () => {
     );
   });
 
-  it('rejects a read from a missing bucket', async () => {
+  test('rejects a read from a missing bucket', async () => {
     const storage = createS3MediaStorage({...options, bucket: 'missing-bucket'});
 
     await expect(storage.read('photo.jpg')).rejects.toThrow('404 NoSuchBucket');

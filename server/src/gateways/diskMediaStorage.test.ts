@@ -2,7 +2,7 @@ import {mkdtempSync} from 'node:fs';
 import {mkdir, readdir, rm, stat} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {describe, expect, it, onTestFinished} from 'vitest';
+import {describe, expect, onTestFinished, test} from 'vitest';
 import {describeMediaStorageContract} from '../../test/mediaStorageContract.ts';
 import {createDiskMediaStorage} from './diskMediaStorage.ts';
 
@@ -15,7 +15,7 @@ function createTemporaryDirectory() {
 describe('disk media storage', () => {
   describeMediaStorageContract(() => createDiskMediaStorage(createTemporaryDirectory()));
 
-  it('makes files readable by their owner only', async () => {
+  test('makes files readable by their owner only', async () => {
     const directory = createTemporaryDirectory();
 
     await createDiskMediaStorage(directory).write('photo.jpg', Buffer.from('photo'));
@@ -23,7 +23,7 @@ describe('disk media storage', () => {
     expect((await stat(join(directory, 'photo.jpg'))).mode & 0o777).toBe(0o600);
   });
 
-  it('leaves no temporary file after a failed write', async () => {
+  test('leaves no temporary file after a failed write', async () => {
     const directory = createTemporaryDirectory();
     await mkdir(join(directory, 'photo.jpg'));
 

@@ -11,7 +11,7 @@ import {findSellerVerification} from '../modules/verification/verificationQuerie
 
 const server = await createTestServer();
 
-const markUp = name => `"><q>${name}`;
+const createMarkup = name => `"><q>${name}`;
 
 /** The names of the marked-up values that a page shows as text. Fails if any is still markup. */
 function listEscapedNames({body}) {
@@ -20,16 +20,19 @@ function listEscapedNames({body}) {
 }
 
 test("markup in a parcel's texts shows as text in the console", async () => {
-  const seller = await server.createSeller({displayName: markUp('seller')});
+  const seller = await server.createSeller({displayName: createMarkup('seller')});
   const parcel = await registerParcel(seller, {
-    description: markUp('description'),
-    buyerName: markUp('buyer'),
-    office: markUp('office'),
+    description: createMarkup('description'),
+    buyerName: createMarkup('buyer'),
+    office: createMarkup('office'),
   });
-  await confirmPickup(server, seller, parcel, {waybillNumber: markUp('waybill')});
-  await confirmCollection(server, seller, parcel, {condition: 'damaged', note: markUp('damage')});
-  await reportProblem(server, BUYER_PHONE, `PROBLEM ${parcel.code} see ${markUp('report')}`);
-  await closeParcelDispute(server, parcel, {note: markUp('decision')});
+  await confirmPickup(server, seller, parcel, {waybillNumber: createMarkup('waybill')});
+  await confirmCollection(server, seller, parcel, {
+    condition: 'damaged',
+    note: createMarkup('damage'),
+  });
+  await reportProblem(server, BUYER_PHONE, `PROBLEM ${parcel.code} see ${createMarkup('report')}`);
+  await closeParcelDispute(server, parcel, {note: createMarkup('decision')});
   const reviewer = await signInReviewer(server);
 
   expect(listEscapedNames(await reviewer.get(`/staff/parcels/${parcel.code}`))).toEqual([
@@ -45,16 +48,16 @@ test("markup in a parcel's texts shows as text in the console", async () => {
 });
 
 test("markup in a seller's name, a reason and a search shows as text in the console", async () => {
-  const seller = await server.createSeller({displayName: markUp('seller')});
+  const seller = await server.createSeller({displayName: createMarkup('seller')});
   await submitVerification(seller);
   const {id} = await findSellerVerification(server.database, seller.id);
   const reviewer = await signInReviewer(server);
-  const reason = `${markUp('reason')} ${'x'.repeat(300)}`;
+  const reason = `${createMarkup('reason')} ${'x'.repeat(300)}`;
 
   const pages = [
     await reviewer.get('/staff/verifications'),
     await reviewer.post(`/staff/verifications/${id}/reject`, {reason}),
-    await reviewer.get(`/staff/parcels?search=${encodeURIComponent(markUp('search'))}`),
+    await reviewer.get(`/staff/parcels?search=${encodeURIComponent(createMarkup('search'))}`),
   ];
 
   expect(pages.map(listEscapedNames)).toEqual([['seller'], ['reason', 'seller'], ['search']]);
@@ -63,8 +66,8 @@ test("markup in a seller's name, a reason and a search shows as text in the cons
 test('markup in a city shows as text on the public pages', async () => {
   const seller = await server.createSeller();
   const {code} = await registerParcel(seller);
-  await updateSeller(server.database, seller.id, {city: markUp('city')});
-  await server.database.update(parcels).set({destinationCity: markUp('destination')});
+  await updateSeller(server.database, seller.id, {city: createMarkup('city')});
+  await server.database.update(parcels).set({destinationCity: createMarkup('destination')});
 
   const pages = [
     await server.anonymous.get(`/s/${seller.handle}`),

@@ -45,6 +45,13 @@ test('signing out ends the session', async () => {
   expect((await refreshTokens(refreshToken)).status).toBe(401);
 });
 
+test('a session lasts until the last second of 180 idle days', async () => {
+  const refreshToken = await createRefreshToken();
+  server.clock.advance(180 * DAY_SECONDS - 1);
+
+  expect((await refreshTokens(refreshToken)).status).toBe(200);
+});
+
 test('a session ends after 180 idle days', async () => {
   const refreshToken = await createRefreshToken();
   server.clock.advance(180 * DAY_SECONDS);

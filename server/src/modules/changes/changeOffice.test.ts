@@ -18,7 +18,7 @@ function changeCarrier(carrierPhone) {
   return seller.post(`/parcels/${parcel.id}/carrier`, {carrierPhone});
 }
 
-async function useTwoChanges() {
+async function makeTwoChanges() {
   await changeOffice('Nyegezi');
   await changeCarrier('0688 222 014');
 }
@@ -52,7 +52,7 @@ test.each([
 });
 
 test('the fourth change, of carrier and office together, is refused', async () => {
-  await useTwoChanges();
+  await makeTwoChanges();
   await changeOffice('Igoma');
 
   expect((await changeOffice('Kirumba')).body).toEqual({
@@ -62,14 +62,14 @@ test('the fourth change, of carrier and office together, is refused', async () =
 });
 
 test('repeating the third change succeeds', async () => {
-  await useTwoChanges();
+  await makeTwoChanges();
   await changeOffice('Igoma');
 
   expect(await changeOffice('Igoma')).toMatchObject({status: 200, body: {changeCount: 3}});
 });
 
 test('of two changes that race for the last slot, one wins', async () => {
-  await useTwoChanges();
+  await makeTwoChanges();
 
   const responses = await Promise.all([changeOffice('Igoma'), changeCarrier('0688 222 015')]);
 

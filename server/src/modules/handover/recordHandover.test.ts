@@ -1,4 +1,3 @@
-import {eq} from 'drizzle-orm';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {
   confirmCarrierChange,
@@ -13,7 +12,6 @@ import {
   registerParcel,
 } from '../../../test/support/parcels.ts';
 import {createTestServer} from '../../../test/support/testServer.ts';
-import {parcels} from '../../db/schema/parcels.ts';
 
 const server = await createTestServer();
 let seller, parcel;
@@ -58,7 +56,10 @@ describe('pickup', () => {
   test("succeeds while the gateway refuses the buyer's SMS", async () => {
     server.smsSender.failingPhones.add(BUYER_PHONE);
 
-    expect(await confirmPickup(server, seller, parcel)).toMatchObject({status: 'in_transit'});
+    await confirmPickup(server, seller, parcel);
+    await server.deliverQueuedSms();
+
+    expect((await getParcel(seller, parcel)).status).toBe('in_transit');
   });
 });
 
@@ -115,10 +116,7 @@ describe('carrier change', () => {
 
   beforeEach(async () => {
     await confirmPickup(server, seller, parcel, {waybillNumber: 'AB 2041'});
-    await server.database
-      .update(parcels)
-      .set({pendingCarrierPhone: NEW_CARRIER_PHONE})
-      .where(eq(parcels.id, parcel.id));
+    await seller.post(`/parcels/${parcel.id}/carrier`, {carrierPhone: NEW_CARRIER_PHONE});
   });
 
   test('leaves custody with the old carrier until the PIN is confirmed', async () => {

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {eq} from 'drizzle-orm';
-import {describe, expect, it, vi} from 'vitest';
+import {describe, expect, test, vi} from 'vitest';
 import {registerParcel} from '../../../test/support/parcels.ts';
 import {createTestServer} from '../../../test/support/testServer.ts';
 import {uploadPhoto} from '../../../test/support/uploads.ts';
@@ -10,7 +10,7 @@ import {mediaVariants, readMediaFile} from './mediaFiles.ts';
 
 const server = await createTestServer();
 
-async function countStored(key) {
+async function countRowsAndFiles(key) {
   const files = await Promise.all(
     mediaVariants.map(variant => readMediaFile(server.mediaStorage, key, variant)),
   );
@@ -24,33 +24,33 @@ async function runCleanupAt(instant) {
 }
 
 describe('media cleanup', () => {
-  it('keeps an unattached upload for 7 days', async () => {
+  test('keeps an unattached upload for 7 days', async () => {
     const key = await uploadPhoto(server, await server.createSeller());
 
     await runCleanupAt('2027-01-17T07:00:00Z');
 
-    expect(await countStored(key)).toEqual({rowCount: 1, fileCount: 2});
+    expect(await countRowsAndFiles(key)).toEqual({rowCount: 1, fileCount: 2});
   });
 
-  it('deletes an unattached upload and its files after 7 days', async () => {
+  test('deletes an unattached upload and its files after 7 days', async () => {
     const key = await uploadPhoto(server, await server.createSeller());
 
     await runCleanupAt('2027-01-17T07:00:01Z');
 
-    expect(await countStored(key)).toEqual({rowCount: 0, fileCount: 0});
+    expect(await countRowsAndFiles(key)).toEqual({rowCount: 0, fileCount: 0});
   });
 
-  it("keeps a parcel's photo after 7 days", async () => {
+  test("keeps a parcel's photo after 7 days", async () => {
     const seller = await server.createSeller();
     const key = await uploadPhoto(server, seller);
     await registerParcel(seller, {photoKeys: [key]});
 
     await runCleanupAt('2027-02-10T07:00:00Z');
 
-    expect(await countStored(key)).toEqual({rowCount: 1, fileCount: 2});
+    expect(await countRowsAndFiles(key)).toEqual({rowCount: 1, fileCount: 2});
   });
 
-  it('deletes the files on the next run after storage fails', async () => {
+  test('deletes the files on the next run after storage fails', async () => {
     const key = await uploadPhoto(server, await server.createSeller());
     await deleteMedia(server.database, eq(media.key, key));
     vi.spyOn(server.mediaStorage, 'delete').mockRejectedValueOnce(new Error('Storage is down'));
@@ -58,10 +58,10 @@ describe('media cleanup', () => {
 
     await deleteQueuedMediaFiles(server.dependencies);
 
-    expect(await countStored(key)).toEqual({rowCount: 0, fileCount: 0});
+    expect(await countRowsAndFiles(key)).toEqual({rowCount: 0, fileCount: 0});
   });
 
-  it('keeps the files of a photo that is uploaded again before they are deleted', async () => {
+  test('keeps the files of a photo that is uploaded again before they are deleted', async () => {
     const seller = await server.createSeller();
     const fields = {uploadId: randomUUID()};
     const key = await uploadPhoto(server, seller, fields);
@@ -70,10 +70,10 @@ describe('media cleanup', () => {
 
     await deleteQueuedMediaFiles(server.dependencies);
 
-    expect(await countStored(key)).toEqual({rowCount: 1, fileCount: 2});
+    expect(await countRowsAndFiles(key)).toEqual({rowCount: 1, fileCount: 2});
   });
 
-  it('deletes the other photos when storage refuses one', async () => {
+  test('deletes the other photos when storage refuses one', async () => {
     const seller = await server.createSeller();
     const keys = [await uploadPhoto(server, seller), await uploadPhoto(server, seller)];
     for (const key of keys) await deleteMedia(server.database, eq(media.key, key));
@@ -81,10 +81,10 @@ describe('media cleanup', () => {
 
     await expect(deleteQueuedMediaFiles(server.dependencies)).rejects.toThrow('Access denied');
 
-    expect(await countStored(keys[1])).toEqual({rowCount: 0, fileCount: 0});
+    expect(await countRowsAndFiles(keys[1])).toEqual({rowCount: 0, fileCount: 0});
   });
 
-  it('keeps the files of a photo that is uploaded again during the run', async () => {
+  test('keeps the files of a photo that is uploaded again during the run', async () => {
     const seller = await server.createSeller();
     const fields = {uploadId: randomUUID()};
     const keys = [await uploadPhoto(server, seller), await uploadPhoto(server, seller, fields)];
@@ -95,6 +95,6 @@ describe('media cleanup', () => {
 
     await deleteQueuedMediaFiles(server.dependencies);
 
-    expect(await countStored(keys[1])).toEqual({rowCount: 1, fileCount: 2});
+    expect(await countRowsAndFiles(keys[1])).toEqual({rowCount: 1, fileCount: 2});
   });
 });

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import {describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {createImage} from '../../../test/support/uploads.ts';
 import {processPhoto} from './processPhoto.ts';
 
@@ -9,46 +9,46 @@ function createNoise() {
 }
 
 describe('processPhoto', () => {
-  it.each(['jpeg', 'png', 'webp'])('re-encodes a %s as a JPEG', async format => {
+  test.each(['jpeg', 'png', 'webp'])('re-encodes a %s as a JPEG', async format => {
     const {photo} = await processPhoto(await createImage().toFormat(format).toBuffer());
 
     expect(await sharp(photo).metadata()).toMatchObject({format: 'jpeg', width: 64, height: 48});
   });
 
-  it('limits the longer edge to 1280 px', async () => {
+  test('limits the longer edge to 1280 px', async () => {
     const {photo} = await processPhoto(await createImage(3200, 2400).jpeg().toBuffer());
 
     expect(await sharp(photo).metadata()).toMatchObject({width: 1280, height: 960});
   });
 
-  it('makes a square thumbnail of 256 px', async () => {
+  test('makes a square thumbnail of 256 px', async () => {
     const {thumbnail} = await processPhoto(await createImage(1280, 960).jpeg().toBuffer());
 
     expect(await sharp(thumbnail).metadata()).toMatchObject({width: 256, height: 256});
   });
 
-  it('rotates a sideways photo upright', async () => {
-    const sideways = await createImage(64, 48).withMetadata({orientation: 6}).jpeg().toBuffer();
+  test('rotates a sideways photo upright', async () => {
+    const rotatedImage = await createImage(64, 48).withMetadata({orientation: 6}).jpeg().toBuffer();
 
-    const {photo} = await processPhoto(sideways);
+    const {photo} = await processPhoto(rotatedImage);
 
     expect(await sharp(photo).metadata()).toMatchObject({width: 48, height: 64});
   });
 
-  it.each(['photo', 'thumbnail'])('keeps no metadata in the %s', async variant => {
-    const located = await createImage()
+  test.each(['photo', 'thumbnail'])('keeps no metadata in the %s', async variant => {
+    const geotaggedImage = await createImage()
       .withExif({IFD3: {GPSLatitudeRef: 'S', GPSLatitude: '6/1 48/1 0/1'}})
       .withXmp('<x:xmpmeta xmlns:x="adobe:ns:meta/">Kariakoo</x:xmpmeta>')
       .withIccProfile('p3')
       .jpeg()
       .toBuffer();
 
-    const {exif, xmp, icc} = await sharp((await processPhoto(located))[variant]).metadata();
+    const {exif, xmp, icc} = await sharp((await processPhoto(geotaggedImage))[variant]).metadata();
 
     expect([exif, xmp, icc]).toEqual([undefined, undefined, undefined]);
   });
 
-  it('fills transparent pixels with white', async () => {
+  test('fills transparent pixels with white', async () => {
     const transparent = await createImage().ensureAlpha(0).png().toBuffer();
 
     const {photo} = await processPhoto(transparent);
@@ -56,7 +56,7 @@ describe('processPhoto', () => {
     expect([...(await sharp(photo).raw().toBuffer()).subarray(0, 3)]).toEqual([255, 255, 255]);
   });
 
-  it.each([
+  test.each([
     ['text', 'hello'],
     ['an empty file', ''],
     ['an SVG', '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'],
@@ -66,7 +66,7 @@ describe('processPhoto', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['jpeg', 20],
     ['jpeg', 10_000],
     ['png', 10_000],
@@ -77,7 +77,7 @@ describe('processPhoto', () => {
     await expect(processPhoto(truncated)).rejects.toMatchObject({code: 'media_corrupt'});
   });
 
-  it('refuses a progressive image with four channels at 40 megapixels', async () => {
+  test('refuses a progressive image with four channels at 40 megapixels', async () => {
     const jpeg = await createImage().toColourspace('cmyk').jpeg({progressive: true}).toBuffer();
     const frameHeaderOffset = jpeg.indexOf(Buffer.from([0xff, 0xc2]));
     jpeg.writeUInt16BE(4000, frameHeaderOffset + 5);
@@ -86,7 +86,7 @@ describe('processPhoto', () => {
     await expect(processPhoto(jpeg)).rejects.toMatchObject({code: 'media_too_many_pixels'});
   });
 
-  it('refuses more than 50 megapixels from the header alone', async () => {
+  test('refuses more than 50 megapixels from the header alone', async () => {
     const jpeg = await createImage().jpeg().toBuffer();
     const frameHeaderOffset = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
     jpeg.writeUInt16BE(5001, frameHeaderOffset + 5);

@@ -1,6 +1,6 @@
 import {eq} from 'drizzle-orm';
 import sharp from 'sharp';
-import {describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {createTestServer} from '../../../test/support/testServer.ts';
 import {uploadPhoto} from '../../../test/support/uploads.ts';
 import {media} from '../../db/schema/media.ts';
@@ -15,7 +15,7 @@ async function createSignedPhoto() {
 }
 
 describe('signed media URLs', () => {
-  it.each([
+  test.each([
     ['url', 64],
     ['thumbnailUrl', 256],
   ])('serves a JPEG at %s without a token', async (property, width) => {
@@ -30,7 +30,7 @@ describe('signed media URLs', () => {
     expect(await sharp(response.rawPayload).metadata()).toMatchObject({format: 'jpeg', width});
   });
 
-  it("answers 404 when a seller asks for the URL of another seller's photo", async () => {
+  test("answers 404 when a seller asks for the URL of another seller's photo", async () => {
     const {key} = await createSignedPhoto();
     const otherSeller = await server.createSeller();
 
@@ -39,7 +39,7 @@ describe('signed media URLs', () => {
     expect(response).toMatchObject({status: 404, body: {code: 'not_found'}});
   });
 
-  it.each([
+  test.each([
     ['2027-01-10T07:04:59Z', 200],
     ['2027-01-10T07:05:00Z', 404],
   ])('answers a URL signed at 07:00 and opened at %s with %i', async (instant, expectedStatus) => {
@@ -50,7 +50,7 @@ describe('signed media URLs', () => {
     expect((await server.app.inject(url)).statusCode).toBe(expectedStatus);
   });
 
-  it.each([
+  test.each([
     ['a later expiry', /expires=/, 'expires=9'],
     ['another variant', /thumbnail/, 'photo'],
     ['no signature', /\?.*/, ''],
@@ -62,7 +62,7 @@ describe('signed media URLs', () => {
     expect(response.statusCode).toBe(404);
   });
 
-  it("answers 404 to one photo's signature on another photo", async () => {
+  test("answers 404 to one photo's signature on another photo", async () => {
     const [photo, otherPhoto] = [await createSignedPhoto(), await createSignedPhoto()];
 
     const response = await server.app.inject(photo.url.replace(photo.key, otherPhoto.key));
@@ -70,7 +70,7 @@ describe('signed media URLs', () => {
     expect(response.statusCode).toBe(404);
   });
 
-  it('stops serving a photo as soon as it is deleted', async () => {
+  test('stops serving a photo as soon as it is deleted', async () => {
     const {key, url} = await createSignedPhoto();
 
     await deleteMedia(server.database, eq(media.key, key));

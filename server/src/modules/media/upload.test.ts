@@ -1,5 +1,5 @@
 import {createHash, randomUUID} from 'node:crypto';
-import {describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {createTestServer} from '../../../test/support/testServer.ts';
 import {createImage, uploadFile, uploadPhoto} from '../../../test/support/uploads.ts';
 import {media} from '../../db/schema/media.ts';
@@ -13,7 +13,7 @@ async function createPaddedJpeg(byteCount) {
 }
 
 describe('POST /media', () => {
-  it('records the source and the SHA-256 of the stored bytes', async () => {
+  test('records the source and the SHA-256 of the stored bytes', async () => {
     const key = await uploadPhoto(server, await server.createSeller(), {source: 'camera'});
 
     const storedBytes = await readMediaFile(server.mediaStorage, key);
@@ -23,13 +23,13 @@ describe('POST /media', () => {
     ]);
   });
 
-  it('records an upload without a source as gallery', async () => {
+  test('records an upload without a source as gallery', async () => {
     await uploadPhoto(server, await server.createSeller());
 
     expect(await server.database.select().from(media)).toMatchObject([{source: 'gallery'}]);
   });
 
-  it('stores one photo when an uploadId is repeated concurrently', async () => {
+  test('stores one photo when an uploadId is repeated concurrently', async () => {
     const seller = await server.createSeller();
     const fields = {uploadId: randomUUID()};
 
@@ -40,7 +40,7 @@ describe('POST /media', () => {
     expect(keys).toEqual([rows[0].key, rows[0].key, rows[0].key]);
   });
 
-  it('keeps the first photo when its uploadId is reused for another image', async () => {
+  test('keeps the first photo when its uploadId is reused for another image', async () => {
     const seller = await server.createSeller();
     const fields = {uploadId: randomUUID()};
     const key = await uploadPhoto(server, seller, fields);
@@ -51,7 +51,7 @@ describe('POST /media', () => {
     expect(await readMediaFile(server.mediaStorage, key)).toEqual(originalBytes);
   });
 
-  it('gives two sellers separate keys for the same uploadId and image', async () => {
+  test('gives two sellers separate keys for the same uploadId and image', async () => {
     const fields = {uploadId: randomUUID()};
 
     await uploadPhoto(server, await server.createSeller(), fields);
@@ -60,7 +60,7 @@ describe('POST /media', () => {
     expect(await server.database.$count(media)).toBe(2);
   });
 
-  it('accepts a file of exactly 10 MB', async () => {
+  test('accepts a file of exactly 10 MB', async () => {
     const seller = await server.createSeller();
 
     const response = await uploadFile(server, seller, await createPaddedJpeg(TEN_MEGABYTES));
@@ -68,7 +68,7 @@ describe('POST /media', () => {
     expect(response.status).toBe(200);
   });
 
-  it('refuses a file one byte over 10 MB', async () => {
+  test('refuses a file one byte over 10 MB', async () => {
     const seller = await server.createSeller();
 
     const response = await uploadFile(server, seller, await createPaddedJpeg(TEN_MEGABYTES + 1));
@@ -76,14 +76,14 @@ describe('POST /media', () => {
     expect(response).toMatchObject({status: 413, body: {code: 'media_too_large', field: 'file'}});
   });
 
-  it('stores nothing for a file that is not an image', async () => {
+  test('stores nothing for a file that is not an image', async () => {
     const response = await uploadFile(server, await server.createSeller(), Buffer.from('%PDF-1.7'));
 
     expect(response).toMatchObject({status: 422, body: {code: 'media_not_image'}});
     expect(await server.database.$count(media)).toBe(0);
   });
 
-  it.each(['source', 'uploadId'])('names an invalid %s', async field => {
+  test.each(['source', 'uploadId'])('names an invalid %s', async field => {
     const jpeg = await createImage().jpeg().toBuffer();
 
     const response = await uploadFile(server, await server.createSeller(), jpeg, {[field]: 'x'});
@@ -91,7 +91,7 @@ describe('POST /media', () => {
     expect(response).toMatchObject({status: 400, body: {code: 'validation_failed', field}});
   });
 
-  it('refuses a body that is not multipart', async () => {
+  test('refuses a body that is not multipart', async () => {
     const seller = await server.createSeller();
 
     const response = await seller.post('/media', {file: 'photo.jpg'});
@@ -99,7 +99,7 @@ describe('POST /media', () => {
     expect(response).toMatchObject({status: 400, body: {code: 'validation_failed', field: 'file'}});
   });
 
-  it('refuses a multipart body that ends inside the file', async () => {
+  test('refuses a multipart body that ends inside the file', async () => {
     const {accessToken} = await server.createSeller();
 
     const response = await server.app.inject({
@@ -115,7 +115,7 @@ describe('POST /media', () => {
     expect(response.json()).toMatchObject({code: 'validation_failed', field: 'file'});
   });
 
-  it("refuses a seller's 201st unattached upload", async () => {
+  test("refuses a seller's 201st unattached upload", async () => {
     const seller = await server.createSeller();
     const row = {sellerId: seller.id, source: 'camera', sha256: '', createdAt: server.clock.now()};
     await server.database

@@ -85,12 +85,12 @@ test.each([
   ['a zero in the prefix', code => code.replace('O', '0')],
   ['the public URL', code => `https://kabidhi.example/p/${code}?lang=sw`],
   ['the prefix alone', () => 'dom'],
-])('search finds a code typed as %s', async (_form, toSearch) => {
+])('search finds a code typed as %s', async (_form, formatSearch) => {
   const seller = await server.createSeller();
   await registerParcel(seller);
   const {code} = await registerParcel(seller, {destinationCity: 'Dodoma'});
 
-  expect(await listCodes(seller, {search: toSearch(code)})).toEqual([code]);
+  expect(await listCodes(seller, {search: formatSearch(code)})).toEqual([code]);
 });
 
 test('a search without letters or digits finds nothing', async () => {

@@ -11,10 +11,10 @@ import {
 import {createTestServer} from '../../../test/support/testServer.ts';
 import {subscriptions} from '../../db/schema/plans.ts';
 import {sellers} from '../../db/schema/sellers.ts';
+import {DAY_SECONDS} from '../../lib/time.ts';
 import {updateSeller} from '../sellers/sellerQueries.ts';
 
 const server = await createTestServer();
-const DAY_SECONDS = 86_400;
 
 afterEach(() => vi.restoreAllMocks());
 

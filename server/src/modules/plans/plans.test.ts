@@ -4,11 +4,11 @@ import {listNotificationContents} from '../../../test/support/inbox.ts';
 import {buildNewParcel, registerParcel} from '../../../test/support/parcels.ts';
 import {buyPlan, getPlanOverview, PAYER_PHONE} from '../../../test/support/payments.ts';
 import {createTestServer} from '../../../test/support/testServer.ts';
+import {DAY_SECONDS} from '../../lib/time.ts';
 import {updateSeller} from '../sellers/sellerQueries.ts';
 
 const server = await createTestServer();
 const {clock} = server;
-const DAY_SECONDS = 86_400;
 
 async function createSellerWithUsage(plan, parcelCount) {
   const seller = await server.createSeller({plan});
@@ -19,7 +19,7 @@ async function createSellerWithUsage(plan, parcelCount) {
   return seller;
 }
 
-async function tryRegistering(seller) {
+async function postRegistration(seller) {
   return (await seller.post('/parcels', await buildNewParcel(seller))).status;
 }
 
@@ -87,9 +87,9 @@ test('the quota resets at 21:00 UTC on the last day of the month', async () => {
   const seller = await createSellerWithUsage('pro', 20);
 
   clock.set('2027-01-31T20:59:59Z');
-  expect(await tryRegistering(seller)).toBe(403);
+  expect(await postRegistration(seller)).toBe(403);
   clock.set('2027-01-31T21:00:00Z');
-  expect(await tryRegistering(seller)).toBe(200);
+  expect(await postRegistration(seller)).toBe(200);
   expect((await getPlanOverview(seller)).quota).toEqual({
     limit: 20,
     used: 1,
@@ -104,7 +104,7 @@ test('expiry restores the free limit before the job runs, and handovers keep wor
 
   clock.advance(30 * DAY_SECONDS);
 
-  expect(await tryRegistering(seller)).toBe(403);
+  expect(await postRegistration(seller)).toBe(403);
   expect((await confirmPickup(server, seller, parcel)).status).toBe('in_transit');
 });
 

@@ -105,10 +105,22 @@ test('says so when storage has lost a photo', async () => {
   expect((await readProof(parcel))[1]).toContain('This photo is not available');
 });
 
-test('prints markup as text', async () => {
+test('prints markup in a description as text', async () => {
   const parcel = await registerParcel(seller, {description: '<b>Shoes</b> (2) \\ & ) Tj'});
 
   expect((await readProof(parcel))[0]).toContain('<b>Shoes</b> (2) \\ & ) Tj');
+});
+
+test("prints markup in a name, a note and a dispute's reason as text", async () => {
+  await seller.patch('/me', {displayName: '<i>Neema</i>'});
+  const parcel = await createDamagedDelivery('<b>Torn</b>');
+  await seller.post(`/parcels/${parcel.id}/disputes`, {reason: '<u>Denied</u>'});
+
+  const text = (await readProof(parcel)).join('');
+
+  expect(text).toContain('<i>Neema</i>');
+  expect(text).toContain('<b>Torn</b>');
+  expect(text).toContain('<u>Denied</u>');
 });
 
 test('replaces each character that the font lacks, and explains the replacement', async () => {

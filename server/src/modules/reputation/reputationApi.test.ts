@@ -3,6 +3,7 @@ import {expect, test} from 'vitest';
 import {createApiClient} from '../../../test/support/apiClient.ts';
 import {createTestServer} from '../../../test/support/testServer.ts';
 import {apiKeys} from '../../db/schema/plans.ts';
+import {DAY_SECONDS} from '../../lib/time.ts';
 import {updateSeller} from '../sellers/sellerQueries.ts';
 
 const server = await createTestServer();
@@ -42,12 +43,17 @@ test('a former handle resolves to its seller', async () => {
   expect((await getReputation('neema-fashion')).body.handle).toBe('neema-shop');
 });
 
-test('an unknown handle and a deleted seller are not found', async () => {
+test('an unknown handle is not found', async () => {
+  const {getReputation} = await createKeyHolder();
+
+  expect((await getReputation('nobody')).status).toBe(404);
+});
+
+test('a deleted seller is not found', async () => {
   const {getReputation} = await createKeyHolder();
   const {id} = await server.createSeller({handle: 'zawadi'});
   await updateSeller(server.database, id, {deletedAt: server.clock.now()});
 
-  expect((await getReputation('nobody')).status).toBe(404);
   expect((await getReputation('zawadi')).status).toBe(404);
 });
 
@@ -103,7 +109,7 @@ test('a Pro seller cannot create a key', async () => {
 test('a key stops working when the plan expires', async () => {
   const {getReputation} = await createKeyHolder();
 
-  server.clock.advance(30 * 86_400);
+  server.clock.advance(30 * DAY_SECONDS);
 
   expect((await getReputation()).body.code).toBe('business_plan_required');
 });

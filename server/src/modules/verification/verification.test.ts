@@ -20,8 +20,8 @@ beforeEach(async () => {
 });
 
 const getVerification = async () => (await seller.get('/verification')).body;
-const approve = () => reviewVerification(server, seller, approveVerification);
-const reject = reason => reviewVerification(server, seller, rejectVerification, reason);
+const approveSubmission = () => reviewVerification(server, seller, approveVerification);
+const rejectSubmission = reason => reviewVerification(server, seller, rejectVerification, reason);
 
 describe('submission', () => {
   test('starts in the state none', async () => {
@@ -71,17 +71,17 @@ describe('submission', () => {
 });
 
 describe('after submission', () => {
-  let submitted;
+  let submission;
 
   beforeEach(async () => {
-    submitted = await buildNewVerification(seller);
-    await seller.post('/verification', submitted);
+    submission = await buildNewVerification(seller);
+    await seller.post('/verification', submission);
   });
 
   async function countStoredImages() {
     await server.runPeriodicOperations();
     const files = await Promise.all(
-      [submitted.selfieKey, submitted.licenceKey].map(key =>
+      [submission.selfieKey, submission.licenceKey].map(key =>
         readMediaFile(server.mediaStorage, key),
       ),
     );
@@ -89,14 +89,14 @@ describe('after submission', () => {
   }
 
   test('approval verifies and notifies the seller', async () => {
-    await approve();
+    await approveSubmission();
 
     expect((await seller.get('/me')).body.verification).toBe('verified');
     expect(await listNotificationKinds(seller)).toEqual(['verification_approved']);
   });
 
   test('rejection gives its reason and notifies the seller', async () => {
-    await reject('The licence is blurred.');
+    await rejectSubmission('The licence is blurred.');
 
     expect(await getVerification()).toMatchObject({
       state: 'rejected',
@@ -106,17 +106,17 @@ describe('after submission', () => {
   });
 
   test('rejection requires a reason', async () => {
-    await expect(reject(' ')).rejects.toMatchObject({code: 'text_required'});
+    await expect(rejectSubmission(' ')).rejects.toMatchObject({code: 'text_required'});
   });
 
   test('a second review is refused', async () => {
-    await approve();
+    await approveSubmission();
 
-    await expect(reject('Blurred')).rejects.toMatchObject({code: 'action_not_available'});
+    await expect(rejectSubmission('Blurred')).rejects.toMatchObject({code: 'action_not_available'});
   });
 
   test('resubmission after a rejection is pending, and deletes the rejected images', async () => {
-    await reject('Blurred');
+    await rejectSubmission('Blurred');
 
     expect((await submitVerification(seller)).body).toMatchObject({state: 'pending', reason: null});
     expect(await countStoredImages()).toBe(0);
@@ -132,7 +132,7 @@ describe('after submission', () => {
     [29, 2],
     [30, 0],
   ])('%i days after review, %i images are stored', async (dayCount, expectedCount) => {
-    await approve();
+    await approveSubmission();
     server.clock.advance(dayCount * DAY_SECONDS);
 
     expect(await countStoredImages()).toBe(expectedCount);

@@ -5,11 +5,11 @@ import {createTestServer} from '../../../test/support/testServer.ts';
 
 const server = await createTestServer({settings: {FAILED_LOOKUPS_PER_IP_PER_HOUR: '3'}});
 
-function lookUp(input) {
+function submitLookup(input) {
   return server.anonymous.get(`/?code=${encodeURIComponent(input)}`);
 }
 
-function getFrom(remoteAddress, url) {
+function getFromAddress(remoteAddress, url) {
   return server.app.inject({url, remoteAddress});
 }
 
@@ -19,7 +19,7 @@ test.each([
   ['d0m-5xkf', 'DOM-5XKF'],
   ['https://kabidhi.example/p/MWZ-7K4Q?lang=sw', 'MWZ-7K4Q'],
 ])('the input "%s" leads to the page of %s', async (input, code) => {
-  expect((await lookUp(input)).headers.location).toBe(`/p/${code}?lang=en`);
+  expect((await submitLookup(input)).headers.location).toBe(`/p/${code}?lang=en`);
 });
 
 test.each([
@@ -28,7 +28,7 @@ test.each([
   ['MWZ-7K4QQ', 'This code is too long.'],
   ['MWZ-7K4A', 'never include A, E, I, O, U, 0 or 1.'],
 ])('the input "%s" stays in the field with the error "%s"', async (input, expectedError) => {
-  const {status, body} = await lookUp(input);
+  const {status, body} = await submitLookup(input);
 
   expect(status).toBe(422);
   expect(body).toContain(`value="${input}"`);
@@ -36,7 +36,7 @@ test.each([
 });
 
 test('markup in the input stays text', async () => {
-  expect((await lookUp('"><b>x')).body).toContain('value="&quot;&gt;&lt;b&gt;x"');
+  expect((await submitLookup('"><b>x')).body).toContain('value="&quot;&gt;&lt;b&gt;x"');
 });
 
 test('an unknown code shows the form again with the cause', async () => {
@@ -61,27 +61,31 @@ test.each([
 
 test('successful lookups do not count toward the limit', async () => {
   const {code} = await registerParcel(await server.createSeller());
-  for (let index = 0; index < 3; index++) await getFrom('192.0.2.1', `/p/${code}`);
+  for (let index = 0; index < 3; index++) await getFromAddress('192.0.2.1', `/p/${code}`);
 
-  expect((await getFrom('192.0.2.1', `/p/${code}`)).statusCode).toBe(200);
+  expect((await getFromAddress('192.0.2.1', `/p/${code}`)).statusCode).toBe(200);
 });
 
 test('failed lookups limit only their own IP address', async () => {
   const {code} = await registerParcel(await server.createSeller());
-  for (const url of ['/p/AAA-2222', '/p/AAA-2223', '/s/nobody']) await getFrom('192.0.2.2', url);
+  for (const url of ['/p/AAA-2222', '/p/AAA-2223', '/s/nobody'])
+    await getFromAddress('192.0.2.2', url);
 
-  const limitedResponse = await getFrom('192.0.2.2', `/p/${code}`);
+  const limitedResponse = await getFromAddress('192.0.2.2', `/p/${code}`);
 
   expect(limitedResponse.statusCode).toBe(429);
   expect(readText(limitedResponse.body)).toContain('Try again in 60 min.');
-  expect((await getFrom('192.0.2.3', `/p/${code}`)).statusCode).toBe(200);
+  expect((await getFromAddress('192.0.2.3', `/p/${code}`)).statusCode).toBe(200);
 });
 
-test('an unknown path is a page for a browser and JSON for an API client', async () => {
+test('an unknown path is a page for a browser', async () => {
   const page = await server.app.inject({url: '/missing', headers: {accept: 'text/html'}});
 
   expect(page.statusCode).toBe(404);
   expect(readText(page.body)).toContain('Page not found');
+});
+
+test('an unknown path is JSON for an API client', async () => {
   expect(await server.anonymous.get('/missing')).toMatchObject({
     status: 404,
     body: {code: 'not_found'},

@@ -1,6 +1,6 @@
 import {gzipSync} from 'node:zlib';
-import {eq} from 'drizzle-orm';
 import {beforeEach, expect, test} from 'vitest';
+import {deleteAccount} from '../../../test/support/accountDeletion.ts';
 import {
   confirmCarrierChange,
   confirmCollection,
@@ -10,7 +10,6 @@ import {
 import {readText} from '../../../test/support/html.ts';
 import {registerParcel} from '../../../test/support/parcels.ts';
 import {createTestServer} from '../../../test/support/testServer.ts';
-import {parcels} from '../../db/schema/parcels.ts';
 
 const server = await createTestServer();
 let seller;
@@ -70,10 +69,9 @@ test('consecutive wrong PINs fold into one row', async () => {
 
 test('a failed delivery shows the broken link and the last holder', async () => {
   await confirmPickup(server, seller, parcel);
-  await server.database
-    .update(parcels)
-    .set({status: 'failed', noShowReason: 'buyer_absent'})
-    .where(eq(parcels.id, parcel.id));
+  await seller.post(`/parcels/${parcel.id}/eta`, {etaDate: '2027-01-10'});
+  server.clock.set('2027-01-11T07:00:00Z');
+  await seller.post(`/parcels/${parcel.id}/no-show`, {reason: 'buyer_absent'});
 
   const {body} = await getPage();
 
@@ -91,10 +89,13 @@ test('the page is in Swahili on request', async () => {
   expect(readText(body)).toContain('Mzigo huu bado haujakabidhiwa.');
 });
 
-test('the page is noindex, and its policy allows no script', async () => {
+test('the page is noindex', async () => {
+  expect((await getPage()).body).toContain('<meta name="robots" content="noindex"/>');
+});
+
+test('the page has no script, and its policy allows none', async () => {
   const {body, headers} = await getPage();
 
-  expect(body).toContain('<meta name="robots" content="noindex"/>');
   expect(body).not.toContain('<script');
   expect(headers['content-security-policy']).toMatch(/^default-src 'none'; style-src 'sha256-/);
 });
@@ -119,8 +120,7 @@ test('a deleted parcel is not found', async () => {
 
 test("a deleted account's delivered parcel opens without its seller", async () => {
   await deliverDamaged();
-  await seller.post('/me/deletion-code', {});
-  await seller.delete('/me', {code: server.readOtp(seller.phone)});
+  await deleteAccount(server, seller);
 
   const {body} = await getPage();
 

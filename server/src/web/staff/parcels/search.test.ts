@@ -22,7 +22,7 @@ beforeEach(async () => {
   });
 });
 
-function search(input) {
+function searchParcels(input) {
   return reviewer.get(`/staff/parcels?search=${encodeURIComponent(input)}`);
 }
 
@@ -31,7 +31,7 @@ function listCodes({body}) {
 }
 
 test('a code is found as typed', async () => {
-  expect(listCodes(await search(parcel.code.toLowerCase().replace('-', ' ')))).toEqual([
+  expect(listCodes(await searchParcels(parcel.code.toLowerCase().replace('-', ' ')))).toEqual([
     parcel.code,
   ]);
 });
@@ -42,7 +42,7 @@ test.each([
   ["the seller's phone", '655000111'],
   ['the handle', '@Neema-Fashion'],
 ])('%s finds only its parcel', async (_name, input) => {
-  expect(listCodes(await search(input))).toEqual([parcel.code]);
+  expect(listCodes(await searchParcels(input))).toEqual([parcel.code]);
 });
 
 function changeCarrier(carrierPhone) {
@@ -87,12 +87,12 @@ test("the buyer's number before a correction finds the parcel", async () => {
 test('a deleted parcel is not found', async () => {
   await seller.delete(`/parcels/${parcel.id}`);
 
-  expect((await search(parcel.code)).text).toContain('No parcels match');
+  expect((await searchParcels(parcel.code)).text).toContain('No parcels match');
   expect(await reviewer.get(`/staff/parcels/${parcel.code}`)).toMatchObject({status: 404});
 });
 
 test('an incomplete phone number gets its cause', async () => {
-  expect((await search('0754 111')).text).toContain('This phone number is missing digits.');
+  expect((await searchParcels('0754 111')).text).toContain('This phone number is missing digits.');
 });
 
 test('results come in pages of 50, newest first', async () => {
@@ -105,7 +105,7 @@ test('results come in pages of 50, newest first', async () => {
   }));
   await server.database.insert(parcels).values(copies);
 
-  const firstPage = await search('neema-fashion');
+  const firstPage = await searchParcels('neema-fashion');
   const cursor = /cursor=(\d+)/.exec(firstPage.body)[1];
   const secondPage = await reviewer.get(`/staff/parcels?search=neema-fashion&cursor=${cursor}`);
 
