@@ -53,6 +53,7 @@ export function createPlanOverview(overrides: Partial<PlanOverview> = {}): PlanO
     offers: createOffers(),
     suggestedPlan: 'pro',
     payments: [],
+    supportContact: 'support@kabidhi.example',
     ...overrides,
   };
 }

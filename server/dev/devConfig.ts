@@ -12,6 +12,8 @@ export const devEnvironment = {
   SMS_WEBHOOK_SECRET: 'development-only-sms-webhook-secret',
   PAYMENT_WEBHOOK_SECRET: 'development-only-payment-webhook-secret',
   SMS_REPLY_NUMBER: '15055',
+  OPERATOR_NAME: 'Example Operator Ltd',
+  SUPPORT_CONTACT: 'support@kabidhi.example',
   SIGN_INS_PER_IP_PER_HOUR: '100000',
 };
 

@@ -42,7 +42,14 @@ export const configSchema = Type.Object({
   CODES_PER_PHONE_PER_HOUR: defineIntegerSetting(1, 5),
   SIGN_INS_PER_IP_PER_HOUR: defineIntegerSetting(1, 120),
   FAILED_LOOKUPS_PER_IP_PER_HOUR: defineIntegerSetting(1, 300),
-  PRIVACY_EMAIL: Type.Optional(defineTextSetting(/^\S+@\S+$/, 'an email address')),
+  OPERATOR_NAME: defineTextSetting(
+    /^\S.{0,99}$/,
+    'the legal name of the person or company that runs the service, up to 100 characters',
+  ),
+  SUPPORT_CONTACT: defineTextSetting(
+    /^([\w.+-]+@[\w-]+(\.[\w-]+)+|\+\d{8,15})$/,
+    'an email address, or a phone number with its country code and no spaces, such as +255712345678',
+  ),
   PRO_PRICE_TZS: defineIntegerSetting(1, 10_000),
   BUSINESS_PRICE_TZS: defineIntegerSetting(1, 60_000),
 });

@@ -1082,6 +1082,8 @@ export type PlanOverview = {
   suggestedPlan: PaidPlan;
   /** The latest 50, newest first. */
   payments: Payment[];
+  /** The email address or phone number for refunds. */
+  supportContact: string;
 };
 export type PaymentRequest = {
   plan: PaidPlan;

@@ -24,6 +24,8 @@ export const localEnvironment = {
   SMS_WEBHOOK_SECRET: deriveSecret('SMS_WEBHOOK_SECRET'),
   PAYMENT_WEBHOOK_SECRET: deriveSecret('PAYMENT_WEBHOOK_SECRET'),
   SMS_REPLY_NUMBER: '15055',
+  OPERATOR_NAME: 'Example Operator Ltd',
+  SUPPORT_CONTACT: 'support@kabidhi.example',
   SMS_FROM_ADDRESS: 'sms@kabidhi.example',
   SMS_RECIPIENT_TEMPLATE: '{digits}@sms.example',
   // fetch refuses port 1 without connecting.

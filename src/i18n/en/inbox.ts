@@ -48,7 +48,10 @@ export const inbox = {
   plan_activated: {title: '{{plan}} is active', body: 'Your plan runs until {{date}}.'},
   plan_expiring: {title: '{{plan}} ends on {{date}}', body: 'Renew it to keep sending.'},
   plan_expired: {title: '{{plan}} has ended', body: 'Free limits apply. Handovers still work.'},
-  payment_failed: {title: "Payment didn't go through", body: 'Try paying for {{plan}} again.'},
+  payment_failed: {
+    title: "Payment didn't go through",
+    body: 'Check your {{plan}} payment before you try again.',
+  },
   trusted_earned: {title: 'You are now Trusted', body: 'Your public page shows the badge.'},
   verification_approved: {
     title: 'Your identity is verified',

@@ -88,7 +88,7 @@ export const plan = {
       rejected: 'The request could not be sent to this number. Check that it has mobile money.',
       declined: 'It was cancelled, the PIN was wrong or the balance was too low. Nothing was paid.',
       wrong_amount:
-        'The amount paid is not the price, so the plan did not start. Keep the reference to ask for a refund.',
+        'The amount paid is not the price, so the plan did not start. For a refund, give the reference to {{supportContact}}.',
       unconfirmed:
         'Mobile money did not confirm it in 24 hours. If the money left the account, ask your provider about the reference.',
     },

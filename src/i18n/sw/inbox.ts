@@ -56,7 +56,10 @@ export const inbox: typeof english = {
     title: 'Mpango wa {{plan}} umeisha',
     body: 'Umerudi kwenye mpango wa bure. Makabidhiano yanaendelea.',
   },
-  payment_failed: {title: 'Malipo hayakufanikiwa', body: 'Jaribu tena kulipia {{plan}}.'},
+  payment_failed: {
+    title: 'Malipo hayakufanikiwa',
+    body: 'Angalia malipo yako ya {{plan}} kabla ya kujaribu tena.',
+  },
   trusted_earned: {title: 'Sasa unaaminika', body: 'Ukurasa wako wa umma unaonyesha beji.'},
   verification_approved: {
     title: 'Utambulisho wako umehakikiwa',

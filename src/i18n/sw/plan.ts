@@ -90,7 +90,7 @@ export const plan: typeof english = {
       declined:
         'Yalighairiwa, namba ya siri haikuwa sahihi au salio halikutosha. Hakuna kilicholipwa.',
       wrong_amount:
-        'Kiasi kilicholipwa si bei ya mpango, kwa hiyo haujaanza. Tunza kumbukumbu ili uombe kurudishiwa pesa.',
+        'Kiasi kilicholipwa si bei ya mpango, kwa hiyo haujaanza. Ili urudishiwe pesa, wasiliana na {{supportContact}} ukitaja kumbukumbu.',
       unconfirmed:
         'Mtandao wa pesa haukuthibitisha ndani ya saa 24. Kama pesa ilikatwa, waulize kwa kutaja kumbukumbu.',
     },

@@ -84,6 +84,14 @@ test('a failed payment names its cause and leads back to the form', async () => 
   expect(await screen.findByRole('button', {name: PAY_LABEL})).toBeOnTheScreen();
 });
 
+test.each(['/plan/payment', '/plan'])('%s names the contact after a wrong amount', async url => {
+  const latestPayment = {...DECLINED_PAYMENT, failureReason: 'wrong_amount'};
+
+  await renderPayment({initialUrl: url, latestPayment});
+
+  expect(await screen.findByText(/reference to support@kabidhi.example/)).toBeOnTheScreen();
+});
+
 test('retrying an unanswered payment that has succeeded shows it as paid', async () => {
   await renderPayment({
     initialUrl: '/plan/payment',

@@ -28,7 +28,13 @@ function PaymentFlow({overview, plan}: {overview: PlanOverview; plan?: PaidPlan}
     const stage = getPaymentStage(payment);
     if (stage === 'prompt') return <PromptView payment={payment} />;
     if (stage === 'paid') return <PaidView payment={payment} overview={overview} />;
-    return <RetryView payment={payment} onRetry={() => setDismissedPayment(payment)} />;
+    return (
+      <RetryView
+        payment={payment}
+        supportContact={overview.supportContact}
+        onRetry={() => setDismissedPayment(payment)}
+      />
+    );
   }
 
   const selectedPlan = plan ?? payment?.plan ?? overview.suggestedPlan;

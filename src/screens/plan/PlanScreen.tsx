@@ -31,7 +31,7 @@ export function PlanScreen() {
           <UsageCard overview={overview} />
           <PlanNotices overview={overview} />
           {!overview.payments[0]?.retryInSeconds && <OfferPicker overview={overview} />}
-          <PaymentHistory payments={overview.payments} />
+          <PaymentHistory overview={overview} />
         </>
       )}
       {!overview &&

@@ -91,6 +91,7 @@ test.each([9999, 10_001])('a callback for a paid amount of %i gives no plan', as
   expect(await getPlanOverview(seller)).toMatchObject({
     plan: 'free',
     payments: [{state: 'failed', failureReason: 'wrong_amount'}],
+    supportContact: 'support@kabidhi.example',
   });
 });
 

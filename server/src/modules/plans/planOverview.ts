@@ -33,5 +33,6 @@ export async function getPlanOverview(
     offers: [proOffer, createOffer(config, seller, 'business', now)],
     suggestedPlan: suggestPlan(proOffer),
     payments: payments.map(payment => toPayment(payment, now)),
+    supportContact: config.SUPPORT_CONTACT,
   };
 }

@@ -58,6 +58,7 @@ export const PlanOverviewSchema = defineSchema(
     offers: Type.Array(PlanOfferSchema),
     suggestedPlan: PaidPlanSchema,
     payments: Type.Array(PaymentSchema, {description: 'The latest 50, newest first.'}),
+    supportContact: Type.String({description: 'The email address or phone number for refunds.'}),
   }),
 );
 

@@ -1,3 +1,4 @@
+import type {Config} from '../../config.ts';
 import type {Language} from '../../lib/language.ts';
 import {IconBox} from '../components/tinted.tsx';
 import {privacyTexts} from '../texts/privacyTexts.ts';
@@ -13,14 +14,27 @@ const SECTIONS = [
   {key: 'backups', icon: 'archive'},
 ] as const;
 
-export function PrivacyPage({language, contactEmail}: {language: Language; contactEmail?: string}) {
-  const {title, introduction, contact, sections} = privacyTexts[language];
+interface PrivacyPageProps {
+  language: Language;
+  config: Pick<Config, 'OPERATOR_NAME' | 'SUPPORT_CONTACT'>;
+}
+
+export function PrivacyPage({language, config}: PrivacyPageProps) {
+  const {title, introduction, formatOperator, contact, sections} = privacyTexts[language];
+  const {OPERATOR_NAME, SUPPORT_CONTACT} = config;
+  const contactUrl = `${SUPPORT_CONTACT.includes('@') ? 'mailto' : 'tel'}:${SUPPORT_CONTACT}`;
   return (
     <PublicLayout language={language} title={title} isIndexed>
       <article className="stack narrow">
         <div className="hero">
           <h1>{title}</h1>
           <p className="secondary">{introduction}</p>
+        </div>
+        <div className="card stack">
+          <p>{formatOperator(OPERATOR_NAME)}</p>
+          <p>
+            {contact} <a href={contactUrl}>{SUPPORT_CONTACT}</a>
+          </p>
         </div>
         {SECTIONS.map(({key, icon}) => (
           <section key={key} className="card stack">
@@ -35,11 +49,6 @@ export function PrivacyPage({language, contactEmail}: {language: Language; conta
             </ul>
           </section>
         ))}
-        {contactEmail && (
-          <p className="card">
-            {contact} <a href={`mailto:${contactEmail}`}>{contactEmail}</a>
-          </p>
-        )}
       </article>
     </PublicLayout>
   );

@@ -43,7 +43,7 @@ export function sendPublicErrorPage(error: FastifyError | ApiError, reply: Fasti
 }
 
 export const publicRoutes: RoutePlugin = async (app, dependencies) => {
-  const {FAILED_LOOKUPS_PER_IP_PER_HOUR, PRIVACY_EMAIL, SMS_REPLY_NUMBER} = dependencies.config;
+  const {FAILED_LOOKUPS_PER_IP_PER_HOUR, SMS_REPLY_NUMBER} = dependencies.config;
   const findPublicParcel = createPublicParcelReader(dependencies.database);
   const lookupLimiter = createFailureLimiter(app, FAILED_LOOKUPS_PER_IP_PER_HOUR);
   let socialImage: Buffer | undefined;
@@ -116,7 +116,7 @@ export const publicRoutes: RoutePlugin = async (app, dependencies) => {
   );
 
   app.get('/privacy', {config}, async (_request, reply) =>
-    sendPage(reply, language => <PrivacyPage language={language} contactEmail={PRIVACY_EMAIL} />),
+    sendPage(reply, language => <PrivacyPage language={language} config={dependencies.config} />),
   );
 
   app.get(SOCIAL_IMAGE.path, {config}, async (_request, reply) => {

@@ -4,6 +4,7 @@ export const privacyEnglish = {
   title: 'Privacy notice',
   introduction:
     'Kabidhi keeps what is needed to prove who held a parcel. This page says what that is, who can see it, and for how long.',
+  formatOperator: (name: string) => `Kabidhi is run by ${name}, who is responsible for your data.`,
   contact: 'Questions or requests about your data:',
   sections: {
     public: {

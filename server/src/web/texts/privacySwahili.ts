@@ -5,6 +5,7 @@ export const privacySwahili: typeof privacyEnglish = {
   title: 'Sera ya faragha',
   introduction:
     'Kabidhi huhifadhi kinachohitajika kuthibitisha nani alishika mzigo. Ukurasa huu unaeleza ni nini, nani anaweza kukiona, na kwa muda gani.',
+  formatOperator: name => `Kabidhi inaendeshwa na ${name}, anayewajibika kwa taarifa zako.`,
   contact: 'Maswali au maombi kuhusu taarifa zako:',
   sections: {
     public: {

@@ -5,8 +5,10 @@ import {PaymentHeader} from './PaymentHeader';
 import {PaymentSummary} from './PaymentSummary';
 import {StageHeading} from './StageHeading';
 
+type RetryViewProps = {payment: Payment; supportContact: string; onRetry: () => void};
+
 /** A payment that has failed, or that is still pending after its prompt timed out. */
-export function RetryView({payment, onRetry}: {payment: Payment; onRetry: () => void}) {
+export function RetryView({payment, supportContact, onRetry}: RetryViewProps) {
   const {t} = useTranslation(['plan', 'common']);
   const {failureReason} = payment;
   return (
@@ -24,7 +26,7 @@ export function RetryView({payment, onRetry}: {payment: Payment; onRetry: () => 
         <StageHeading
           stage="failed"
           title={t('payment.failed.title')}
-          message={t(`payment.failed.${failureReason}`)}
+          message={t(`payment.failed.${failureReason}`, {supportContact})}
         />
       ) : (
         <>
