@@ -38,6 +38,10 @@ test.each([
   ['\t=1+1', "' =1+1"],
   ['=1+1\nsecond line', "'=1+1 second line"],
   ['shoes;=1+1', "shoes;'=1+1"],
+  ['0754111218', '#0754111218'],
+  ['3/4', '#3/4'],
+  ['12E3', '#12E3'],
+  ['2 pairs', '2 pairs'],
   ['Viatu "Nike", 2; rangi nyeusi 👟', 'Viatu "Nike", 2; rangi nyeusi 👟'],
 ])('the text %j is written as %j', (text, expectedCell) => {
   const row = formatAndParse({description: text, buyerName: text, office: text, damageNote: text});

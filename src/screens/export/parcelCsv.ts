@@ -8,16 +8,16 @@ const NEWLINE = '\r\n';
 const FORMULA_START = /^\s*[=+\-@＝＋－＠]/;
 /** Where the list separator is a semicolon, a spreadsheet starts a new cell after each one. */
 const FORMULA_AFTER_SEMICOLON = /;(?=[\s"]*[=+\-@＝＋－＠])/g;
+/** Without a prefix, a spreadsheet reads 004821 and 12E3 as numbers, and 12-3 as a date. */
+const NUMERIC_TEXT = /^\d[\d /.,:%Ee-]*$/;
 
 type Cell = string | number | null;
 
 function formatText(text: string | null): Cell {
-  return text && text.replace(/\s+/g, ' ').replace(FORMULA_AFTER_SEMICOLON, ";'");
-}
-
-/** Without a letter or a prefix, a spreadsheet reads 004821 as a number and 12-3 as a date. */
-function formatWaybill(waybillNumber: string | null): Cell {
-  return formatText(waybillNumber?.replace(/^[\d\s/.-]+$/, '#$&') ?? null);
+  return (
+    text &&
+    text.replace(/\s+/g, ' ').replace(FORMULA_AFTER_SEMICOLON, ";'").replace(NUMERIC_TEXT, '#$&')
+  );
 }
 
 function formatEventTimes({events}: ExportRow, eventType: string): string {
@@ -48,7 +48,7 @@ export function createCsvFormatter() {
     [titles.mode, row => labels[row.mode]],
     [titles.carrierPhone, row => row.carrierPhone && formatPhone(row.carrierPhone)],
     [titles.office, row => formatText(row.office)],
-    [titles.waybillNumber, row => formatWaybill(row.waybillNumber)],
+    [titles.waybillNumber, row => formatText(row.waybillNumber)],
     [titles.etaDate, row => row.etaDate],
     [titles.changeCount, row => row.changeCount],
     [titles.damageNote, row => formatText(row.damageNote)],
