@@ -123,13 +123,44 @@ test("prints markup in a name, a note and a dispute's reason as text", async () 
   expect(text).toContain('<u>Denied</u>');
 });
 
-test('replaces each character that the font lacks, and explains the replacement', async () => {
-  const parcel = await registerParcel(seller, {description: 'Viatu 👨‍👩‍👧 鞋 café Обувь'});
+test('masks a phone number in every text that a person typed', async () => {
+  await seller.patch('/me', {displayName: 'Neema 0712345678'});
+  const parcel = await registerParcel(seller, {
+    description: 'Shoes for 0754111218',
+    buyerName: 'Asha 754 111 218',
+    office: 'Ubungo 0713-333-560',
+  });
+  await seller.post(`/parcels/${parcel.id}/office`, {office: 'Nyegezi 0713333560'});
+  await seller.post(`/parcels/${parcel.id}/disputes`, {reason: 'Call +255 754\n111 218'});
+
+  const text = (await readProof(parcel)).join(' ');
+
+  expect(text).toContain('“Call 0754 ••• 218”');
+  expect(text.replace(/[ -]/g, '')).not.toMatch(/712345678|754111218|713333560/);
+});
+
+test('prints whole a waybill number that looks like a phone, also in a note', async () => {
+  const parcel = await registerParcel(seller);
+  await confirmPickup(server, seller, parcel, {waybillNumber: '0650012345'});
+  await seller.post(`/parcels/${parcel.id}/disputes`, {reason: 'They cannot find 0650012345'});
+
+  const [summary, history] = await readProof(parcel);
+
+  expect(summary).toContain('Waybill number 0650012345');
+  expect(history).toContain('“They cannot find 0650012345”');
+});
+
+test('omits what the font lacks, and explains the omission', async () => {
+  const parcel = await registerParcel(seller, {description: 'Viatu 👨‍👩‍👧 鞋子 café Обувь'});
 
   const [summary] = await readProof(parcel);
 
-  expect(summary).toContain('Viatu □ □ café Обувь');
-  expect(summary).toContain('□ stands for an emoji');
+  expect(summary).toContain('Viatu […] café Обувь');
+  expect(summary).toContain('Emoji are left out');
+});
+
+test('explains no omission when the text is complete', async () => {
+  expect((await readProof(await createDamagedDelivery()))[0]).not.toContain('Emoji');
 });
 
 test('paginates 60 events with long notes, and numbers every page', async () => {

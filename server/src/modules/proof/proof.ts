@@ -3,12 +3,15 @@ import type {Language} from '../../lib/language.ts';
 import {getParcelUrl} from '../../lib/publicUrls.ts';
 import type {ParcelState} from '../parcels/parcelRules.ts';
 import {getSeller, requireProfile, type ProfiledSeller} from '../sellers/sellerQueries.ts';
+import {prepareTypedTexts} from './prepareTypedTexts.ts';
 import {loadProofPhotos, type ProofPhoto} from './proofPhotos.ts';
 import {proofTexts, type ProofTexts} from './proofTexts.ts';
 
 /** Everything that the PDF shows. */
 export interface Proof extends ParcelState {
   seller: ProfiledSeller;
+  /** True if a typed text lost characters that the font lacks. */
+  hasOmission: boolean;
   photos: ProofPhoto[];
   publicUrl: string;
   language: Language;
@@ -21,10 +24,11 @@ export async function loadProof(
   language: Language,
 ): Promise<Proof> {
   const {config, database} = dependencies;
+  const seller = requireProfile(await getSeller(database, state.parcel.sellerId));
+  const printableState = {...state, ...prepareTypedTexts(state, seller)};
   return {
-    ...state,
-    seller: requireProfile(await getSeller(database, state.parcel.sellerId)),
-    photos: await loadProofPhotos(dependencies, state),
+    ...printableState,
+    photos: await loadProofPhotos(dependencies, printableState),
     publicUrl: getParcelUrl(config, state.parcel.code),
     language,
     texts: proofTexts[language],

@@ -68,7 +68,7 @@ const en = {
     formatUploaded: (time: string) => `Uploaded ${time}`,
     missing: 'This photo is not available',
   },
-  replacementNote: '□ stands for an emoji or another character that cannot be printed here.',
+  omissionNote: 'Emoji are left out, and […] stands for text that cannot be printed here.',
 };
 
 export type ProofTexts = typeof en;
@@ -140,7 +140,8 @@ const sw: ProofTexts = {
     formatUploaded: time => `Imepakiwa ${time}`,
     missing: 'Picha hii haipatikani',
   },
-  replacementNote: '□ inasimama badala ya emoji au alama nyingine isiyoweza kuchapishwa hapa.',
+  omissionNote:
+    'Emoji zimeachwa, na […] inasimama badala ya maandishi yasiyoweza kuchapishwa hapa.',
 };
 
 export const proofTexts: Record<Language, ProofTexts> = {en, sw};

@@ -1,5 +1,5 @@
 import PdfDocument from 'pdfkit';
-import {fontPaths, REPLACEMENT_CHARACTER, toPrintableText} from './fonts.ts';
+import {fontPaths} from './fonts.ts';
 
 /** A4, in points. Content flows from `top` to `bottom`, between the header and the footer. */
 export const PAGE = {left: 48, right: 547, width: 499, top: 104, bottom: 776};
@@ -48,7 +48,6 @@ export function createCanvas({title, language}: {title: string; language: string
     displayTitle: true,
     info: {Title: title, Author: 'Kabidhi'},
   });
-  let hasReplacement = false;
 
   function selectStyle(style: TextBlock['style']) {
     const {font, size, color} = TEXT_STYLES[style];
@@ -60,9 +59,7 @@ export function createCanvas({title, language}: {title: string; language: string
     const {x = PAGE.left, width = PAGE.right - x, align} = frame;
     let {y} = frame;
     for (const {text, style, marginTop = 0} of blocks) {
-      const printableText = toPrintableText(text);
-      hasReplacement ||= printableText.includes(REPLACEMENT_CHARACTER);
-      y = selectStyle(style).text(printableText, x, y + marginTop, {
+      y = selectStyle(style).text(text, x, y + marginTop, {
         width,
         align,
         lineGap: LINE_GAP,
@@ -74,9 +71,7 @@ export function createCanvas({title, language}: {title: string; language: string
   function measureHeight(blocks: TextBlock[], width: number): number {
     return blocks.reduce(
       (height, {text, style, marginTop = 0}) =>
-        height +
-        marginTop +
-        selectStyle(style).heightOfString(toPrintableText(text), {width, lineGap: LINE_GAP}),
+        height + marginTop + selectStyle(style).heightOfString(text, {width, lineGap: LINE_GAP}),
       0,
     );
   }
@@ -105,7 +100,6 @@ export function createCanvas({title, language}: {title: string; language: string
     drawRule,
     drawSectionTitle,
     addPage,
-    hasReplacedCharacters: () => hasReplacement,
   };
 }
 

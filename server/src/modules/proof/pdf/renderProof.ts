@@ -31,8 +31,8 @@ function drawPageFrame(canvas: Canvas, proof: Proof, pageNumber: number, pageCou
     y,
     align: 'right',
   });
-  if (canvas.hasReplacedCharacters()) {
-    canvas.drawText([{text: texts.replacementNote, style: 'caption'}], {y: urlBottom});
+  if (proof.hasOmission) {
+    canvas.drawText([{text: texts.omissionNote, style: 'caption'}], {y: urlBottom});
   }
 }
 
