@@ -1,6 +1,6 @@
 import './production/environment.ts';
 import {buildApp} from './app.ts';
-import {checkConnection} from './db/client.ts';
+import {checkConnection, createDatabase} from './db/client.ts';
 import {assertMigrated} from './db/migrate.ts';
 import {startWorker} from './jobs/worker.ts';
 import {createProductionDependencies} from './production/productionDependencies.ts';
@@ -27,7 +27,9 @@ await runCommand(async () => {
   await assertMigrated(database);
 
   const app = await buildApp(dependencies);
-  const worker = await startWorker(dependencies);
+  // In a shared pool, each query of a job would wait behind every pending request, and the reverse.
+  const workerDatabase = createDatabase(config.DATABASE_URL, logger);
+  const worker = await startWorker({...dependencies, database: workerDatabase});
   const signalReceived = waitForSignal();
   await app.listen({host: config.HOST, port: config.PORT});
 
@@ -41,6 +43,6 @@ await runCommand(async () => {
     process.exit(1);
   }, SHUTDOWN_TIMEOUT_MS);
   await Promise.all([app.close(), signal && worker.stop()]);
-  await database.$client.end();
+  await Promise.all([database.$client.end(), workerDatabase.$client.end()]);
   process.exit(signal ? 0 : 1);
 });

@@ -3,7 +3,7 @@ import type {AddressInfo, Socket} from 'node:net';
 import {text} from 'node:stream/consumers';
 import {inspect} from 'node:util';
 import {SMTPServer, type SMTPServerOptions} from 'smtp-server';
-import {describe, expect, it, onTestFinished} from 'vitest';
+import {describe, expect, it, onTestFinished, vi} from 'vitest';
 import {SmsRefusedError} from './smsSender.ts';
 import {createSmtpSmsSender, type SmtpSmsSenderOptions} from './smtpSmsSender.ts';
 
@@ -32,14 +32,18 @@ async function startSmtpServer(options: SMTPServerOptions = {}) {
   return {smtpUrl: `smtp://127.0.0.1:${port}`, messages, stop, dropConnections};
 }
 
-function sendPin(smtpUrl: string, options: Partial<SmtpSmsSenderOptions> = {}) {
+function createSender(smtpUrl: string, options: Partial<SmtpSmsSenderOptions> = {}) {
   return createSmtpSmsSender({
     smtpUrl,
     fromAddress: 'sms@kabidhi.example',
     recipientTemplate: '{digits}@gateway.example',
     subject: 'KABIDHI',
     ...options,
-  }).send('+255712345678', 'Kabidhi PIN 481729');
+  });
+}
+
+function sendPin(smtpUrl: string, options: Partial<SmtpSmsSenderOptions> = {}) {
+  return createSender(smtpUrl, options).send('+255712345678', 'Kabidhi PIN 481729');
 }
 
 const refuseRecipient: SMTPServerOptions = {
@@ -106,6 +110,54 @@ describe('SMTP SMS sender', () => {
 
     await expect(result).rejects.toThrow('did not confirm');
     await expect(result).rejects.not.toBeInstanceOf(SmsRefusedError);
+  });
+
+  it('sends consecutive messages over one connection', async () => {
+    const onConnect = vi.fn((_session, callback) => callback());
+    const sender = createSender((await startSmtpServer({onConnect})).smtpUrl);
+
+    await sender.send('+255712345678', 'First');
+    await sender.send('+255712345678', 'Second');
+
+    expect(onConnect).toHaveBeenCalledOnce();
+  });
+
+  it('sends over a new connection after the gateway drops an idle one', async () => {
+    const {smtpUrl, messages, dropConnections} = await startSmtpServer();
+    const sender = createSender(smtpUrl);
+    await sender.send('+255712345678', 'First');
+    dropConnections();
+
+    await sender.send('+255712345678', 'Second');
+
+    expect(messages).toHaveLength(2);
+  });
+
+  it('does not repeat a message when a reused connection drops after it', async () => {
+    let messageCount = 0;
+    const {smtpUrl, dropConnections} = await startSmtpServer({
+      onData(stream, _session, callback) {
+        stream.resume().on('end', () => (++messageCount === 2 ? dropConnections() : callback()));
+      },
+    });
+    const sender = createSender(smtpUrl);
+    await sender.send('+255712345678', 'First');
+
+    await expect(sender.send('+255712345678', 'Second')).rejects.toThrow('did not confirm');
+  });
+
+  it('sends a PIN while the gateway leaves 20 other messages unanswered', async () => {
+    const {smtpUrl, messages} = await startSmtpServer({
+      onRcptTo({address}, _session, callback) {
+        if (address.startsWith('255712345678')) callback();
+      },
+    });
+    const sender = createSender(smtpUrl);
+    void Promise.allSettled(Array.from({length: 20}, () => sender.send('+255754111218', 'Queued')));
+
+    await sender.send('+255712345678', 'Kabidhi PIN 481729');
+
+    expect(messages).toHaveLength(1);
   });
 
   it('omits the phone from the error when the refusal quotes it', async () => {

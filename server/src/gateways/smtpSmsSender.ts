@@ -26,7 +26,14 @@ export function createSmtpSmsSender({
   subject,
   timeoutMs = DEFAULT_TIMEOUT_MS,
 }: SmtpSmsSenderOptions): SmsSender {
-  const transport = createTransport(smtpUrl);
+  const transport = createTransport({
+    url: smtpUrl,
+    pool: true,
+    // With a limit, a PIN could wait for a connection that a queued SMS holds.
+    maxConnections: Infinity,
+    // Shorter than the time after which a firewall or NAT silently drops an idle connection.
+    idleTimeout: 30_000,
+  });
 
   return {
     async send(phone, text) {

@@ -3,6 +3,9 @@ import type {Dependencies} from '../dependencies.ts';
 import {DELIVER_SMS_TASK, deliverSms} from '../modules/sms/smsQueue.ts';
 import {periodicOperations} from './periodicOperations.ts';
 
+/** Also the number of SMTP connections that queued SMS can occupy. */
+const WORKER_CONCURRENCY = 10;
+
 export function createWorkerOptions(dependencies: Dependencies): RunnerOptions {
   const {database, logger} = dependencies;
   const taskList: TaskList = {[DELIVER_SMS_TASK]: smsId => deliverSms(dependencies, String(smsId))};
@@ -24,7 +27,7 @@ export function createWorkerOptions(dependencies: Dependencies): RunnerOptions {
 export function startWorker(dependencies: Dependencies) {
   return run({
     ...createWorkerOptions(dependencies),
-    concurrency: 4,
+    concurrency: WORKER_CONCURRENCY,
     parsedCronItems: parseCronItems(
       periodicOperations.map(({name}) => ({
         task: name,
