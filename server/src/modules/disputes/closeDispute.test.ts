@@ -81,7 +81,7 @@ test('the queue lists open disputes, oldest first', async () => {
   await reportProblem(server, BUYER_PHONE, `PROBLEM ${laterParcel.code}`);
   await closeParcelDispute(server, closedParcel);
 
-  const queue = await listOpenDisputes(server.database);
+  const queue = await listOpenDisputes(server.database, {limit: 20, offset: 0});
 
   expect(queue.map(row => row.parcel.code)).toEqual([parcel.code, laterParcel.code]);
 });

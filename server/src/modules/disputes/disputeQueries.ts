@@ -6,13 +6,23 @@ import {sellers} from '../../db/schema/sellers.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../errors.ts';
 import {lockParcel} from '../parcels/parcelStore.ts';
+import type {QueueRange} from '../staff/paging.ts';
 
 const isOpenDispute = isNull(disputes.closedAt);
 
 /** Oldest first. */
-export function listOpenDisputes(executor: Executor, {limit = 50, offset = 0} = {}) {
+export function listOpenDisputes(executor: Executor, {limit, offset}: QueueRange) {
   return executor
-    .select({dispute: disputes, parcel: parcels, sellerHandle: sellers.handle})
+    .select({
+      dispute: {id: disputes.id, openedBy: disputes.openedBy, openedAt: disputes.openedAt},
+      parcel: {
+        code: parcels.code,
+        declaredValueTzs: parcels.declaredValueTzs,
+        status: parcels.status,
+        condition: parcels.condition,
+      },
+      sellerHandle: sellers.handle,
+    })
     .from(disputes)
     .innerJoin(parcels, eq(parcels.id, disputes.parcelId))
     .innerJoin(sellers, eq(sellers.id, disputes.sellerId))

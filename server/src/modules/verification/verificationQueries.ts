@@ -2,6 +2,7 @@ import {eq, isNull} from 'drizzle-orm';
 import type {Executor} from '../../db/client.ts';
 import {sellers} from '../../db/schema/sellers.ts';
 import {verifications, type Verification} from '../../db/schema/verifications.ts';
+import type {QueueRange} from '../staff/paging.ts';
 
 const isPending = isNull(verifications.reviewedAt);
 
@@ -13,7 +14,7 @@ function selectWithSeller(executor: Executor) {
 }
 
 /** Oldest first. */
-export function listPendingVerifications(executor: Executor, {limit = 50, offset = 0} = {}) {
+export function listPendingVerifications(executor: Executor, {limit, offset}: QueueRange) {
   return selectWithSeller(executor)
     .where(isPending)
     .orderBy(verifications.submittedAt, verifications.id)

@@ -1,5 +1,4 @@
 import type {ReactNode} from 'react';
-import {STAFF_PAGE_SIZE} from '../../modules/staff/paging.ts';
 
 export function Table({columns, children}: {columns: string[]; children: ReactNode}) {
   return (
@@ -58,12 +57,12 @@ export function CursorPager(props: {
   );
 }
 
-export function QueuePager({pageNumber, rowCount}: {pageNumber: number; rowCount: number}) {
+export function QueuePager({pageNumber, hasNextPage}: {pageNumber: number; hasNextPage: boolean}) {
   return (
     <Pager
       links={{
         Previous: pageNumber > 1 && {page: String(pageNumber - 1)},
-        Next: rowCount === STAFF_PAGE_SIZE && {page: String(pageNumber + 1)},
+        Next: hasNextPage && {page: String(pageNumber + 1)},
       }}
     />
   );

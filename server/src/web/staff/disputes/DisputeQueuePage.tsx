@@ -1,18 +1,19 @@
 import {formatAmount} from '../../../lib/amount.ts';
 import type {listOpenDisputes} from '../../../modules/disputes/disputeQueries.ts';
+import type {QueuePage} from '../../../modules/staff/paging.ts';
 import {Message} from '../../components/Message.tsx';
 import {PageHeading, StatusBadge} from '../parts.tsx';
 import {ReviewCells} from '../ReviewCells.tsx';
 import {formatSeller, partyLabels} from '../staffTexts.ts';
 import {QueuePager, Table} from '../Table.tsx';
 
-interface Props {
-  rows: Awaited<ReturnType<typeof listOpenDisputes>>;
-  pageNumber: number;
+type Row = Awaited<ReturnType<typeof listOpenDisputes>>[number];
+
+interface Props extends QueuePage<Row> {
   now: Date;
 }
 
-export function DisputeQueuePage({rows, pageNumber, now}: Props) {
+export function DisputeQueuePage({rows, pageNumber, hasNextPage, now}: Props) {
   return (
     <>
       <PageHeading title="Disputes" description="Open disputes, longest waiting first." />
@@ -50,7 +51,7 @@ export function DisputeQueuePage({rows, pageNumber, now}: Props) {
           ))}
         </Table>
       )}
-      <QueuePager pageNumber={pageNumber} rowCount={rows.length} />
+      <QueuePager pageNumber={pageNumber} hasNextPage={hasNextPage} />
     </>
   );
 }

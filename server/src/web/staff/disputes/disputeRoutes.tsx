@@ -9,7 +9,7 @@ import {closeDispute} from '../../../modules/disputes/closeDispute.ts';
 import {listOpenDisputes} from '../../../modules/disputes/disputeQueries.ts';
 import {releasePhoto, withdrawPhoto} from '../../../modules/disputes/releasedPhotos.ts';
 import {runAudited} from '../../../modules/staff/auditLog.ts';
-import {getQueueRange} from '../../../modules/staff/paging.ts';
+import {readQueuePage} from '../../../modules/staff/paging.ts';
 import {sendParcelPage} from '../parcels/sendParcelPage.tsx';
 import {redirectWithNotice, sendConsolePage} from '../sendConsolePage.tsx';
 import {staffRouteConfig as config} from '../staffHttp.tsx';
@@ -44,11 +44,11 @@ export const disputeRoutes: RoutePlugin = async (app, dependencies) => {
     '/staff/disputes',
     {config, schema: {querystring: QueueQuery}},
     async ({query}, reply) => {
-      const rows = await listOpenDisputes(database, getQueueRange(query.page));
+      const page = await readQueuePage(query.page, range => listOpenDisputes(database, range));
       return sendConsolePage(dependencies, reply, {
         section: 'disputes',
         title: 'Disputes',
-        content: <DisputeQueuePage rows={rows} pageNumber={query.page} now={clock.now()} />,
+        content: <DisputeQueuePage {...page} now={clock.now()} />,
       });
     },
   );

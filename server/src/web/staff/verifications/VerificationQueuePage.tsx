@@ -1,3 +1,4 @@
+import type {QueuePage} from '../../../modules/staff/paging.ts';
 import type {listPendingVerifications} from '../../../modules/verification/verificationQueries.ts';
 import {Message} from '../../components/Message.tsx';
 import {Avatar} from '../../components/tinted.tsx';
@@ -6,13 +7,13 @@ import {ReviewCells} from '../ReviewCells.tsx';
 import {formatSeller} from '../staffTexts.ts';
 import {QueuePager, Table} from '../Table.tsx';
 
-interface Props {
-  rows: Awaited<ReturnType<typeof listPendingVerifications>>;
-  pageNumber: number;
+type Row = Awaited<ReturnType<typeof listPendingVerifications>>[number];
+
+interface Props extends QueuePage<Row> {
   now: Date;
 }
 
-export function VerificationQueuePage({rows, pageNumber, now}: Props) {
+export function VerificationQueuePage({rows, pageNumber, hasNextPage, now}: Props) {
   return (
     <>
       <PageHeading
@@ -54,7 +55,7 @@ export function VerificationQueuePage({rows, pageNumber, now}: Props) {
           ))}
         </Table>
       )}
-      <QueuePager pageNumber={pageNumber} rowCount={rows.length} />
+      <QueuePager pageNumber={pageNumber} hasNextPage={hasNextPage} />
     </>
   );
 }

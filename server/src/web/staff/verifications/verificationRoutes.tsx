@@ -4,7 +4,7 @@ import type {RoutePlugin} from '../../../dependencies.ts';
 import {ApiError} from '../../../errors.ts';
 import {IdParams} from '../../../lib/schemas.ts';
 import {runAudited} from '../../../modules/staff/auditLog.ts';
-import {getQueueRange} from '../../../modules/staff/paging.ts';
+import {readQueuePage} from '../../../modules/staff/paging.ts';
 import {
   approveVerification,
   readIdNumber,
@@ -49,11 +49,13 @@ export const verificationRoutes: RoutePlugin = async (app, dependencies) => {
   }
 
   app.get(QUEUE_PATH, {config, schema: {querystring: QueueQuery}}, async ({query}, reply) => {
-    const rows = await listPendingVerifications(database, getQueueRange(query.page));
+    const page = await readQueuePage(query.page, range =>
+      listPendingVerifications(database, range),
+    );
     return sendConsolePage(dependencies, reply, {
       section: 'verifications',
       title: 'Verifications',
-      content: <VerificationQueuePage rows={rows} pageNumber={query.page} now={clock.now()} />,
+      content: <VerificationQueuePage {...page} now={clock.now()} />,
     });
   });
 
