@@ -7,20 +7,31 @@ import {signedOut} from '../auth/authSlice';
 export const REGISTRATION_DRAFT_ID = 'registration';
 
 /** Field values exactly as typed. */
-export const EMPTY_REGISTRATION = {
+export type RegistrationValues = {
+  description: string;
+  buyerPhone: string;
+  buyerName: string;
+  declaredValueTzs: string;
+  destinationCity: string;
+  mode: ParcelMode;
+  carrierPhone: string;
+  carrierName: string;
+  office: string;
+  etaDate: string;
+};
+
+export const EMPTY_REGISTRATION: RegistrationValues = {
   description: '',
   buyerPhone: '',
   buyerName: '',
   declaredValueTzs: '',
   destinationCity: '',
-  mode: 'carrier' as ParcelMode,
+  mode: 'carrier',
   carrierPhone: '',
   carrierName: '',
   office: '',
   etaDate: '',
 };
-
-export type RegistrationValues = typeof EMPTY_REGISTRATION;
 
 export interface RegistrationDraftState {
   values: RegistrationValues;

@@ -1,5 +1,4 @@
-import {object, string} from 'yup';
-import type {RegistrationValues} from '../../features/drafts/registrationDraftSlice';
+import {object, ref, string} from 'yup';
 import {i18n} from '../../i18n';
 import {getToday} from '../../utils/dates';
 import {createAmountSchema, createPhoneSchema, createTextSchema} from '../../utils/fieldSchemas';
@@ -21,11 +20,10 @@ function createCarrierSchema(sellerPhone: string) {
       i18n.t('register:errors.carrierIsSeller'),
       (value = '') => normalizePhone(value) !== sellerPhone,
     )
-    .test('notBuyer', i18n.t('register:errors.carrierIsBuyer'), (value = '', {parent}) => {
+    .test('notBuyer', i18n.t('register:errors.carrierIsBuyer'), (value = '', context) => {
       const phone = normalizePhone(value);
-      return (
-        !phone || phone !== normalizePhone((parent as Partial<RegistrationValues>).buyerPhone ?? '')
-      );
+      const buyerPhone = context.resolve(ref<string | undefined>('buyerPhone')) ?? '';
+      return !phone || phone !== normalizePhone(buyerPhone);
     });
 }
 
