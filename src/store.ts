@@ -7,6 +7,7 @@ import {connectivitySlice} from './features/connectivity/connectivitySlice';
 import {handoverDraftsSlice} from './features/drafts/handoverDraftsSlice';
 import {photoDraftsSlice} from './features/drafts/photoDraftsSlice';
 import {registrationDraftSlice} from './features/drafts/registrationDraftSlice';
+import {uploadProgressSlice} from './features/drafts/uploadProgressSlice';
 import {inboxSlice} from './features/inbox/inboxSlice';
 import {settingsSlice} from './features/settings/settingsSlice';
 import {api} from './services/api';
@@ -35,6 +36,7 @@ function createRootReducer(storage: KeyValueStorage) {
       registrationDraftSlice.reducer,
     ),
     settings: persistReducer(createConfig('settings'), settingsSlice.reducer),
+    uploadProgress: uploadProgressSlice.reducer,
   });
 }
 

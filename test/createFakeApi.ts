@@ -1,3 +1,5 @@
+import type {Upload} from '../src/services/sendUpload';
+
 export const API_BASE_URL = 'https://api.test';
 
 export interface RecordedRequest {
@@ -40,6 +42,7 @@ function rejectOnAbort(signal: AbortSignal): Promise<never> {
 export function createFakeApi(initialResponses: Responses) {
   const responses = {...initialResponses};
   const requests: RecordedRequest[] = [];
+  const uploads: Upload[] = [];
 
   const fetchFn: typeof fetch = async input => {
     const request = input as Request;
@@ -66,8 +69,15 @@ export function createFakeApi(initialResponses: Responses) {
     return result instanceof Response ? result : new Response(JSON.stringify(result));
   };
 
+  function uploadFn(request: Request, upload: Upload) {
+    uploads.push(upload);
+    return fetchFn(request);
+  }
+
   return {
     fetchFn,
+    uploadFn,
+    reportUploadProgress: (fraction: number) => uploads.at(-1)?.onProgress(fraction),
     getRequests: (route: string) => requests.filter(request => request.route === route),
     setResponse(route: string, responder: Responder) {
       responses[route] = responder;

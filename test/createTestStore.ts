@@ -28,11 +28,12 @@ export async function createTestStore({
   isSignedIn = true,
   phone = createMemoryDevice(),
 }: TestStoreOptions = {}) {
-  const {fetchFn, ...fakeApi} = createFakeApi({...DEFAULT_RESPONSES, ...responses});
+  const {fetchFn, uploadFn, ...fakeApi} = createFakeApi({...DEFAULT_RESPONSES, ...responses});
   const {store, persistor} = createAppStore({
     device: phone.device,
     apiBaseUrl: API_BASE_URL,
     fetchFn,
+    uploadFn,
   });
 
   await new Promise<void>(resolve =>

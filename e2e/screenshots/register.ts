@@ -78,6 +78,24 @@ test('connection', async ({app, context, server, capture}) => {
   await capture('10-submitting');
 });
 
+test('slow upload', async ({app, context, capture}) => {
+  await app.goto('/register');
+  await takePhoto(app);
+  await expect(app.getByRole('button', {name: 'Photo 1, uploaded'})).toBeVisible();
+  const session = await context.newCDPSession(app);
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: 1500,
+  });
+  await takePhoto(app);
+  await expect(app.getByRole('button', {name: /^Photo 2, uploading, [3-9]\d%/})).toBeVisible({
+    timeout: 60_000,
+  });
+  await capture('16-upload-progress');
+});
+
 test('camera', async ({app, capture}) => {
   await app.goto('/register');
   await app.getByRole('button', {name: 'Camera'}).click();

@@ -1,8 +1,8 @@
-import type {BaseQueryApi, BaseQueryFn, FetchArgs} from '@reduxjs/toolkit/query';
+import type {BaseQueryApi, BaseQueryFn} from '@reduxjs/toolkit/query';
 import {accessTokenIssued, signedOut, type AuthState} from '../features/auth/authSlice';
 import type {ApiError} from './apiErrors';
 import type {RefreshTokensApiArg, RefreshTokensApiResponse} from './generatedApi';
-import {getDependencies, sendRequest, type RequestResult} from './sendRequest';
+import {getDependencies, sendRequest, type ApiRequest, type RequestResult} from './sendRequest';
 
 const SIGNED_OUT_ERROR: ApiError = {code: 'unauthorized', message: 'The session has ended'};
 
@@ -31,7 +31,11 @@ async function refreshTokens(
   const body: RefreshTokensApiArg['body'] = {refreshToken};
   // Other requests wait on this one, so it must outlive an abort of the request that started it.
   const sharedApi = {...queryApi, signal: new AbortController().signal};
-  const result = await sendRequest({url: '/auth/refresh', method: 'POST', body}, sharedApi, null);
+  const result = await sendRequest<RefreshTokensApiResponse>(
+    {url: '/auth/refresh', method: 'POST', body},
+    sharedApi,
+    null,
+  );
   // Sign-out aborts every other request, and the next seller may have signed in since.
   if (hasSessionEnded(queryApi, sessionNumber)) return SIGNED_OUT_ERROR;
   if (result.error) {
@@ -39,7 +43,7 @@ async function refreshTokens(
     return result.error;
   }
 
-  const tokens = result.data as RefreshTokensApiResponse;
+  const tokens = result.data;
   await keychain.setRefreshToken(tokens.refreshToken);
   if (hasSessionEnded(queryApi, sessionNumber)) return SIGNED_OUT_ERROR;
   queryApi.dispatch(accessTokenIssued(tokens.accessToken));
@@ -75,5 +79,10 @@ export async function withAccessToken<Data>(
   return send(getAuthState(queryApi).accessToken);
 }
 
-export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = (request, queryApi) =>
-  withAccessToken(queryApi, accessToken => sendRequest(request, queryApi, accessToken));
+export function sendAuthorizedRequest<Data>(request: ApiRequest, queryApi: BaseQueryApi) {
+  return withAccessToken(queryApi, accessToken =>
+    sendRequest<Data>(request, queryApi, accessToken),
+  );
+}
+
+export const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = sendAuthorizedRequest;

@@ -1,6 +1,7 @@
 import type {BaseQueryApi} from '@reduxjs/toolkit/query';
 import type {AppThunk} from '../store';
 import {OFFLINE_RETENTION_SECONDS, refetchOptions} from './api';
+import {sendAuthorizedRequest} from './baseQuery';
 import {PERSISTED_PAGE_COUNT} from './cachePersistence';
 import type {ListParcelsApiArg, ParcelPage} from './generatedApi';
 import {sellersApi} from './sellersApi';
@@ -16,13 +17,12 @@ export const parcelListApi = sellersApi
           initialPageParam: null,
           getNextPageParam: lastPage => lastPage.nextCursor,
         },
-        async queryFn({queryArg, pageParam}, queryApi, _extraOptions, baseQuery) {
+        async queryFn({queryArg, pageParam}, queryApi) {
           const cachedPage = findDeepPage(queryApi, queryArg, pageParam);
           if (cachedPage) return {data: cachedPage};
 
           const params = {...queryArg, cursor: pageParam ?? undefined};
-          const {data, error} = await baseQuery({url: '/parcels', params});
-          return error ? {error} : {data: data as ParcelPage};
+          return sendAuthorizedRequest<ParcelPage>({url: '/parcels', params}, queryApi);
         },
         providesTags: ['ParcelList'],
         keepUnusedDataFor: OFFLINE_RETENTION_SECONDS,

@@ -12,6 +12,7 @@ import {
   type DraftPhoto,
 } from './photoDraftsSlice';
 import {selectDraftPhotos} from './photoSelectors';
+import {uploadProgressed} from './uploadProgressSlice';
 import {isVerificationDraft} from './verificationDrafts';
 
 /** Resizes the photos at `uris` into the draft, and resolves to the count that was unreadable. */
@@ -61,8 +62,12 @@ export function uploadDraftPhoto(draftPhoto: DraftPhoto): AppThunk<Promise<void>
     try {
       const uri = device.draftPhotos.getUri(fileName);
       const file = await device.files.createUploadPart(uri);
+      const onProgress = (fraction: number) => dispatch(uploadProgressed(fraction));
       const {key} = await dispatch(
-        mediaApi.endpoints.uploadPhoto.initiate({file, source, uploadId: id}, {track: false}),
+        mediaApi.endpoints.uploadPhoto.initiate(
+          {file, source, uploadId: id, onProgress},
+          {track: false},
+        ),
       ).unwrap();
       const isInDraft = getState().photoDrafts.photos.some(photo => photo.id === id);
       // Identity documents must not outlive their draft on the phone.

@@ -5,7 +5,7 @@ export const photos = {
   status: {
     queued: 'Photo {{position}}, waiting to upload',
     offline: 'Photo {{position}}, waiting for a connection',
-    uploading: 'Photo {{position}}, uploading',
+    uploading: 'Photo {{position}}, uploading, {{percent}}%',
     uploaded: 'Photo {{position}}, uploaded',
     failed: 'Photo {{position}}, upload failed. Try again',
   },

@@ -7,7 +7,7 @@ export const photos: typeof english = {
   status: {
     queued: 'Picha {{position}}, inasubiri kupakiwa',
     offline: 'Picha {{position}}, inasubiri mtandao',
-    uploading: 'Picha {{position}}, inapakiwa',
+    uploading: 'Picha {{position}}, inapakiwa, {{percent}}%',
     uploaded: 'Picha {{position}}, imepakiwa',
     failed: 'Picha {{position}}, haikupakiwa. Jaribu tena',
   },

@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {pressButton} from '../../../test/interactions';
+import {pressButton, runAndRender} from '../../../test/interactions';
 import {renderRegister} from '../../../test/registration';
 import {failWithNetworkError, respondWithError} from '../../../test/renderApp';
 import {signedOut} from '../../features/auth/authSlice';
@@ -78,8 +78,66 @@ describe('PhotoPicker', () => {
 
     await pickPhotos(app, 2);
 
-    expect(await screen.findByLabelText('Photo 1, uploading')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Photo 1, uploading, 0%')).toBeOnTheScreen();
     expect(screen.getByLabelText('Photo 2, waiting to upload')).toBeOnTheScreen();
+  });
+
+  describe('during an upload', () => {
+    async function startUpload() {
+      const app = await renderRegister({responses: {'POST /media': () => new Promise(() => {})}});
+      await pickPhotos(app, 1);
+      await screen.findByLabelText('Photo 1, uploading, 0%');
+      return app;
+    }
+
+    test('shows the progress on the tile', async () => {
+      const app = await startUpload();
+
+      await runAndRender(() => app.reportUploadProgress(0.425));
+
+      expect(screen.getByLabelText('Photo 1, uploading, 42%')).toHaveTextContent('42%');
+    });
+
+    test('writes no progress to storage', async () => {
+      const app = await startUpload();
+      await runAndRender(app.persistor.flush);
+      const setItem = jest.spyOn(app.device.storage, 'setItem');
+
+      await runAndRender(() => app.reportUploadProgress(0.5));
+
+      expect(setItem).not.toHaveBeenCalled();
+    });
+
+    test('fails after the 90 s timeout', async () => {
+      await startUpload();
+
+      await runAndRender(() => jest.advanceTimersByTimeAsync(90_000));
+
+      expect(screen.getByLabelText(/^Photo 1, upload failed/)).toBeOnTheScreen();
+    });
+
+    test('starts a retry at 0%', async () => {
+      const app = await startUpload();
+      await runAndRender(() => app.reportUploadProgress(0.5));
+      await runAndRender(() => jest.advanceTimersByTimeAsync(90_000));
+
+      await pressButton(/^Photo 1, upload failed/);
+
+      expect(screen.getByLabelText('Photo 1, uploading, 0%')).toBeOnTheScreen();
+    });
+  });
+
+  test('repeats an upload with a renewed access token', async () => {
+    const respondToUpload = ({authorization}) =>
+      authorization === 'Bearer access-2'
+        ? {key: 'key-1'}
+        : respondWithError(401, 'unauthorized')();
+    const app = await renderRegister({responses: {'POST /media': respondToUpload}});
+
+    await pickPhotos(app, 1);
+
+    expect(await screen.findByLabelText('Photo 1, uploaded')).toBeOnTheScreen();
+    expect(app.getRequests('POST /media')).toHaveLength(2);
   });
 
   test("names the server's reason for refusing a photo", async () => {

@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, Pressable, View} from 'react-native';
-import {Icon} from '../../../components';
+import {Icon, ProgressBar, Text} from '../../../components';
 import type {UploadStatus} from '../../../features/drafts/photoSelectors';
+import {useAppSelector} from '../../../hooks/useAppStore';
 import {useColors} from '../../../theme';
 import {LocalImage} from './LocalImage';
 
@@ -11,18 +12,37 @@ const STATUS_BADGES = {
   uploaded: {icon: 'checkmark', className: 'bg-success-fill'},
 } as const;
 
-function UploadIndicator({status}: {status: UploadStatus}) {
+function UploadProgress({percent}: {percent: number}) {
   const colors = useColors();
-  if (status === 'uploading' || status === 'failed') {
+  const label = `${percent}%`;
+  return (
+    <View aria-hidden className="flex-1 justify-end gap-1 bg-scrim/70 p-2">
+      {/* At 100%, the server has still to receive the last bytes and answer. */}
+      {percent === 100 ? (
+        <ActivityIndicator color={colors['on-fill']} />
+      ) : (
+        <Text
+          variant="caption"
+          weight="bold"
+          color="on-fill"
+          numberOfLines={1}
+          className="text-center">
+          {label}
+        </Text>
+      )}
+      <ProgressBar isOnHero label={label} value={percent} max={100} />
+    </View>
+  );
+}
+
+function UploadIndicator({status, percent}: {status: UploadStatus; percent: number}) {
+  if (status === 'uploading') return <UploadProgress percent={percent} />;
+  if (status === 'failed') {
     return (
       <View aria-hidden className="flex-1 items-center justify-center bg-scrim/50">
-        {status === 'uploading' ? (
-          <ActivityIndicator color={colors['on-fill']} />
-        ) : (
-          <View className="h-8 w-8 items-center justify-center rounded-full bg-danger-fill">
-            <Icon name="refresh" size={18} color="on-fill" />
-          </View>
-        )}
+        <View className="h-8 w-8 items-center justify-center rounded-full bg-danger-fill">
+          <Icon name="refresh" size={18} color="on-fill" />
+        </View>
       </View>
     );
   }
@@ -54,15 +74,18 @@ export function DraftPhotoTile({
   onRemove,
 }: DraftPhotoTileProps) {
   const {t} = useTranslation('photos');
+  const percent = useAppSelector(state =>
+    status === 'uploading' ? state.uploadProgress.percent : 0,
+  );
   return (
     <>
       <Pressable
         role="button"
-        aria-label={t(`status.${status}`, {position})}
+        aria-label={t(`status.${status}`, {position, percent})}
         onPress={() => onPress()}
         className="flex-1 overflow-hidden rounded-button bg-muted active:opacity-70">
         <LocalImage uri={uri} resizeMode="cover" />
-        <UploadIndicator status={status} />
+        <UploadIndicator status={status} percent={percent} />
       </Pressable>
       {isRemovable && (
         // Offset outwards, so that a tap on the middle of the photo never removes it.
