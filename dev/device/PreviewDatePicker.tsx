@@ -1,5 +1,5 @@
 import {useState, type CSSProperties, type FormEvent} from 'react';
-import {Modal} from 'react-native';
+import {Overlay} from '../../src/components/Overlay';
 import type {DatePickerProps} from '../../src/device/types';
 
 export function PreviewDatePicker(props: DatePickerProps) {
@@ -11,7 +11,7 @@ export function PreviewDatePicker(props: DatePickerProps) {
   }
 
   return (
-    <Modal transparent onRequestClose={props.onCancel}>
+    <Overlay onClose={props.onCancel}>
       <div style={styles.backdrop}>
         <form data-testid="date-picker" style={styles.dialog} onSubmit={handleSubmit}>
           <input
@@ -37,7 +37,7 @@ export function PreviewDatePicker(props: DatePickerProps) {
           </button>
         </form>
       </div>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,9 +1,10 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Animated, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from './IconButton';
 import {KeyboardInsetView} from './KeyboardInsetView';
+import {Overlay} from './Overlay';
 import {Text} from './Text';
 import {useEntrance} from './useEntrance';
 import {useSwipeDown} from './useSwipeDown';
@@ -84,16 +85,10 @@ function SheetContent({
 
 export function BottomSheet({isVisible = true, ...props}: BottomSheetProps) {
   if (!isVisible) return null;
-  // The Modal itself is not animated: iOS cannot present a sheet while another is being dismissed.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={props.title}
-      onRequestClose={() => props.onClose()}>
+    <Overlay label={props.title} onClose={props.onClose}>
       <SheetContent {...props} />
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -24,6 +24,7 @@ export {IconButton} from './IconButton';
 export {KeyValueRow} from './KeyValueRow';
 export {ListRow} from './ListRow';
 export {Notice} from './Notice';
+export {Overlay} from './Overlay';
 export {PhoneField, type PhoneFieldProps, type PhoneSuggestion} from './PhoneField';
 export {PIN_LENGTH, PinInput} from './PinInput';
 export {ProgressBar} from './ProgressBar';

@@ -1,7 +1,8 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import {useState} from 'react';
-import {Modal, View} from 'react-native';
+import {View} from 'react-native';
 import {Button} from '../../components/Button';
+import {Overlay} from '../../components/Overlay';
 import {useColors} from '../../theme';
 import type {DatePickerProps} from '../types';
 import {toCalendarDate, toPickerDates} from './pickerDates';
@@ -11,9 +12,8 @@ export function IosDatePicker(props: DatePickerProps) {
   const {value, minimumDate, maximumDate} = toPickerDates(props);
   const [selectedDate, setSelectedDate] = useState(value);
 
-  // Not animated: a sheet that unmounts while this Modal is being dismissed stays on screen.
   return (
-    <Modal transparent onRequestClose={props.onCancel}>
+    <Overlay onClose={props.onCancel}>
       <View className="flex-1 items-center justify-center bg-black/50">
         <View className="rounded-card bg-card pb-4">
           <DateTimePicker
@@ -42,6 +42,6 @@ export function IosDatePicker(props: DatePickerProps) {
           </View>
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }

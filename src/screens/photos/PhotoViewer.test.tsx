@@ -1,4 +1,5 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 import {createEvent, createParcel, PARCEL_ID} from '../../../test/fixtures';
 import {pressButton} from '../../../test/interactions';
 import {failWithNetworkError, renderApp} from '../../../test/renderApp';
@@ -28,6 +29,22 @@ describe('PhotoViewer', () => {
 
     await waitFor(() => expect(listImageUris()).toContain('file:///cache/key-1'));
     expect(controls.fileContents.has('file:///cache/key-2')).toBe(false);
+  });
+
+  test('shares the Modal of the sheet that opens it', async () => {
+    await renderApp({
+      initialUrl: `/parcels/${PARCEL_ID}`,
+      responses: {
+        'GET /parcels/:id': createParcel({photoKeys: ['key-1']}),
+        [URL_ROUTE]: signedUrls,
+      },
+    });
+    await pressButton(/^Parcel details/);
+
+    await pressButton('Open photo 1 of 1');
+
+    expect(screen.getByText('Photo 1 of 1')).toBeOnTheScreen();
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
   });
 
   test('moves to the next photo', async () => {

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, StatusBar, View} from 'react-native';
+import {StatusBar, View} from 'react-native';
 import {SafeAreaProvider, useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Text} from '../../../components';
+import {Overlay, Text} from '../../../components';
 import {OverlayButton} from './OverlayButton';
 
 interface DarkModalProps {
@@ -32,12 +32,7 @@ function DarkModalContent({title, onClose, trailing, children}: DarkModalProps) 
 /** The full-screen frame of the camera and the viewer, open while it is mounted. */
 export function DarkModal(props: DarkModalProps) {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={props.title}
-      onRequestClose={() => props.onClose()}>
+    <Overlay label={props.title} onClose={props.onClose}>
       <StatusBar barStyle="light-content" />
       <View className="flex-1 bg-scrim">
         {/* The offline banner zeroes the screen's top inset, so the modal measures its own. */}
@@ -45,6 +40,6 @@ export function DarkModal(props: DarkModalProps) {
           <DarkModalContent {...props} />
         </SafeAreaProvider>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
