@@ -72,6 +72,16 @@ test('an empty range says so and cannot be exported', async () => {
   expect(screen.getByRole('button', {name: 'Export and share'})).toBeDisabled();
 });
 
+test('an account without parcels has no export button', async () => {
+  const {setResponse} = await renderExport();
+  setResponse('GET /export/count', {rowCount: 0});
+
+  await userEvent.press(screen.getByRole('radio', {name: 'All'}));
+
+  await screen.findByText('Nothing to export yet');
+  expect(screen.queryByRole('button', {name: 'Export and share'})).toBeNull();
+});
+
 test('an account without parcels leads to Register', async () => {
   const {setResponse} = await renderExport();
   setResponse('GET /export/count', {rowCount: 0});

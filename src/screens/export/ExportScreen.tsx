@@ -21,7 +21,8 @@ export function ExportScreen({navigation}: StackScreenProps<'Export'>) {
   const csvExport = useCsvExport(range);
   const rowCount = countQuery.currentData?.rowCount;
   const hasCountFailed = rowCount === undefined && countQuery.isError;
-  const emptyTextKey = preset === 'all' ? 'emptyAccount' : 'empty';
+  const hasNoParcels = preset === 'all' && rowCount === 0;
+  const emptyTextKey = hasNoParcels ? 'emptyAccount' : 'empty';
 
   function selectPreset(nextPreset: Preset) {
     if (nextPreset === preset) return;
@@ -51,7 +52,7 @@ export function ExportScreen({navigation}: StackScreenProps<'Export'>) {
   return (
     <Screen
       header={<BarHeader title={t('title')} onBack={navigation.goBack} />}
-      footer={!hasCountFailed && footer}>
+      footer={!hasCountFailed && !hasNoParcels && footer}>
       <RangePicker preset={preset} range={range} onPreset={selectPreset} onRange={setRange} />
       {hasCountFailed && <QueryErrorState query={countQuery} />}
       {rowCount === undefined && !hasCountFailed && (
@@ -65,7 +66,7 @@ export function ExportScreen({navigation}: StackScreenProps<'Export'>) {
           illustration="emptyDocument"
           title={t(`${emptyTextKey}.title`)}
           message={t(`${emptyTextKey}.message`)}>
-          {preset === 'all' && (
+          {hasNoParcels && (
             <Button
               icon="add"
               label={t('parcels:empty.action')}
