@@ -2,9 +2,10 @@ import {createApi} from '@reduxjs/toolkit/query/react';
 import {baseQuery} from './baseQuery';
 import {extractPersistedCache} from './cachePersistence';
 
-/** Endpoints come from generatedApi.ts, and each feature's `*Api.ts` file adds its cache tags. */
+/** Endpoints come from generatedApi.ts, and each feature's `*Api.ts` file assigns their cache tags. */
 export const api = createApi({
   baseQuery,
+  tagTypes: ['ApiKeyList', 'Inbox', 'Parcel', 'ParcelList', 'Plan', 'Seller'],
   endpoints: () => ({}),
   extractRehydrationInfo: extractPersistedCache,
   // A screen shows cached data at once and refreshes it in the background.

@@ -2,7 +2,6 @@ import {generatedApi} from './generatedApi';
 
 export const {useListApiKeysQuery, useCreateApiKeyMutation, useRevokeApiKeyMutation} =
   generatedApi.enhanceEndpoints({
-    addTagTypes: ['ApiKeyList'],
     endpoints: {
       listApiKeys: {providesTags: ['ApiKeyList']},
       createApiKey: {invalidatesTags: ['ApiKeyList']},

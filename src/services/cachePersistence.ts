@@ -2,7 +2,7 @@ import type {UnknownAction} from '@reduxjs/toolkit';
 import {QueryStatus, type CombinedState} from '@reduxjs/toolkit/query';
 import {createTransform, REHYDRATE, type PersistConfig, type Storage} from 'redux-persist';
 
-type CacheState = CombinedState<{}, never, 'api'>;
+type CacheState<Tag extends string = never> = CombinedState<{}, Tag, 'api'>;
 type Queries = CacheState['queries'];
 
 const PERSIST_KEY = 'cache';
@@ -69,7 +69,9 @@ export function createCachePersistConfig<State>(storage: Storage): PersistConfig
   };
 }
 
-export function extractPersistedCache(action: UnknownAction): CacheState | undefined {
+export function extractPersistedCache<Tag extends string>(
+  action: UnknownAction,
+): CacheState<Tag> | undefined {
   if (action.type !== REHYDRATE || action.key !== PERSIST_KEY || !action.payload) return undefined;
-  return {mutations: {}, provided: {tags: {}, keys: {}}, ...action.payload} as CacheState;
+  return {mutations: {}, provided: {tags: {}, keys: {}}, ...action.payload} as CacheState<Tag>;
 }

@@ -2,22 +2,19 @@ import {OFFLINE_RETENTION_SECONDS, refetchOptions} from './api';
 import type {InboxItem, InboxPage} from './generatedApi';
 import {parcelsApi} from './parcelsApi';
 
-// A new item can also make the data of plansApi's `Plan` tag stale.
-const inboxPagesApi = parcelsApi
-  .enhanceEndpoints({addTagTypes: ['Inbox', 'Plan']})
-  .injectEndpoints({
-    endpoints: build => ({
-      listInboxPages: build.infiniteQuery<InboxPage, void, string | null>({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: lastPage => lastPage.nextCursor,
-        },
-        query: ({pageParam}) => ({url: '/notifications', params: {cursor: pageParam ?? undefined}}),
-        providesTags: ['Inbox'],
-        keepUnusedDataFor: OFFLINE_RETENTION_SECONDS,
-      }),
+const inboxPagesApi = parcelsApi.injectEndpoints({
+  endpoints: build => ({
+    listInboxPages: build.infiniteQuery<InboxPage, void, string | null>({
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: lastPage => lastPage.nextCursor,
+      },
+      query: ({pageParam}) => ({url: '/notifications', params: {cursor: pageParam ?? undefined}}),
+      providesTags: ['Inbox'],
+      keepUnusedDataFor: OFFLINE_RETENTION_SECONDS,
     }),
-  });
+  }),
+});
 
 function markCachedItemsRead(isMatch: (item: InboxItem) => boolean) {
   return inboxPagesApi.util.updateQueryData('listInboxPages', undefined, ({pages}) => {

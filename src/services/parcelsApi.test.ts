@@ -1,6 +1,8 @@
 import {failWithNetworkError, respondWithError} from '../../test/createFakeApi';
 import {createTestStore} from '../../test/createTestStore';
 import {createParcel, createParcelPage} from '../../test/fixtures';
+import {createInboxItem} from '../../test/inboxFixtures';
+import {applyInboxUpdates} from '../features/inbox/inboxThunks';
 import {changesApi} from './changesApi';
 import {dropDeepPages} from './parcelListApi';
 import {cacheParcel} from './parcelsApi';
@@ -34,6 +36,14 @@ function selectDetail(store, id) {
   return getParcel.select({id})(store.getState()).data;
 }
 
+async function receiveInboxItems(store, parcelIds) {
+  const items = parcelIds.map((targetParcelId, index) =>
+    createInboxItem({id: index + 1, targetParcelId}),
+  );
+  store.dispatch(applyInboxUpdates({items, latestId: items.length, unreadCount: items.length}));
+  await Promise.all(store.dispatch(changesApi.util.getRunningQueriesThunk()));
+}
+
 describe('a list of five pages', () => {
   test('is refetched with two requests, and keeps its length', async () => {
     const {store, getRequests} = await loadFivePages();
@@ -63,6 +73,24 @@ describe('a list of five pages', () => {
     await store.dispatch(listParcelPages.initiate({}, {forceRefetch: true}));
 
     expect(listItems(store)[4].status).toBe('in_transit');
+  });
+
+  test('shows the change that an inbox item announces on its last page', async () => {
+    const {store, setResponse} = await loadFivePages();
+    setResponse('GET /parcels/:id', createParcel({id: 'parcel-4', status: 'cancelled'}));
+
+    await receiveInboxItems(store, ['parcel-4']);
+
+    expect(listItems(store)[4].status).toBe('cancelled');
+  });
+
+  test('answers inbox items with two page requests, and one for each deep card', async () => {
+    const {store, getRequests} = await loadFivePages();
+
+    await receiveInboxItems(store, ['parcel-0', 'parcel-4', 'parcel-4', 'parcel-9']);
+
+    expect(getRequests('GET /parcels').slice(5)).toHaveLength(2);
+    expect(getRequests('GET /parcels/:id').map(({path}) => path)).toEqual(['/parcels/parcel-4']);
   });
 
   test('shows the status of a loaded detail on its last page', async () => {

@@ -1,15 +1,13 @@
 import type {ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
 import {OFFLINE_RETENTION_SECONDS, refetchOptions} from './api';
 import type {ParcelDetail, ParcelPage} from './generatedApi';
-import {parcelListApi, type ApiState} from './parcelListApi';
+import {parcelListApi, selectHasDeepCard, type ApiState} from './parcelListApi';
 
 type ApiDispatch = ThunkDispatch<ApiState, unknown, UnknownAction>;
 
-const taggedApi = parcelListApi.enhanceEndpoints({addTagTypes: ['Parcel']});
-
 function updateListPages(updatePage: (page: ParcelPage) => void) {
   return (dispatch: ApiDispatch, getState: () => ApiState) => {
-    const {selectCachedArgsForQuery, updateQueryData} = taggedApi.util;
+    const {selectCachedArgsForQuery, updateQueryData} = parcelListApi.util;
     for (const filters of selectCachedArgsForQuery(getState(), 'listParcelPages')) {
       dispatch(updateQueryData('listParcelPages', filters, ({pages}) => pages.forEach(updatePage)));
     }
@@ -36,7 +34,7 @@ function updateListItems(parcel: ParcelDetail) {
 export function evictParcel(id: string) {
   return (dispatch: ApiDispatch) => {
     dispatch(
-      taggedApi.util.patchQueryData('getParcel', {id}, [
+      parcelListApi.util.patchQueryData('getParcel', {id}, [
         {op: 'replace', path: [], value: undefined},
       ]),
     );
@@ -49,7 +47,7 @@ export function evictParcel(id: string) {
   };
 }
 
-export const parcelsApi = taggedApi.enhanceEndpoints({
+export const parcelsApi = parcelListApi.enhanceEndpoints({
   endpoints: {
     getParcel: {
       providesTags: (_parcel, _error, {id}) => [{type: 'Parcel', id}],
@@ -68,6 +66,23 @@ export const parcelsApi = taggedApi.enhanceEndpoints({
 
 export function useParcel(parcelId: string, options: {skip?: boolean} = {}) {
   return parcelsApi.useGetParcelQuery({id: parcelId}, {...refetchOptions, ...options});
+}
+
+/** A list's refetch skips its deep pages, and a loaded detail updates its cards there. */
+function refreshDeepCard(id: string) {
+  return (dispatch: ApiDispatch, getState: () => ApiState) => {
+    if (!selectHasDeepCard(getState(), id)) return;
+    dispatch(parcelsApi.endpoints.getParcel.initiate({id}, {subscribe: false, forceRefetch: true}));
+  };
+}
+
+/** Renews the details and cards of parcels that changed on the server. */
+export function refreshParcels(ids: string[]) {
+  return (dispatch: ApiDispatch) => {
+    const tags = ids.map(id => ({type: 'Parcel' as const, id}));
+    dispatch(parcelsApi.util.invalidateTags(['ParcelList', ...tags]));
+    ids.forEach(id => dispatch(refreshDeepCard(id)));
+  };
 }
 
 /** Stores a mutation's parcel as its detail, and refreshes the lists and the seller. */

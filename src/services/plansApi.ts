@@ -13,21 +13,19 @@ interface PaymentLifecycle {
   queryFulfilled: Promise<{data: Payment}>;
 }
 
-const taggedApi = sellersApi.enhanceEndpoints({addTagTypes: ['Plan']});
-
 /** Writes a payment into the overview's history, from which every screen reads it. */
 async function cachePayment(_argument: unknown, {dispatch, queryFulfilled}: PaymentLifecycle) {
   const payment = (await queryFulfilled.catch(() => undefined))?.data;
   if (!payment) return;
   dispatch(
-    taggedApi.util.updateQueryData('getPlanOverview', undefined, overview => {
+    sellersApi.util.updateQueryData('getPlanOverview', undefined, overview => {
       overview.payments = [payment, ...overview.payments.filter(({id}) => id !== payment.id)];
     }),
   );
-  if (payment.state !== 'pending') dispatch(taggedApi.util.invalidateTags(['Plan', 'Seller']));
+  if (payment.state !== 'pending') dispatch(sellersApi.util.invalidateTags(['Plan', 'Seller']));
 }
 
-const plansApi = taggedApi.enhanceEndpoints({
+const plansApi = sellersApi.enhanceEndpoints({
   endpoints: {
     getPlanOverview: {providesTags: ['Plan'], keepUnusedDataFor: OFFLINE_RETENTION_SECONDS},
     getLatestPayment: {onQueryStarted: cachePayment},

@@ -2,7 +2,6 @@ import {OFFLINE_RETENTION_SECONDS} from './api';
 import {generatedApi} from './generatedApi';
 
 export const sellersApi = generatedApi.enhanceEndpoints({
-  addTagTypes: ['Seller'],
   endpoints: {
     getSeller: {providesTags: ['Seller'], keepUnusedDataFor: OFFLINE_RETENTION_SECONDS},
     listCities: {keepUnusedDataFor: OFFLINE_RETENTION_SECONDS},

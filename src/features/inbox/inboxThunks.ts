@@ -1,5 +1,6 @@
 import {generatedApi, type InboxItem, type InboxUpdates} from '../../services/generatedApi';
 import {inboxApi} from '../../services/inboxApi';
+import {refreshParcels} from '../../services/parcelsApi';
 import type {AppThunk} from '../../store';
 import {latestIdReceived, permissionRequested} from './inboxSlice';
 
@@ -14,12 +15,8 @@ export function applyInboxUpdates(updates: InboxUpdates): AppThunk<InboxItem[]> 
     if (newItems.length > 0 || updates.unreadCount !== seller?.unreadNotificationCount) {
       dispatch(inboxApi.util.invalidateTags(['Inbox', 'Seller', 'Plan']));
     }
-    const parcelTags = newItems.flatMap(({targetParcelId: id}) =>
-      id ? [{type: 'Parcel' as const, id}] : [],
-    );
-    if (parcelTags.length > 0) {
-      dispatch(inboxApi.util.invalidateTags(['ParcelList', ...parcelTags]));
-    }
+    const parcelIds = newItems.flatMap(item => item.targetParcelId ?? []);
+    if (parcelIds.length > 0) dispatch(refreshParcels(parcelIds));
     return newItems;
   };
 }

@@ -1,6 +1,6 @@
 import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {createParcel, createParcelPage, createSeller} from '../../../test/fixtures';
-import {enterText, pressButton, pullToRefresh} from '../../../test/interactions';
+import {enterText, pressButton, pullToRefresh, runAndRender} from '../../../test/interactions';
 import {failWithNetworkError, renderApp, respondWithError} from '../../../test/renderApp';
 
 const SHOES = createParcel({id: 'shoes', code: 'MWZ-7K4Q'});
@@ -88,6 +88,30 @@ test('pull to refresh shows a new parcel', async () => {
   await pullToRefresh('parcel-list');
 
   expect(await screen.findByText('ARU-H3XD')).toBeOnTheScreen();
+});
+
+test('pull to refresh leaves no stale card on a deep page', async () => {
+  const respondWithPages =
+    lastParcel =>
+    ({query: {cursor = 'first'}}) =>
+      ({
+        first: createParcelPage([SHOES], 'second'),
+        second: createParcelPage([DRESSES], 'third'),
+        third: createParcelPage([createParcel({id: 'bag', code: 'MBY-4RTC', ...lastParcel})]),
+      })[cursor];
+  const reachEnd = () =>
+    runAndRender(() => fireEvent(screen.getByTestId('parcel-list'), 'endReached'));
+  const {setResponse} = await renderParcels(respondWithPages({status: 'registered'}));
+  await reachEnd();
+  await screen.findByText('ARU-H3XD');
+  await reachEnd();
+  await screen.findByText('MBY-4RTC');
+  setResponse('GET /parcels', respondWithPages({status: 'cancelled'}));
+
+  await pullToRefresh('parcel-list');
+  await reachEnd();
+
+  expect(await screen.findByRole('button', {name: /^MBY-4RTC, Cancelled/})).toBeOnTheScreen();
 });
 
 test('a failed pull to refresh names the cause and keeps the list', async () => {

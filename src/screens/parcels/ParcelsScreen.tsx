@@ -7,7 +7,7 @@ import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useNextPage} from '../../hooks/useNextPage';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import type {TabScreenProps} from '../../navigation/types';
-import {dropDeepPages} from '../../services/parcelListApi';
+import {dropDeepPages, prepareFullRefresh} from '../../services/parcelListApi';
 import {useSeller} from '../../services/sellersApi';
 import {NextPageError} from '../errors/NextPageError';
 import {QueryErrorState} from '../errors/QueryErrorState';
@@ -31,12 +31,17 @@ export function ParcelsScreen({navigation}: TabScreenProps<'Parcels'>) {
   const search = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
   const {query, parcels, statusCounts, hasNoParcels} = useFilteredParcels({status, search});
   const loadNextPage = useNextPage(query);
-  const refreshControl = usePullToRefresh(() => Promise.all([query.refetch(), seller.refetch()]));
+  const refreshControl = usePullToRefresh(refreshAll);
   const openParcel = useCallback(
     (parcelId: string) => navigation.navigate('ParcelDetail', {parcelId}),
     [navigation],
   );
   const isLoaded = query.currentData !== undefined;
+
+  async function refreshAll() {
+    await dispatch(prepareFullRefresh({status, search}));
+    return Promise.all([query.refetch(), seller.refetch()]);
+  }
 
   function openRegister() {
     navigation.navigate('Register');
