@@ -1,4 +1,5 @@
 import {i18n} from '.';
+import {keepCodesUnbroken} from '../utils/parcelCode';
 import {en} from './en';
 import {sw} from './sw';
 
@@ -26,6 +27,12 @@ test('no translation is blank', () => {
 
 test('Swahili does not use kifurushi, which suggests a data bundle', () => {
   expect(flattenStrings(sw).filter(([, text]) => /kifurushi|vifurushi/i.test(text))).toEqual([]);
+});
+
+test('no example code can break at its hyphen', () => {
+  expect(flattenStrings({en, sw}).filter(([, text]) => keepCodesUnbroken(text) !== text)).toEqual(
+    [],
+  );
 });
 
 test('counted strings resolve without Intl.PluralRules', () => {

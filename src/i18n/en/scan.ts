@@ -9,7 +9,7 @@ export const scan = {
   codeLabel: 'Parcel code',
   codeHint: 'It is printed above the QR code, like MWZ-\u20607K4Q.',
   codeRequired: 'Enter the parcel code.',
-  codeInvalid: 'A code has 3 letters and then 4 characters, like MWZ-7K4Q.',
+  codeInvalid: 'A code has 3 letters and then 4 characters, like MWZ-\u20607K4Q.',
   find: 'Find parcel',
   check: 'Check code',
   scanAgain: 'Scan again',

@@ -20,6 +20,12 @@ test('shares the public link', async () => {
   ]);
 });
 
+test("keeps the public link's handle on one line", async () => {
+  await renderAccount();
+
+  expect(await screen.findByText('neema-fashion')).toHaveProp('numberOfLines', 1);
+});
+
 test.each([
   [{confirmedDeliveries: 17, deliveriesToTrusted: 3}, '17 of 20 confirmed deliveries'],
   [

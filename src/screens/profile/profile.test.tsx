@@ -20,7 +20,9 @@ describe('setup', () => {
     await pressButton('Mwanza');
     await pressButton('Save profile');
 
-    expect(await screen.findByText('kabidhi.test/s/neema-fashion')).toBeOnTheScreen();
+    expect(await screen.findByRole('link', {name: /neema-fashion$/})).toHaveTextContent(
+      /^kabidhi\.test\/s\/neema-fashion/,
+    );
     expect(app.getRequests('PATCH /me')[0].body).toEqual({
       displayName: 'Neema Fashion',
       handle: 'neema-fashion',
