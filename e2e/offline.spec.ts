@@ -43,3 +43,29 @@ test('the cached list appears while the server has not answered', async ({app, s
 
   await expect(app.getByText(parcel.code)).toBeVisible();
 });
+
+test('a parcel that was never opened shows its card offline, and completes in place', async ({
+  app,
+  api,
+  context,
+}) => {
+  const parcel = await api.registerParcel({declaredValueTzs: 85_000});
+  await app.goto('/');
+  await expect(app.getByText(parcel.code)).toBeVisible();
+  await context.setOffline(true);
+
+  await app.getByText(parcel.code).click();
+
+  await expect(app.getByText('The rest needs a connection')).toBeVisible();
+  const getHistoryOffset = async () => {
+    const titleBox = await app.getByRole('heading', {name: parcel.code}).boundingBox();
+    const historyBox = await app.getByText('History', {exact: true}).boundingBox();
+    return historyBox.y - titleBox.y;
+  };
+  const offlineOffset = await getHistoryOffset();
+
+  await context.setOffline(false);
+
+  await expect(app.getByText('TSh 85,000')).toBeVisible();
+  expect(await getHistoryOffset()).toBe(offlineOffset);
+});

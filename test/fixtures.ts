@@ -45,32 +45,42 @@ export function createEvent(overrides: Partial<ParcelEvent> = {}): ParcelEvent {
   };
 }
 
+/** A list card, with none of the fields that only a detail has. */
+export function createParcelCard(overrides: Partial<ParcelSummary> = {}): ParcelSummary {
+  return {
+    id: PARCEL_ID,
+    code: 'MWZ-7K4Q',
+    description: 'Running shoes, 2 pairs',
+    photoKeys: [],
+    buyerPhoneMasked: '0754 ••• 218',
+    destinationCity: 'Mwanza',
+    mode: 'carrier',
+    status: 'registered',
+    condition: null,
+    noShowReason: null,
+    custodyState: 'with_seller',
+    attentionReason: null,
+    lastEventType: 'registered',
+    lastEventAt: createEvent().at,
+    ...overrides,
+  };
+}
+
 /** A registered parcel that travels with a carrier. It also serves as a list item. */
 export function createParcel(overrides: Partial<ParcelDetail> = {}): ParcelDetail {
   const event = createEvent();
   return {
-    id: PARCEL_ID,
-    code: 'MWZ-7K4Q',
+    ...createParcelCard(),
     publicUrl: 'https://kabidhi.test/p/MWZ-7K4Q',
-    description: 'Running shoes, 2 pairs',
-    photoKeys: [],
     buyerPhone: '+255754111218',
-    buyerPhoneMasked: '0754 ••• 218',
     buyerName: null,
     declaredValueTzs: 145_000,
-    destinationCity: 'Mwanza',
-    mode: 'carrier',
     carrierPhone: '+255713333560',
     pendingCarrierPhone: null,
     office: null,
     waybillNumber: null,
     etaDate: null,
     noShowAvailableDate: null,
-    status: 'registered',
-    condition: null,
-    noShowReason: null,
-    custodyState: 'with_seller',
-    attentionReason: null,
     changeCount: 0,
     changeLimit: 3,
     pinAttemptLimit: 5,
@@ -85,8 +95,6 @@ export function createParcel(overrides: Partial<ParcelDetail> = {}): ParcelDetai
     availableActions: [],
     blockedActions: [],
     events: [event],
-    lastEventType: event.type,
-    lastEventAt: event.at,
     createdAt: event.at,
     ...overrides,
   };

@@ -169,6 +169,10 @@ test('in transit', async ({app, api, server, capture}) => {
   await app.getByRole('button', {name: 'Parcel details'}).click();
   await capture('03-summary');
 
+  await app.getByRole('dialog').getByRole('button', {name: 'Open photo 1'}).click();
+  await capture('03-summary-viewer');
+
+  await app.getByRole('button', {name: 'Close'}).click();
   await app.getByRole('button', {name: 'Close'}).click();
   await app.getByRole('button', {name: 'More'}).click();
   await capture('04-more');
@@ -224,4 +228,31 @@ test('unavailable', async ({app, server, capture}) => {
   await app.reload();
   await expect(app.getByRole('heading', {name: 'Parcel', exact: true})).toBeVisible();
   await capture('15-loading');
+});
+
+test('only the card is cached', async ({app, api, server, context, capture}) => {
+  const {items} = await api.get('/parcels');
+  const card = {
+    ...items[0],
+    status: 'in_transit',
+    custodyState: 'with_carrier',
+    lastEventType: 'pickup_confirmed',
+  };
+  const path = `/parcels/${card.id}`;
+  const parcel = {...(await api.getParcel(card.id)), ...createInTransitState(card.photoKeys)};
+  await stubResponse(app, server, '/parcels', {...(await api.get('/parcels')), items: [card]});
+  const detailRoute = new Promise(resolve => app.route(matchPath(server, path), resolve));
+  await app.goto('/');
+  await app.getByText(card.code).click();
+  await capture('16-card-loading');
+
+  await context.setOffline(true);
+  await (await detailRoute).abort();
+  await expect(app.getByText('The rest needs a connection')).toBeVisible();
+  await capture('17-card-offline');
+
+  await stubResponse(app, server, path, parcel);
+  await context.setOffline(false);
+  await expect(app.getByRole('button', {name: 'More'})).toBeVisible();
+  await capture('18-card-loaded');
 });

@@ -33,6 +33,7 @@ export const detail = {
     carrier: 'Carrier',
     buyer: 'Buyer',
     carrierWithPhone: 'Carrier {{phone}}',
+    confirmed: 'Confirmed',
     pending: 'Not yet',
     skipped: 'Not reached',
     cancelled: 'Cancelled',
@@ -59,6 +60,11 @@ export const detail = {
   },
   openPhoto: 'Open photo {{position}} of {{total}}',
   history: 'History',
+  cardOnly: {
+    title: 'The rest needs a connection',
+    message:
+      "This is what the list last showed. The parcel's history and actions load when you are back online.",
+  },
   event: {
     registered: 'Registered',
     pickup_confirmed: 'Carrier confirmed pickup',
@@ -116,6 +122,11 @@ export const detail = {
   moreTitle: 'More actions',
   noShowAvailableFrom: 'Available from {{date}}, the day after the ETA',
   noShowNeedsEta: 'Set an ETA first',
+  shortAction: {
+    confirm_pickup: 'Hand over',
+    confirm_carrier_change: 'Hand over',
+    confirm_collection: 'Hand to buyer',
+  },
   action: {
     confirm_pickup: 'Hand to carrier',
     confirm_carrier_change: 'Hand to new carrier',

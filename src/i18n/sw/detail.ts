@@ -35,6 +35,7 @@ export const detail: typeof english = {
     carrier: 'Msafirishaji',
     buyer: 'Mnunuzi',
     carrierWithPhone: 'Msafirishaji {{phone}}',
+    confirmed: 'Tayari',
     pending: 'Bado',
     skipped: 'Haukufika',
     cancelled: 'Umesitishwa',
@@ -61,6 +62,11 @@ export const detail: typeof english = {
   },
   openPhoto: 'Fungua picha ya {{position}} kati ya {{total}}',
   history: 'Historia',
+  cardOnly: {
+    title: 'Mengine yanahitaji mtandao',
+    message:
+      'Haya ni maelezo ya mwisho kwenye orodha. Historia na hatua za mzigo zitaonekana mtandao ukirudi.',
+  },
   event: {
     registered: 'Umesajiliwa',
     pickup_confirmed: 'Msafirishaji amepokea',
@@ -118,6 +124,11 @@ export const detail: typeof english = {
   moreTitle: 'Hatua zaidi',
   noShowAvailableFrom: 'Inawezekana kuanzia {{date}}, siku baada ya tarehe ya kufika',
   noShowNeedsEta: 'Weka tarehe ya kufika kwanza',
+  shortAction: {
+    confirm_pickup: 'Kabidhi mzigo',
+    confirm_carrier_change: 'Kabidhi mzigo',
+    confirm_collection: 'Mpe mnunuzi',
+  },
   action: {
     confirm_pickup: 'Kabidhi kwa msafirishaji',
     confirm_carrier_change: 'Kabidhi kwa msafirishaji mpya',

@@ -1,4 +1,6 @@
 import {screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
+import {createMemoryDevice} from '../../../dev/device/createMemoryDevice';
 import {createEvent, createParcel, PARCEL_ID} from '../../../test/fixtures';
 import {pressButton} from '../../../test/interactions';
 import {failWithNetworkError, renderApp, respondWithError} from '../../../test/renderApp';
@@ -19,6 +21,30 @@ test.each([
   await renderDetail(createParcel({availableActions}));
 
   expect(await screen.findByRole('button', {name: expectedLabel})).toBeEnabled();
+});
+
+describe('the Swahili primary action', () => {
+  const initialWindow = Dimensions.get('window');
+  afterEach(() => {
+    screen.unmount();
+    Dimensions.set({window: initialWindow});
+  });
+
+  test.each([
+    ['confirm_pickup', 1, 'Kabidhi kwa msafirishaji'],
+    ['confirm_pickup', 1.3, 'Kabidhi mzigo'],
+    ['confirm_carrier_change', 1, 'Kabidhi mzigo'],
+    ['confirm_collection', 1.3, 'Mpe mnunuzi'],
+    ['share_proof', 1.3, 'Tuma ushahidi'],
+  ])('%s at font scale %d is %s', async (action, fontScale, expectedLabel) => {
+    Dimensions.set({window: {...initialWindow, width: 360, fontScale}});
+
+    await renderDetail(createParcel({availableActions: [action]}), {
+      phone: createMemoryDevice({systemLanguage: 'sw'}),
+    });
+
+    expect(await screen.findByRole('button', {name: expectedLabel})).toBeEnabled();
+  });
 });
 
 test('the More sheet omits actions that the server does not list', async () => {

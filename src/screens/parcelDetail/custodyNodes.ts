@@ -1,6 +1,6 @@
 import type {CustodyNode} from '../../components';
 import {i18n} from '../../i18n';
-import type {ParcelDetail} from '../../services/generatedApi';
+import type {CustodyNode as ApiNode} from '../../services/generatedApi';
 import {
   formatRelativeDay,
   formatShortDate,
@@ -9,16 +9,17 @@ import {
   getDayOffset,
 } from '../../utils/dates';
 import {keepPhonesUnbroken} from '../../utils/phone';
-
-type ApiNode = ParcelDetail['custodyChain'][number];
+import {getCardChain} from '../parcels/parcelProgress';
+import type {PartialParcel} from './types';
 
 const t = i18n.getFixedT(null, 'detail');
 
-function getCaption({role, state, at}: ApiNode, parcel: ParcelDetail): string {
+function getCaption({role, state, at}: ApiNode, parcel: PartialParcel): string {
   if (at)
     return getDayOffset(at) === 0
       ? `${formatRelativeDay(at)} ${formatTime(at)}`
       : formatShortDate(at);
+  if (state === 'confirmed') return t('chain.confirmed');
   if (state === 'broken') return t(`chain.${parcel.noShowReason ?? 'cancelled'}`);
   if (parcel.status !== 'registered' && parcel.status !== 'in_transit') return t('chain.skipped');
   return role === 'buyer' && parcel.etaDate
@@ -26,10 +27,11 @@ function getCaption({role, state, at}: ApiNode, parcel: ParcelDetail): string {
     : t('chain.pending');
 }
 
-/** Labels the server's custody chain for display. */
-export function getCustodyNodes(parcel: ParcelDetail): CustodyNode[] {
-  const hasSeveralCarriers = parcel.custodyChain.filter(({role}) => role === 'carrier').length > 1;
-  return parcel.custodyChain.map(node => ({
+/** Labels the custody chain for display. */
+export function getCustodyNodes(parcel: PartialParcel): CustodyNode[] {
+  const chain = parcel.custodyChain ?? getCardChain(parcel);
+  const hasSeveralCarriers = chain.filter(({role}) => role === 'carrier').length > 1;
+  return chain.map(node => ({
     party: node.role,
     state: node.state,
     label:

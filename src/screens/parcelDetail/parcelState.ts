@@ -1,6 +1,7 @@
 import {i18n} from '../../i18n';
-import type {ParcelDetail} from '../../services/generatedApi';
 import {formatRelativeDay, formatWeekdayDate, getDayOffset} from '../../utils/dates';
+import {describeProgress} from '../parcels/parcelProgress';
+import type {PartialParcel} from './types';
 
 const t = i18n.getFixedT(null, 'detail');
 
@@ -11,7 +12,7 @@ function formatEtaDay(etaDate: string): string {
     : formatWeekdayDate(etaDate);
 }
 
-function describeArrival({etaDate, office}: ParcelDetail): string | undefined {
+function describeArrival({etaDate, office}: PartialParcel): string | undefined {
   if (!etaDate) return office ? t('subline.office', {office}) : undefined;
   const day = formatEtaDay(etaDate);
   if (getDayOffset(etaDate) < 0) return t('subline.overdue', {day});
@@ -19,7 +20,7 @@ function describeArrival({etaDate, office}: ParcelDetail): string | undefined {
 }
 
 /** Returns the sentence that states where `parcel` is, and one supporting line. */
-export function describeParcelState(parcel: ParcelDetail): {headline: string; subline: string} {
+export function describeParcelState(parcel: PartialParcel): {headline: string; subline: string} {
   const city = parcel.destinationCity;
   const lastHolder = t(
     parcel.custodyState === 'with_carrier' ? 'subline.with_carrier' : 'subline.with_seller',
@@ -36,7 +37,10 @@ export function describeParcelState(parcel: ParcelDetail): {headline: string; su
     case 'in_transit':
       return {
         headline: t('headline.inTransit', {city}),
-        subline: describeArrival(parcel) ?? t('subline.noEta'),
+        // A card does not know whether an ETA is set.
+        subline:
+          describeArrival(parcel) ??
+          (parcel.etaDate === null ? t('subline.noEta') : describeProgress(parcel)),
       };
     case 'delivered':
       return {

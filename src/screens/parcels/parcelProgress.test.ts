@@ -14,6 +14,7 @@ test.each([
     {status: 'failed', custodyState: 'with_carrier', noShowReason: 'buyer_absent'},
     ['confirmed', 'confirmed', 'broken'],
   ],
+  ['a cancelled parcel', {status: 'cancelled'}, ['confirmed', 'pending', 'pending']],
   [
     'an absent carrier',
     {status: 'failed', noShowReason: 'carrier_absent'},

@@ -1,24 +1,37 @@
 import type {CustodyLinkState} from '../../components';
 import {i18n} from '../../i18n';
-import type {ParcelSummary} from '../../services/generatedApi';
+import type {CustodyNode, ParcelSummary} from '../../services/generatedApi';
 import type {Tone} from '../../theme';
 import {getEventTitle} from '../parcelDetail/timeline/eventTitle';
 
-/** Returns the `CustodyBar` props of a list card: one segment per party. */
+const ROLES_BY_MODE = {
+  carrier: ['seller', 'carrier', 'buyer'],
+  self: ['seller', 'buyer'],
+} as const;
+
+/** Returns the custody chain as far as a card knows it: one node per party, without times. */
+export function getCardChain(parcel: ParcelSummary): CustodyNode[] {
+  const roles = ROLES_BY_MODE[parcel.mode];
+  const holderIndex = roles.findIndex(role => parcel.custodyState === `with_${role}`);
+  const isBroken = parcel.status === 'failed' || parcel.status === 'cancelled';
+  const brokenIndex = parcel.noShowReason === 'buyer_absent' ? roles.length - 1 : holderIndex + 1;
+
+  function getState(index: number): CustodyNode['state'] {
+    if (index <= holderIndex) return 'confirmed';
+    return isBroken && index === brokenIndex ? 'broken' : 'pending';
+  }
+
+  return roles.map((role, index) => ({role, state: getState(index), at: null, phoneMasked: null}));
+}
+
+/** Returns the `CustodyBar` props of a list card. A cancelled parcel's bar shows no fault. */
 export function getCustodyBarProps(parcel: ParcelSummary): {
   states: CustodyLinkState[];
   tone: Tone;
 } {
-  const holders =
-    parcel.mode === 'self'
-      ? ['with_seller', 'with_buyer']
-      : ['with_seller', 'with_carrier', 'with_buyer'];
-  const holderIndex = holders.indexOf(parcel.custodyState);
-  const brokenIndex = parcel.noShowReason === 'buyer_absent' ? holders.length - 1 : holderIndex + 1;
-  const states = holders.map((_holder, index) => {
-    if (index <= holderIndex) return 'confirmed';
-    return parcel.status === 'failed' && index === brokenIndex ? 'broken' : 'pending';
-  });
+  const states = getCardChain(parcel).map(({state}) =>
+    state === 'broken' && parcel.status === 'cancelled' ? 'pending' : state,
+  );
   return {states, tone: getBarTone(parcel)};
 }
 

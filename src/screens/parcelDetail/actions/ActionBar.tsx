@@ -7,6 +7,8 @@ import {ACTIONS, type DetailAction} from './actionTable';
 
 /** A longer label needs the icon's space. */
 const MAX_LABEL_LENGTH_FOR_ICON = 20;
+/** A longer label would wrap. */
+const MAX_LABEL_LENGTH = {narrow: 15, regular: 24};
 
 type ActionBarProps = {
   parcel: ParcelDetail;
@@ -18,8 +20,16 @@ export function ActionBar({parcel, onSelect, onShowMore}: ActionBarProps) {
   const {t} = useTranslation(['detail', 'common']);
   const {isNarrow} = useWindowSize();
   const action = getPrimaryAction(parcel);
-  const label = action ? t(`action.${action}`) : '';
+  const label = getLabel();
   const hasIcon = !isNarrow && label.length <= MAX_LABEL_LENGTH_FOR_ICON;
+
+  function getLabel(): string {
+    if (!action) return '';
+    const fullLabel = t(`action.${action}`);
+    const isTooLong = fullLabel.length > MAX_LABEL_LENGTH[isNarrow ? 'narrow' : 'regular'];
+    return isTooLong && action !== 'share_proof' ? t(`shortAction.${action}`) : fullLabel;
+  }
+
   return (
     <View className="flex-row gap-2.5">
       <Button

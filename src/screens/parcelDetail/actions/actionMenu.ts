@@ -27,7 +27,7 @@ const MENU_SECTIONS: {tone: Tone; actions: DetailAction[]}[] = [
 
 export type MenuItem = {action: DetailAction; tone: Tone; blockedReason?: ErrorCode};
 
-export function getPrimaryAction({availableActions}: ParcelDetail): DetailAction | undefined {
+export function getPrimaryAction({availableActions}: ParcelDetail) {
   return PRIMARY_ACTIONS.find(action => availableActions.includes(action));
 }
 

@@ -15,6 +15,16 @@ function RowSkeleton({leadingClass}: {leadingClass: string}) {
   );
 }
 
+export function TimelineSkeleton() {
+  return (
+    <Card className="gap-5">
+      {PLACEHOLDER_INDEXES.map(index => (
+        <RowSkeleton key={index} leadingClass="h-8 w-8 rounded-full" />
+      ))}
+    </Card>
+  );
+}
+
 export function ParcelDetailSkeleton() {
   return (
     <SkeletonGroup>
@@ -35,11 +45,9 @@ export function ParcelDetailSkeleton() {
       <Card>
         <RowSkeleton leadingClass="h-11 w-11 rounded-input" />
       </Card>
-      <Card className="mt-7 gap-5">
-        {PLACEHOLDER_INDEXES.map(index => (
-          <RowSkeleton key={index} leadingClass="h-8 w-8 rounded-full" />
-        ))}
-      </Card>
+      <View className="mt-7">
+        <TimelineSkeleton />
+      </View>
     </SkeletonGroup>
   );
 }

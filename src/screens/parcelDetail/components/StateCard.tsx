@@ -1,11 +1,11 @@
 import {View} from 'react-native';
 import {Card, CustodyChain, Text} from '../../../components';
-import type {ParcelDetail} from '../../../services/generatedApi';
 import {StatusBadge} from '../../parcels/components/StatusBadge';
 import {getCustodyNodes} from '../custodyNodes';
 import {describeParcelState} from '../parcelState';
+import type {PartialParcel} from '../types';
 
-export function StateCard({parcel}: {parcel: ParcelDetail}) {
+export function StateCard({parcel}: {parcel: PartialParcel}) {
   const {headline, subline} = describeParcelState(parcel);
   return (
     <Card>
