@@ -25,6 +25,11 @@ const alert = {
   importNames: ['Alert'],
   message: 'Use a confirmation sheet or a toast.',
 };
+const modal = {
+  name: 'react-native',
+  importNames: ['Modal'],
+  message: 'Use Overlay: nested Modals can freeze iOS.',
+};
 
 const typeEscapes = [
   {
@@ -102,7 +107,7 @@ module.exports = {
         ],
         'no-restricted-imports': [
           'error',
-          {paths: [alert], patterns: [nativeLibraries, webLibraries]},
+          {paths: [alert, modal], patterns: [nativeLibraries, webLibraries]},
         ],
         'no-restricted-properties': ['error', ...hermesGaps],
         'no-restricted-syntax': [
@@ -117,7 +122,16 @@ module.exports = {
     },
     {
       files: ['src/device/native/**'],
-      rules: {'no-restricted-imports': ['error', {patterns: [webLibraries]}]},
+      rules: {'no-restricted-imports': ['error', {paths: [modal], patterns: [webLibraries]}]},
+    },
+    {
+      files: ['src/components/Overlay.tsx'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {paths: [alert], patterns: [nativeLibraries, webLibraries]},
+        ],
+      },
     },
     {
       files: [...testFiles, 'test/**'],
