@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {cp, mkdir, readFile, rm, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
-import {beforeAll, describe, expect, test} from 'vitest';
+import {beforeAll, describe, expect, onTestFinished, test} from 'vitest';
 import {createDatabaseIfMissing} from '../../dev/databaseAdmin.ts';
 import {createUploadForm, sendRequest} from '../../dev/production/httpClient.ts';
 import {getPostgresToolPath, runProgram} from '../../dev/production/postgresCluster.ts';
@@ -73,7 +73,7 @@ describe('after npm run migrate and npm start', () => {
   let server;
   let token;
   const get = (path, {url} = server) => sendRequest('GET', `${url}${path}`, {token});
-  const post = (path, body) => sendRequest('POST', `${server.url}${path}`, {token, body});
+  const post = (path, body, {url} = server) => sendRequest('POST', `${url}${path}`, {token, body});
 
   async function uploadPhoto() {
     return (await post('/media', createUploadForm(await createImage().jpeg().toBuffer()))).body.key;
@@ -152,11 +152,14 @@ describe('after npm run migrate and npm start', () => {
   });
 
   test('SIGTERM lets a running request finish, and the process then exits with 0', async () => {
+    const stoppingServer = await startRelease(3);
     const heldMessages = smsGateway.startHolding({includesOtps: true});
-    const pendingResponse = post(`/parcels/${parcel.id}/pin/send`, {purpose: 'pickup'});
+    onTestFinished(smsGateway.stopHolding);
+    const path = `/parcels/${parcel.id}/pin/send`;
+    const pendingResponse = post(path, {purpose: 'pickup'}, stoppingServer);
     const {accept} = await waitUntil('the request is running', () => heldMessages[0]);
 
-    const exitCode = server.stop('SIGTERM');
+    const exitCode = stoppingServer.stop('SIGTERM');
     await waitUntil('the shutdown has begun', async () =>
       (await readFile(logPath, 'utf8')).includes('Shutting down'),
     );

@@ -7,7 +7,7 @@ import {startLocalSmsGateway} from '../../dev/production/localSmsGateway.ts';
 import {startPostgresCluster} from '../../dev/production/postgresCluster.ts';
 import {localEnvironment, startServerProcess} from '../../dev/production/serverProcess.ts';
 
-/** PostgreSQL takes this port, and the servers take the next two. */
+/** PostgreSQL takes this port, and the servers take the next three. */
 const FIRST_PORT = Number(process.env.SYSTEM_TEST_PORT ?? 4200);
 
 /** A PostgreSQL cluster with an empty database, an SMTP server and a media directory, for one file. */
