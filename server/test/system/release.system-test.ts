@@ -144,11 +144,7 @@ describe('after npm run migrate and npm start', () => {
     const photoPath = url.replace(environment.PUBLIC_URL, '');
     const restoredPhoto = await get(photoPath, restoredServer);
     expect(restoredPhoto).toMatchObject({status: 200, bytes: (await get(photoPath)).bytes});
-    expect((await get(`/parcels/${parcel.id}`, restoredServer)).body).toEqual({
-      ...parcel,
-      // The date of the response, which changes if the test runs across midnight.
-      today: expect.any(String),
-    });
+    expect((await get(`/parcels/${parcel.id}`, restoredServer)).body).toEqual(parcel);
   });
 
   test('SIGTERM lets a running request finish, and the process then exits with 0', async () => {
