@@ -1,5 +1,5 @@
 import {sql} from 'drizzle-orm';
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test, vi} from 'vitest';
 import {createTestServer} from '../../../test/support/testServer.ts';
 import {queuedSms} from '../../db/schema/messages.ts';
 import {deliverSms, queueSms, requeueStalledSms} from './smsQueue.ts';
@@ -96,3 +96,23 @@ test.each([
     expect(rowCount).toBe(expectedJobCount);
   },
 );
+
+test('an SMS whose every send times out is sent 6 to 10 times in 48 hours', async () => {
+  const send = vi.spyOn(server.smsSender, 'send').mockRejectedValue(new Error('timeout'));
+  onTestFinished(() => send.mockRestore());
+  const elapsed = sql`interval '20 minutes'`;
+  await commitSms();
+
+  while (await server.database.$count(queuedSms)) {
+    const {rows} = await server.database.execute(sql`table graphile_worker.jobs`);
+    if (rows.length > 0) await server.deliverQueuedSms();
+    await server.database.update(queuedSms).set({
+      createdAt: sql`${queuedSms.createdAt} - ${elapsed}`,
+      scheduledAt: sql`${queuedSms.scheduledAt} - ${elapsed}`,
+    });
+    await requeueStalledSms(server.dependencies);
+  }
+
+  expect(send.mock.calls.length).toBeGreaterThan(5);
+  expect(send.mock.calls.length).toBeLessThanOrEqual(10);
+});

@@ -2,6 +2,7 @@ import {eq, lt, sql} from 'drizzle-orm';
 import {getOnlyRow, type Transaction} from '../../db/client.ts';
 import {queuedSms} from '../../db/schema/messages.ts';
 import type {Dependencies} from '../../dependencies.ts';
+import {SmsRefusedError} from '../../gateways/smsSender.ts';
 
 export const DELIVER_SMS_TASK = 'deliver_sms';
 export const QUEUE_RETENTION_HOURS = 48;
@@ -22,7 +23,7 @@ export async function queueSms(
   await addDeliveryJob(transaction, getOnlyRow(rows).id);
 }
 
-export async function deliverSms({database, smsSender}: Dependencies, smsId: string) {
+export async function deliverSms({database, smsSender, logger}: Dependencies, smsId: string) {
   // The new scheduledAt keeps requeueStalledSms from duplicating an attempt that is in progress.
   const [sms] = await database
     .update(queuedSms)
@@ -30,7 +31,18 @@ export async function deliverSms({database, smsSender}: Dependencies, smsId: str
     .where(eq(queuedSms.id, smsId))
     .returning();
   if (!sms) return;
-  await smsSender.send(sms.phone, sms.text);
+  try {
+    await smsSender.send(sms.phone, sms.text);
+  } catch (err) {
+    if (err instanceof SmsRefusedError) throw err;
+    // The SMS may have arrived, so the job ends and the next attempt is postponed by the SMS's age.
+    logger.warn({err, smsId}, 'SMS gateway did not confirm a queued SMS');
+    await database
+      .update(queuedSms)
+      .set({scheduledAt: sql`now() + (now() - ${queuedSms.createdAt})`})
+      .where(eq(queuedSms.id, smsId));
+    return;
+  }
   await database.delete(queuedSms).where(eq(queuedSms.id, smsId));
 }
 
