@@ -109,6 +109,21 @@ test('a late callback credits a payment that was closed as unconfirmed', async (
   });
 });
 
+test('a late wrong amount notifies the seller again, once', async () => {
+  const {seller, payment} = await startUnansweredPayment();
+  server.clock.advance(2 * DAY_SECONDS);
+  await server.runPeriodicOperations();
+  markPaid(server, payment, 9999);
+
+  await sendCallback(server, payment);
+  await sendCallback(server, payment);
+
+  expect(await listNotificationContents(seller)).toEqual([
+    {kind: 'payment_failed', plan: 'pro'},
+    {kind: 'payment_failed', plan: 'pro'},
+  ]);
+});
+
 test('a success after account deletion is recorded and gives no plan', async () => {
   const {seller, payment} = await startUnansweredPayment();
   await updateSeller(server.database, seller.id, {phone: null, deletedAt: server.clock.now()});

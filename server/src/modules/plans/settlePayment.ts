@@ -48,7 +48,10 @@ export function settlePayment(
       const period = await activatePlan(transaction, seller, payment, now);
       return updatePayment(transaction, id, {...result, ...period, failureReason: null});
     }
-    if (payment.state === 'pending' && !seller.deletedAt) {
+    // A wrong amount can follow an earlier failure, and means that money was taken after all.
+    const isNewWrongAmount =
+      result.failureReason === 'wrong_amount' && payment.failureReason !== 'wrong_amount';
+    if ((payment.state === 'pending' || isNewWrongAmount) && !seller.deletedAt) {
       await createNotification(transaction, {
         sellerId,
         kind: 'payment_failed',
