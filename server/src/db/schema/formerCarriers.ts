@@ -1,7 +1,7 @@
 import {bigint, index, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
 import {parcels} from './parcels.ts';
 
-/** The whole numbers of replaced carriers, for the staff search. Events hold only masked ones. */
+/** The whole numbers of replaced carriers. Events hold only masked ones. */
 export const formerCarriers = pgTable(
   'former_carriers',
   {

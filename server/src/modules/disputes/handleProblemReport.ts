@@ -1,4 +1,4 @@
-import {and, desc, eq, isNull, or} from 'drizzle-orm';
+import {and, desc, eq, isNull} from 'drizzle-orm';
 import type {Transaction} from '../../db/client.ts';
 import {pinChallenges} from '../../db/schema/handover.ts';
 import {parcels, type DisputeParty} from '../../db/schema/parcels.ts';
@@ -6,6 +6,7 @@ import {sellers} from '../../db/schema/sellers.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {getParcelUrl} from '../../lib/publicUrls.ts';
 import {lockParcel} from '../parcels/parcelStore.ts';
+import {listPartyConditions} from '../parcels/partyConditions.ts';
 import {lockSellerRow} from '../sellers/sellerQueries.ts';
 import type {InboundSmsHandler} from '../sms/inboundSms.ts';
 import {queueExplanation} from '../sms/receipts.ts';
@@ -76,6 +77,21 @@ export const handleProblemReport: InboundSmsHandler = async (transaction, depend
   return false;
 };
 
+/** The seller of a recent parcel of which `phone` is, or was, a buyer or carrier. */
+async function findRecentSeller(transaction: Transaction, phone: string) {
+  for (const condition of listPartyConditions(transaction, phone, {limit: 1})) {
+    const [row] = await transaction
+      .select({seller: sellers})
+      .from(parcels)
+      .innerJoin(sellers, eq(sellers.id, parcels.sellerId))
+      .where(condition)
+      .orderBy(desc(parcels.sequence))
+      .limit(1);
+    if (row) return row.seller;
+  }
+  return undefined;
+}
+
 /** Explains the format to a buyer or carrier whose code is missing or wrong, and to nobody else. */
 export const handleUnmatchedProblemReport: InboundSmsHandler = async (
   transaction,
@@ -83,13 +99,7 @@ export const handleUnmatchedProblemReport: InboundSmsHandler = async (
   {phone, text},
 ) => {
   if (!parseProblemReport(text)) return false;
-  const latestSellerId = transaction
-    .select({id: parcels.sellerId})
-    .from(parcels)
-    .where(or(eq(parcels.buyerPhone, phone), eq(parcels.carrierPhone, phone)))
-    .orderBy(desc(parcels.sequence))
-    .limit(1);
-  const [seller] = await transaction.select().from(sellers).where(eq(sellers.id, latestSellerId));
+  const seller = await findRecentSeller(transaction, phone);
   if (!seller) return false;
   const replyNumber = dependencies.config.SMS_REPLY_NUMBER;
   await queueExplanation(transaction, dependencies, {

@@ -152,6 +152,34 @@ describe('by SMS', () => {
     expect(server.listSms(CARRIER_PHONE)).toEqual([expect.stringContaining('Send PROBLEM')]);
   });
 
+  test("explains the format to the buyer's number before a correction", async () => {
+    await seller.post(`/parcels/${parcel.id}/buyer-phone`, {buyerPhone: OTHER_PHONE});
+    await server.deliverQueuedSms();
+
+    await reportProblem(server, BUYER_PHONE, 'TATIZO');
+
+    expect(server.listSms(BUYER_PHONE).slice(1)).toEqual([expect.stringContaining('Send PROBLEM')]);
+  });
+
+  test('explains the format to a pending carrier', async () => {
+    await confirmPickup(server, seller, parcel);
+    await seller.post(`/parcels/${parcel.id}/carrier`, {carrierPhone: OTHER_PHONE});
+
+    await reportProblem(server, OTHER_PHONE, 'TATIZO');
+
+    expect(server.listSms(OTHER_PHONE)).toEqual([expect.stringContaining('Send PROBLEM')]);
+  });
+
+  test('explains the format to a carrier who handed the parcel on', async () => {
+    await confirmPickup(server, seller, parcel);
+    await seller.post(`/parcels/${parcel.id}/carrier`, {carrierPhone: OTHER_PHONE});
+    await confirmCarrierChange(server, seller, parcel);
+
+    await reportProblem(server, CARRIER_PHONE, 'TATIZO');
+
+    expect(server.listSms(CARRIER_PHONE).at(-1)).toContain('Send PROBLEM');
+  });
+
   test('explains the format to a buyer who also has a cancellation request', async () => {
     await seller.post(`/parcels/${parcel.id}/cancel-request`);
     await server.deliverQueuedSms();

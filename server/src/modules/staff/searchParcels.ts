@@ -1,28 +1,20 @@
-import {and, desc, eq, inArray, isNull, lt, type SQL} from 'drizzle-orm';
-import {formerCarriers} from '../../db/schema/formerCarriers.ts';
+import {and, desc, eq, isNull, lt, type SQL} from 'drizzle-orm';
 import {parcels} from '../../db/schema/parcels.ts';
 import {handleReservations, sellers} from '../../db/schema/sellers.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {toCursorPage} from '../../lib/paging.ts';
 import {parsePhone} from '../../lib/phone.ts';
 import {parseParcelCode} from '../parcels/parcelCode.ts';
+import {listPartyConditions} from '../parcels/partyConditions.ts';
 import {hashHandle, normalizeHandle} from '../sellers/handles.ts';
 import {STAFF_PAGE_SIZE} from './paging.ts';
 
-/** Takes one page of ids from the primary key, however many parcels the carrier has handed on. */
-function matchFormerCarrier({database}: Dependencies, phone: string, cursorSequence: number): SQL {
-  const parcelIds = database
-    .select({id: formerCarriers.parcelId})
-    .from(formerCarriers)
-    .where(and(eq(formerCarriers.phone, phone), lt(formerCarriers.parcelSequence, cursorSequence)))
-    .orderBy(desc(formerCarriers.parcelSequence))
-    .limit(STAFF_PAGE_SIZE + 1);
-  return inArray(parcels.id, parcelIds);
-}
-
 /** One indexed condition for each reading of `input`: a code, a phone, a current or former handle. */
-function listConditions(dependencies: Dependencies, input: string, cursorSequence: number): SQL[] {
-  const {config, database} = dependencies;
+function listConditions(
+  {config, database}: Dependencies,
+  input: string,
+  cursorSequence: number,
+): SQL[] {
   const handleOwner = database
     .select({id: handleReservations.sellerId})
     .from(handleReservations)
@@ -40,11 +32,7 @@ function listConditions(dependencies: Dependencies, input: string, cursorSequenc
       .from(sellers)
       .where(eq(sellers.phone, phone));
     conditions.push(
-      eq(parcels.buyerPhone, phone),
-      eq(parcels.previousBuyerPhone, phone),
-      eq(parcels.carrierPhone, phone),
-      eq(parcels.pendingCarrierPhone, phone),
-      matchFormerCarrier(dependencies, phone, cursorSequence),
+      ...listPartyConditions(database, phone, {limit: STAFF_PAGE_SIZE + 1, cursorSequence}),
       eq(parcels.sellerId, phoneOwner),
     );
   }
