@@ -52,7 +52,7 @@ function changeCarrier(carrierPhone) {
 test('a carrier who was replaced before pickup finds the parcel', async () => {
   await changeCarrier('0688 222 014');
 
-  expect(listCodes(await search('0713 333 560'))).toEqual([parcel.code]);
+  expect(listCodes(await searchParcels('0713 333 560'))).toEqual([parcel.code]);
 });
 
 test('a carrier who handed the parcel on finds it', async () => {
@@ -60,7 +60,7 @@ test('a carrier who handed the parcel on finds it', async () => {
   await changeCarrier('0688 222 014');
   await confirmCarrierChange(server, seller, parcel);
 
-  expect(listCodes(await search('0713 333 560'))).toEqual([parcel.code]);
+  expect(listCodes(await searchParcels('0713 333 560'))).toEqual([parcel.code]);
 });
 
 test('a carrier who was replaced twice finds the parcel once', async () => {
@@ -68,20 +68,20 @@ test('a carrier who was replaced twice finds the parcel once', async () => {
   await changeCarrier('0713 333 560');
 
   expect((await changeCarrier('0688 222 014')).status).toBe(200);
-  expect(listCodes(await search('0713 333 560'))).toEqual([parcel.code]);
+  expect(listCodes(await searchParcels('0713 333 560'))).toEqual([parcel.code]);
 });
 
 test('a pending carrier finds the parcel', async () => {
   await confirmPickup(server, seller, parcel);
   await changeCarrier('0688 222 014');
 
-  expect(listCodes(await search('0688 222 014'))).toEqual([parcel.code]);
+  expect(listCodes(await searchParcels('0688 222 014'))).toEqual([parcel.code]);
 });
 
 test("the buyer's number before a correction finds the parcel", async () => {
   await seller.post(`/parcels/${parcel.id}/buyer-phone`, {buyerPhone: '0715 222 442'});
 
-  expect(listCodes(await search('0754 111 218'))).toEqual([parcel.code]);
+  expect(listCodes(await searchParcels('0754 111 218'))).toEqual([parcel.code]);
 });
 
 test('a deleted parcel is not found', async () => {
