@@ -23,12 +23,18 @@ const webLibraries = {
 const alert = {
   name: 'react-native',
   importNames: ['Alert'],
-  message: 'Use a confirmation sheet or a toast.',
+  message: 'Instead of Alert, use a confirmation sheet or a toast.',
 };
 const modal = {
   name: 'react-native',
   importNames: ['Modal'],
-  message: 'Use Overlay: nested Modals can freeze iOS.',
+  message: 'Instead of Modal, use Overlay: nested Modals can freeze iOS.',
+};
+// ESLint applies only the last entry of a module.
+const alertAndModal = {
+  name: 'react-native',
+  importNames: ['Alert', 'Modal'],
+  message: `${alert.message} ${modal.message}`,
 };
 
 const typeEscapes = [
@@ -107,7 +113,7 @@ module.exports = {
         ],
         'no-restricted-imports': [
           'error',
-          {paths: [alert, modal], patterns: [nativeLibraries, webLibraries]},
+          {paths: [alertAndModal], patterns: [nativeLibraries, webLibraries]},
         ],
         'no-restricted-properties': ['error', ...hermesGaps],
         'no-restricted-syntax': [
