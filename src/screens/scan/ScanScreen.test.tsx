@@ -97,7 +97,7 @@ test('an incomplete code is refused beside its field', async () => {
   await typeCode('MWZ-7K');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
-    'A code has 3 letters and then 4 characters, like MWZ-7K4Q.',
+    'A code has 3 letters and then 4 characters, like MWZ-\u20607K4Q.',
   );
 });
 
