@@ -26,8 +26,11 @@ export const smsInboxRoutes: FastifyPluginAsyncTypebox<DevDependencies> = async 
 
   for (const {url, fileName, type} of pageFiles) {
     // The default policy upgrades requests to HTTPS, which the dev server does not speak.
-    app.get(url, {config, helmet: {contentSecurityPolicy: false}}, async (_request, reply) =>
-      reply.type(`${type}; charset=utf-8`).send(await readFile(new URL(fileName, import.meta.url))),
+    app.get(url, {config}, async (_request, reply) =>
+      reply
+        .removeHeader('content-security-policy')
+        .type(`${type}; charset=utf-8`)
+        .send(await readFile(new URL(fileName, import.meta.url))),
     );
   }
 
