@@ -1,4 +1,4 @@
-// Entry points import this module first: React selects its build from NODE_ENV when it loads.
+// Entry points import this module first: a library can read NODE_ENV when it loads.
 import {existsSync} from 'node:fs';
 
 if (existsSync('.env')) process.loadEnvFile('.env');

@@ -16,7 +16,7 @@ const createMarkup = name => `"><q>${name}`;
 /** The names of the marked-up values that a page shows as text. Fails if any is still markup. */
 function listEscapedNames({body}) {
   expect(body).not.toContain('<q>');
-  return [...new Set(body.match(/(?<=&quot;&gt;&lt;q&gt;)\w+/g))].sort();
+  return [...new Set(body.match(/(?<=&quot;>&lt;q>)\w+/g))].sort();
 }
 
 test("markup in a parcel's texts shows as text in the console", async () => {

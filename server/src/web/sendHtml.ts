@@ -1,11 +1,11 @@
 import type {FastifyReply} from 'fastify';
-import type {ReactNode} from 'react';
-import {renderToStaticMarkup} from 'react-dom/server';
+import type {VNode} from 'preact';
+import {renderToString} from 'preact-render-to-string';
 import type {Stylesheet} from './stylesheet.ts';
 
-export function sendHtml(reply: FastifyReply, stylesheet: Stylesheet, document: ReactNode) {
+export function sendHtml(reply: FastifyReply, stylesheet: Stylesheet, document: VNode) {
   return reply
     .header('content-type', 'text/html; charset=utf-8')
     .header('content-security-policy', stylesheet.contentSecurityPolicy)
-    .send(`<!doctype html>${renderToStaticMarkup(document)}`);
+    .send(Buffer.from(`<!doctype html>${renderToString(document)}`));
 }

@@ -1,18 +1,18 @@
-import type {ReactNode} from 'react';
-import {renderToStaticMarkup} from 'react-dom/server';
+import type {ComponentChildren} from 'preact';
+import {renderToString} from 'preact-render-to-string';
 import type {Language} from '../../lib/language.ts';
 import type {Stylesheet} from '../stylesheet.ts';
 import {Logo} from './Logo.tsx';
 
-const FAVICON_URL = `data:image/svg+xml;base64,${btoa(renderToStaticMarkup(<Logo />))}`;
+const FAVICON_URL = `data:image/svg+xml;base64,${btoa(renderToString(<Logo />))}`;
 
 interface Props {
   language: Language;
   title: string;
   stylesheet: Stylesheet;
   isIndexed?: boolean;
-  head?: ReactNode;
-  children: ReactNode;
+  head?: ComponentChildren;
+  children: ComponentChildren;
 }
 
 export function Document({language, title, stylesheet, isIndexed, head, children}: Props) {

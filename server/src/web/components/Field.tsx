@@ -1,6 +1,6 @@
-import type {InputHTMLAttributes} from 'react';
+import {createElement, type LooseInputHTMLAttributes} from 'preact';
 
-interface Props extends InputHTMLAttributes<HTMLElement> {
+interface Props extends LooseInputHTMLAttributes<HTMLElement> {
   name: string;
   label: string;
   hint?: string;
@@ -9,14 +9,7 @@ interface Props extends InputHTMLAttributes<HTMLElement> {
 }
 
 /** A labelled input. `error` replaces `hint` below it. */
-export function Field({
-  name,
-  label,
-  hint,
-  error,
-  control: Control = 'input',
-  ...attributes
-}: Props) {
+export function Field({name, label, hint, error, control = 'input', ...attributes}: Props) {
   const description = error ?? hint;
   const descriptionId = description && `${name}-description`;
   return (
@@ -24,16 +17,19 @@ export function Field({
       <label className="label" htmlFor={name}>
         {label}
       </label>
-      <Control
-        {...attributes}
-        className="input"
-        id={name}
-        name={name}
-        aria-invalid={error ? true : undefined}
-        aria-describedby={descriptionId}
-      />
+      {createElement(control, {
+        ...attributes,
+        className: 'input',
+        id: name,
+        name,
+        'aria-invalid': error ? true : undefined,
+        'aria-describedby': descriptionId,
+      })}
       {description && (
-        <p id={descriptionId} className={error ? 'error' : 'caption'} role={error && 'alert'}>
+        <p
+          id={descriptionId}
+          className={error ? 'error' : 'caption'}
+          role={error ? 'alert' : undefined}>
           {description}
         </p>
       )}

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ComponentChildren} from 'preact';
 import {toLocalTime} from '../../lib/time.ts';
 import {type DisplayEventType} from '../../modules/parcels/displayTypes.ts';
 import {eventAppearances} from './appearance.ts';
@@ -8,7 +8,7 @@ interface Props {
   type: DisplayEventType;
   title: string;
   at: Date;
-  children: ReactNode;
+  children: ComponentChildren;
 }
 
 export function TimelineRow({type, title, at, children}: Props) {

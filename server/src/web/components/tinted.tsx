@@ -1,8 +1,8 @@
-import type {ReactNode} from 'react';
+import type {ComponentChildren} from 'preact';
 import type {Appearance} from './appearance.ts';
 import {Icon} from './Icon.tsx';
 
-type Props = Appearance & {children: ReactNode};
+type Props = Appearance & {children: ComponentChildren};
 
 export function IconBox({icon, tone}: Appearance) {
   return (

@@ -36,8 +36,8 @@ export function LookupForm({language, failedInput}: Props) {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect="off"
-        spellCheck={false}
-        enterKeyHint="search"
+        spellcheck={false}
+        enterkeyhint="search"
       />
       <input type="hidden" name="lang" value={language} />
       <button className="button">

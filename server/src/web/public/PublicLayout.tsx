@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ComponentChildren} from 'preact';
 import type {Language} from '../../lib/language.ts';
 import {Document} from '../components/Document.tsx';
 import {Logo} from '../components/Logo.tsx';
@@ -9,8 +9,8 @@ interface Props {
   language: Language;
   title: string;
   isIndexed?: boolean;
-  head?: ReactNode;
-  children: ReactNode;
+  head?: ComponentChildren;
+  children: ComponentChildren;
 }
 
 export function PublicLayout({language, children, ...documentProps}: Props) {

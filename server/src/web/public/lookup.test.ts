@@ -36,7 +36,7 @@ test.each([
 });
 
 test('markup in the input stays text', async () => {
-  expect((await submitLookup('"><b>x')).body).toContain('value="&quot;&gt;&lt;b&gt;x"');
+  expect((await submitLookup('"><b>x')).body).toContain('value="&quot;>&lt;b>x"');
 });
 
 test('an unknown code shows the form again with the cause', async () => {

@@ -1,5 +1,5 @@
-import {createElement} from 'react';
-import {renderToStaticMarkup} from 'react-dom/server';
+import {createElement} from 'preact';
+import {renderToString} from 'preact-render-to-string';
 import {expect, test} from 'vitest';
 import {readText} from '../../../test/support/html.ts';
 import {createTestServer} from '../../../test/support/testServer.ts';
@@ -30,7 +30,7 @@ test.each([
 test('the notice links to a support phone number', () => {
   const config = {OPERATOR_NAME: 'Mizigo Ltd', SUPPORT_CONTACT: '+255222110000'};
 
-  const html = renderToStaticMarkup(createElement(PrivacyPage, {language: 'en', config}));
+  const html = renderToString(createElement(PrivacyPage, {language: 'en', config}));
 
   expect(html).toContain('href="tel:+255222110000"');
 });

@@ -1,5 +1,5 @@
 import type {FastifyError, FastifyReply} from 'fastify';
-import type {ReactNode} from 'react';
+import type {VNode} from 'preact';
 import {Type} from 'typebox';
 import type {RoutePlugin} from '../../dependencies.ts';
 import {ApiError} from '../../errors.ts';
@@ -23,7 +23,7 @@ import {renderSocialImage, SOCIAL_IMAGE} from './socialImage.tsx';
 
 const config = {skipSellerAuth: true};
 
-function sendPage(reply: FastifyReply, renderPage: (language: Language) => ReactNode) {
+function sendPage(reply: FastifyReply, renderPage: (language: Language) => VNode) {
   return sendHtml(reply, publicStylesheet, renderPage(selectLanguage(reply.request)));
 }
 

@@ -1,4 +1,4 @@
-import {renderToStaticMarkup} from 'react-dom/server';
+import {renderToString} from 'preact-render-to-string';
 import sharp from 'sharp';
 import {Icon, type IconName} from '../components/Icon.tsx';
 import {Logo} from '../components/Logo.tsx';
@@ -18,7 +18,12 @@ function ChainCircle(props: {
   return (
     <>
       <circle cx={x} cy={CHAIN_Y} r={radius} fill={fill} stroke="#1e1b4b" strokeWidth={10} />
-      <svg x={x - radius / 2} y={CHAIN_Y - radius / 2} width={radius} height={radius} color={color}>
+      <svg
+        x={x - radius / 2}
+        y={CHAIN_Y - radius / 2}
+        width={radius}
+        height={radius}
+        style={{color}}>
         <Icon name={icon} />
       </svg>
     </>
@@ -30,7 +35,7 @@ export function renderSocialImage(): Promise<Buffer> {
   const {width, height} = SOCIAL_IMAGE;
   const node = {radius: 60, fill: '#5b54ec', color: '#fff'};
   const link = {radius: 30, fill: '#d1fae5', color: '#047857', icon: 'shield-checkmark'} as const;
-  const svg = renderToStaticMarkup(
+  const svg = renderToString(
     <svg xmlns="http://www.w3.org/2000/svg" width={width} height={height}>
       <rect width={width} height={height} fill="#1e1b4b" />
       <svg x={500} y={110} width={200} height={200}>

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ComponentChildren} from 'preact';
 import {Document} from '../components/Document.tsx';
 import {Icon} from '../components/Icon.tsx';
 import {Avatar, Notice} from '../components/tinted.tsx';
@@ -18,7 +18,7 @@ export type SectionName = (typeof SECTIONS)[number]['name'];
 export interface ConsolePage {
   section: SectionName;
   title: string;
-  content: ReactNode;
+  content: ComponentChildren;
 }
 
 interface Props extends ConsolePage {

@@ -1,6 +1,6 @@
-import type {ReactNode} from 'react';
+import type {ComponentChildren} from 'preact';
 
-export function Table({columns, children}: {columns: string[]; children: ReactNode}) {
+export function Table({columns, children}: {columns: string[]; children: ComponentChildren}) {
   return (
     <div className="card table">
       <table>

@@ -1,5 +1,5 @@
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
-import type {ComponentProps} from 'react';
+import type {ComponentProps} from 'preact';
 import type {ApiError} from '../../errors.ts';
 import {convertToApiError} from '../../plugins/errorHandler.ts';
 import {Message} from '../components/Message.tsx';

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import type {ComponentChildren} from 'preact';
 import type {Parcel} from '../../db/schema/parcels.ts';
 import {getDisplayStatus} from '../../modules/parcels/displayTypes.ts';
 import {parcelTexts} from '../../modules/parcels/parcelTexts.ts';
@@ -21,7 +21,7 @@ interface HeadingProps {
   title: string;
   description: string;
   back?: {label: string; href: string};
-  children?: ReactNode;
+  children?: ComponentChildren;
 }
 
 export function PageHeading({title, description, back, children}: HeadingProps) {
@@ -41,7 +41,7 @@ export function PageHeading({title, description, back, children}: HeadingProps) 
   );
 }
 
-export function Section({title, children}: {title: string; children: ReactNode}) {
+export function Section({title, children}: {title: string; children: ComponentChildren}) {
   return (
     <section className="card stack">
       <h2 className="label">{title}</h2>
@@ -51,7 +51,7 @@ export function Section({title, children}: {title: string; children: ReactNode})
 }
 
 /** Omits each fact that has no value. */
-export function Facts({facts}: {facts: Record<string, ReactNode>}) {
+export function Facts({facts}: {facts: Record<string, ComponentChildren>}) {
   return (
     <dl className="facts">
       {Object.entries(facts)

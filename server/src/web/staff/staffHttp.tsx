@@ -2,7 +2,7 @@ import fastifyCookie from '@fastify/cookie';
 import fastifyCsrfProtection from '@fastify/csrf-protection';
 import fastifyFormbody from '@fastify/formbody';
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
-import type {ReactNode} from 'react';
+import type {ComponentChildren} from 'preact';
 import type {Config} from '../../config.ts';
 import {createKeyedHash} from '../../lib/secrets.ts';
 import {sendHtml} from '../sendHtml.ts';
@@ -45,7 +45,7 @@ export async function registerStaffHttp(app: FastifyInstance, config: Config): P
   });
 }
 
-export function sendStaffPage(reply: FastifyReply, page: ReactNode) {
+export function sendStaffPage(reply: FastifyReply, page: ComponentChildren) {
   const csrfToken = reply.generateCsrf({userInfo: getCsrfUserInfo(reply.request)});
   return sendHtml(
     reply,

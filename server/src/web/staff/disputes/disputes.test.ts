@@ -108,7 +108,7 @@ test('closing without a note keeps the chosen outcome', async () => {
   const {text, body} = await closeDispute({outcome: 'settled', note: ' '});
 
   expect(text).toContain('Enter a note.');
-  expect(body).toContain('checked="" value="settled"');
+  expect(body).toContain('value="settled" checked');
 });
 
 test('a second decision is refused and leaves no audit entry', async () => {

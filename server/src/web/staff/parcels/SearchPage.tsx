@@ -62,7 +62,7 @@ export function SearchPage(props: {
           error={hasMatches ? undefined : findPhoneError(search)}
           defaultValue={search}
           autoComplete="off"
-          spellCheck={false}
+          spellcheck={false}
           autoFocus={!hasMatches}
         />
         <button className="button">

@@ -24,7 +24,7 @@ export function PasswordPage(props: {username?: string; error?: string; isExpire
           defaultValue={username}
           autoComplete="username"
           autoCapitalize="none"
-          spellCheck={false}
+          spellcheck={false}
           autoFocus={!username}
           required
         />
