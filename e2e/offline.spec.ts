@@ -53,6 +53,8 @@ test('a parcel that was never opened shows its card offline, and completes in pl
   await app.goto('/');
   await expect(app.getByText(parcel.code)).toBeVisible();
   await context.setOffline(true);
+  // The banner moves the screen down, so it must be there before anything is measured.
+  await expect(app.getByText(OFFLINE_BANNER)).toBeVisible();
 
   await app.getByText(parcel.code).click();
 

@@ -3,7 +3,7 @@ import type {AddressInfo, Socket} from 'node:net';
 import {text} from 'node:stream/consumers';
 import {inspect} from 'node:util';
 import {SMTPServer, type SMTPServerOptions} from 'smtp-server';
-import {describe, expect, it, onTestFinished, vi} from 'vitest';
+import {describe, expect, onTestFinished, test, vi} from 'vitest';
 import {SmsRefusedError} from './smsSender.ts';
 import {createSmtpSmsSender, type SmtpSmsSenderOptions} from './smtpSmsSender.ts';
 
@@ -51,7 +51,7 @@ const refuseRecipient: SMTPServerOptions = {
 };
 
 describe('SMTP SMS sender', () => {
-  it.each([
+  test.each([
     ['{digits}@gateway.example', '255712345678@gateway.example'],
     ['{phone}@gateway.example', '+255712345678@gateway.example'],
   ])('expands the recipient template %s', async (recipientTemplate, expectedRecipient) => {
@@ -62,7 +62,7 @@ describe('SMTP SMS sender', () => {
     expect(messages.map(({recipients}) => recipients)).toEqual([[expectedRecipient]]);
   });
 
-  it('sends the text as a plain body under the configured subject', async () => {
+  test('sends the text as a plain body under the configured subject', async () => {
     const {smtpUrl, messages} = await startSmtpServer();
 
     await sendPin(smtpUrl);
@@ -73,7 +73,7 @@ describe('SMTP SMS sender', () => {
     expect(body).toBe('Kabidhi PIN 481729\r\n');
   });
 
-  it('rejects with the SMTP status when the gateway refuses the recipient', async () => {
+  test('rejects with the SMTP status when the gateway refuses the recipient', async () => {
     const {smtpUrl} = await startSmtpServer(refuseRecipient);
 
     const result = sendPin(smtpUrl);
@@ -82,7 +82,7 @@ describe('SMTP SMS sender', () => {
     await expect(result).rejects.toBeInstanceOf(SmsRefusedError);
   });
 
-  it('rejects when the gateway is down', async () => {
+  test('rejects when the gateway is down', async () => {
     const {smtpUrl, stop} = await startSmtpServer();
     await stop();
 
@@ -92,7 +92,7 @@ describe('SMTP SMS sender', () => {
     await expect(result).rejects.toBeInstanceOf(SmsRefusedError);
   });
 
-  it('rejects at the timeout when the gateway never acknowledges the message', async () => {
+  test('rejects at the timeout when the gateway never acknowledges the message', async () => {
     const {smtpUrl} = await startSmtpServer({onData: stream => void stream.resume()});
 
     const result = sendPin(smtpUrl, {timeoutMs: 300});
@@ -101,7 +101,7 @@ describe('SMTP SMS sender', () => {
     await expect(result).rejects.not.toBeInstanceOf(SmsRefusedError);
   });
 
-  it('reports no refusal when the connection drops after the message', async () => {
+  test('reports no refusal when the connection drops after the message', async () => {
     const {smtpUrl, dropConnections} = await startSmtpServer({
       onData: stream => void stream.resume().on('end', () => dropConnections()),
     });
@@ -112,7 +112,7 @@ describe('SMTP SMS sender', () => {
     await expect(result).rejects.not.toBeInstanceOf(SmsRefusedError);
   });
 
-  it('sends consecutive messages over one connection', async () => {
+  test('sends consecutive messages over one connection', async () => {
     const onConnect = vi.fn((_session, callback) => callback());
     const sender = createSender((await startSmtpServer({onConnect})).smtpUrl);
 
@@ -122,7 +122,7 @@ describe('SMTP SMS sender', () => {
     expect(onConnect).toHaveBeenCalledOnce();
   });
 
-  it('sends over a new connection after the gateway drops an idle one', async () => {
+  test('sends over a new connection after the gateway drops an idle one', async () => {
     const {smtpUrl, messages, dropConnections} = await startSmtpServer();
     const sender = createSender(smtpUrl);
     await sender.send('+255712345678', 'First');
@@ -133,7 +133,7 @@ describe('SMTP SMS sender', () => {
     expect(messages).toHaveLength(2);
   });
 
-  it('does not repeat a message when a reused connection drops after it', async () => {
+  test('does not repeat a message when a reused connection drops after it', async () => {
     let messageCount = 0;
     const {smtpUrl, dropConnections} = await startSmtpServer({
       onData(stream, _session, callback) {
@@ -146,7 +146,7 @@ describe('SMTP SMS sender', () => {
     await expect(sender.send('+255712345678', 'Second')).rejects.toThrow('did not confirm');
   });
 
-  it('sends a PIN while the gateway leaves 20 other messages unanswered', async () => {
+  test('sends a PIN while the gateway leaves 20 other messages unanswered', async () => {
     const {smtpUrl, messages} = await startSmtpServer({
       onRcptTo({address}, _session, callback) {
         if (address.startsWith('255712345678')) callback();
@@ -160,7 +160,7 @@ describe('SMTP SMS sender', () => {
     expect(messages).toHaveLength(1);
   });
 
-  it('omits the phone from the error when the refusal quotes it', async () => {
+  test('omits the phone from the error when the refusal quotes it', async () => {
     const {smtpUrl} = await startSmtpServer(refuseRecipient);
 
     const error = await sendPin(smtpUrl).catch((rejection: unknown) => rejection);
@@ -169,7 +169,7 @@ describe('SMTP SMS sender', () => {
     expect(inspect(error)).not.toContain('712345678');
   });
 
-  it('omits the text from the error when the refusal quotes it', async () => {
+  test('omits the text from the error when the refusal quotes it', async () => {
     const {smtpUrl} = await startSmtpServer({
       onData(stream, _session, callback) {
         stream.resume().on('end', () => callback(new Error('Spam: Kabidhi PIN 481729')));
