@@ -45,6 +45,8 @@ export function addDraftPhotos(
 export function removeDraftPhoto({id, fileName}: DraftPhoto): AppThunk {
   return (dispatch, _getState, {device}) => {
     dispatch(photoRemoved(id));
+    // Uploads run one at a time, so the next photo would wait for this one.
+    dispatch(mediaApi.util.getRunningMutationThunk('uploadPhoto', id))?.abort();
     device.draftPhotos.remove(fileName).catch(device.reportError);
   };
 }
@@ -66,7 +68,7 @@ export function uploadDraftPhoto(draftPhoto: DraftPhoto): AppThunk<Promise<void>
       const {key} = await dispatch(
         mediaApi.endpoints.uploadPhoto.initiate(
           {file, source, uploadId: id, onProgress},
-          {track: false},
+          {track: false, fixedCacheKey: id},
         ),
       ).unwrap();
       const isInDraft = getState().photoDrafts.photos.some(photo => photo.id === id);

@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {pressButton, runAndRender} from '../../../test/interactions';
 import {renderRegister} from '../../../test/registration';
 import {failWithNetworkError, respondWithError} from '../../../test/renderApp';
@@ -86,7 +86,8 @@ describe('PhotoPicker', () => {
     async function startUpload() {
       const app = await renderRegister({responses: {'POST /media': () => new Promise(() => {})}});
       await pickPhotos(app, 1);
-      await screen.findByLabelText('Photo 1, uploading, 0%');
+      // The tile shows 0% before the request, and so its timeout, has started.
+      await waitFor(() => expect(app.getRequests('POST /media')).toHaveLength(1));
       return app;
     }
 
@@ -106,6 +107,17 @@ describe('PhotoPicker', () => {
       await runAndRender(() => app.reportUploadProgress(0.5));
 
       expect(setItem).not.toHaveBeenCalled();
+    });
+
+    test('starts the next photo at once when this one is removed', async () => {
+      const app = await startUpload();
+      app.setResponse('POST /media', {key: 'key-2'});
+      await pickPhotos(app, 1);
+
+      await pressButton('Remove photo 1');
+
+      expect(await screen.findByLabelText('Photo 1, uploaded')).toBeOnTheScreen();
+      expect(screen.queryByRole('alert')).toBeNull();
     });
 
     test('fails after the 90 s timeout', async () => {
