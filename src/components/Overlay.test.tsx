@@ -1,6 +1,6 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {useState} from 'react';
-import {Button, Modal, Text, TextInput} from 'react-native';
+import {AccessibilityInfo, Button, Modal, Text, TextInput} from 'react-native';
 import {Overlay} from './Overlay';
 
 function SheetContent() {
@@ -42,6 +42,14 @@ describe('a nested overlay', () => {
     openNestedOverlay();
 
     expect(screen.queryByLabelText('Office')).toBeNull();
+  });
+
+  test('is announced to screen readers', () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+    openNestedOverlay();
+
+    expect(announce.mock.calls).toEqual([['Picker']]);
   });
 
   test('closes alone on the hardware back button, and the outer content keeps its state', () => {

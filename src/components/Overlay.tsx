@@ -1,5 +1,6 @@
 import {createContext, useContext, useLayoutEffect, useState, type ReactNode} from 'react';
 import {Modal, View} from 'react-native';
+import {useAnnouncement} from './useAnnouncement';
 
 type OverlayProps = {
   label?: string;
@@ -15,6 +16,8 @@ const NestedOverlayContext = createContext<SetNestedOverlay | undefined>(undefin
 function ModalOverlay(props: OverlayProps) {
   const [nestedOverlay, setNestedOverlay] = useState<OverlayProps>();
   const {label, onClose} = nestedOverlay ?? props;
+  // A screen reader reports a new Modal, but not new content in an open one.
+  useAnnouncement(nestedOverlay?.label);
   // Not animated: iOS cannot present a Modal while another is being dismissed.
   return (
     <Modal

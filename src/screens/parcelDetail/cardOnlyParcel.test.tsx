@@ -39,6 +39,12 @@ test("shows the card's data while the detail loads, with no other request", asyn
   expect(getRequests(DETAIL_ROUTE)).toHaveLength(1);
 });
 
+test('does not offer the summary to TalkBack as clickable', async () => {
+  await openCard(failWithNetworkError);
+
+  expect(screen.getByLabelText(/^Parcel details/)).toHaveProp('focusable', false);
+});
+
 test('does not claim that the ETA is unset', async () => {
   await openCard(failWithNetworkError);
 

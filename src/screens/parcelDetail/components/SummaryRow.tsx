@@ -21,6 +21,7 @@ export function SummaryRow({parcel, onPress}: {parcel: PartialParcel; onPress?: 
       role={onPress ? 'button' : 'group'}
       aria-label={[t('summary.title'), parcel.description, amountOrCity, buyer].join(', ')}
       onPress={onPress}
+      focusable={onPress !== undefined}
       className={`flex-row items-center gap-2.5 rounded-card border border-border bg-card p-3 pr-2 ${onPress ? 'active:bg-muted' : ''}`}>
       {photoKey && <Photo photoKey={photoKey} className="h-12 w-12 rounded-input" />}
       <View className="flex-1">
