@@ -29,6 +29,13 @@ test('Swahili does not use kifurushi, which suggests a data bundle', () => {
   expect(flattenStrings(sw).filter(([, text]) => /kifurushi|vifurushi/i.test(text))).toEqual([]);
 });
 
+test.each([
+  ['English', en, '"I carry it"'],
+  ['Swahili', sw, '"Mimi mwenyewe"'],
+])('the %s carrier_is_seller error names the self-carry option', (_name, strings, expectedText) => {
+  expect(strings.errors.codes.carrier_is_seller).toContain(expectedText);
+});
+
 test('no example code can break at its hyphen', () => {
   expect(flattenStrings({en, sw}).filter(([, text]) => keepCodesUnbroken(text) !== text)).toEqual(
     [],

@@ -111,7 +111,7 @@ export const handover = {
     privatePhotos: '{{photoCount}}, kept private',
     damage: 'Damage noted',
     nextStep:
-      'The buyer gets a tracking link by SMS. When the parcel reaches them, tap "Buyer collecting".',
+      'The buyer gets a tracking link by SMS. When the parcel reaches them, tap "{{action}}".',
     missingTitle: 'Receipt not found',
     missingMessage: "The parcel's history lists every handover.",
   },

@@ -29,7 +29,7 @@ export const errors: typeof english = {
     phone_foreign: 'Tumia namba ya Tanzania (+255).',
     buyer_is_seller: 'Hii ni namba yako. Andika namba ya mnunuzi.',
     carrier_is_seller:
-      'Hii ni namba yako. Kama unaupeleka mwenyewe, chagua kubeba mwenyewe unaposajili.',
+      'Hii ni namba yako. Kama unaupeleka mwenyewe, chagua "Mimi mwenyewe" unaposajili.',
     carrier_is_buyer: 'Msafirishaji na mnunuzi wanahitaji namba tofauti.',
     city_invalid: 'Tumia herufi pekee, angalau 3.',
     eta_in_past: 'Chagua leo au tarehe ya baadaye.',

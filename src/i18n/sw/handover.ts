@@ -113,7 +113,7 @@ export const handover: typeof english = {
     privatePhotos: '{{photoCount}}, za faragha',
     damage: 'Uharibifu uliorekodiwa',
     nextStep:
-      'Mnunuzi anatumiwa kiungo cha kufuatilia kwa SMS. Mzigo ukimfikia, gusa "Mnunuzi anapokea".',
+      'Mnunuzi anatumiwa kiungo cha kufuatilia kwa SMS. Mzigo ukimfikia, gusa "{{action}}".',
     missingTitle: 'Risiti haipatikani',
     missingMessage: 'Historia ya mzigo inaonyesha makabidhiano yote.',
   },

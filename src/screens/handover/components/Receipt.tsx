@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {KeyValueRow, Notice, RowGroup, Text, useAnnouncement} from '../../../components';
 import type {ParcelEvent, PinPurpose} from '../../../services/generatedApi';
 import {formatDateTime} from '../../../utils/dates';
+import {usePrimaryActionLabel} from '../../parcelDetail/actions/usePrimaryActionLabel';
 import {TrustedProgressCard} from '../../profile/components/TrustedProgressCard';
 import {ReceiptSeal} from './ReceiptSeal';
 
@@ -10,6 +11,7 @@ type ReceiptProps = {parcelCode: string; event: ParcelEvent; purpose: PinPurpose
 
 export function Receipt({parcelCode, event, purpose}: ReceiptProps) {
   const {t} = useTranslation('handover');
+  const getActionLabel = usePrimaryActionLabel();
   const {condition = 'intact', note, waybillNumber} = event.data;
   const isCollection = purpose === 'collection';
   const title = t(`receipt.title.${isCollection ? condition : purpose}`);
@@ -38,7 +40,10 @@ export function Receipt({parcelCode, event, purpose}: ReceiptProps) {
       </RowGroup>
       {note ? <Notice tone="warning" title={t('receipt.damage')} message={note} /> : null}
       {purpose === 'pickup' && (
-        <Notice icon="chatbubble-ellipses" message={t('receipt.nextStep')} />
+        <Notice
+          icon="chatbubble-ellipses"
+          message={t('receipt.nextStep', {action: getActionLabel('confirm_collection')})}
+        />
       )}
       <TrustedProgressCard />
     </>

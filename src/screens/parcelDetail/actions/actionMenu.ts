@@ -25,9 +25,10 @@ const MENU_SECTIONS: {tone: Tone; actions: DetailAction[]}[] = [
   {tone: 'danger', actions: ['request_cancel', 'mark_no_show', 'open_dispute', 'delete']},
 ];
 
+export type PrimaryAction = (typeof PRIMARY_ACTIONS)[number];
 export type MenuItem = {action: DetailAction; tone: Tone; blockedReason?: ErrorCode};
 
-export function getPrimaryAction({availableActions}: ParcelDetail) {
+export function getPrimaryAction({availableActions}: ParcelDetail): PrimaryAction | undefined {
   return PRIMARY_ACTIONS.find(action => availableActions.includes(action));
 }
 
