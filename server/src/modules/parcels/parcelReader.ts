@@ -1,4 +1,5 @@
 import {and, desc, eq, getTableColumns, inArray, isNull, lt, sql, type SQL} from 'drizzle-orm';
+import {selectJsonRow} from '../../db/jsonRow.ts';
 import {events, parcels, type ParcelEvent} from '../../db/schema/parcels.ts';
 import {sellers} from '../../db/schema/sellers.ts';
 import type {Dependencies} from '../../dependencies.ts';
@@ -62,7 +63,7 @@ export function createParcelReader({database, clock}: Pick<Dependencies, 'databa
       .limit(PAGE_SIZE + 1);
     const selectPage = (condition?: SQL) =>
       database
-        .select({...summaryColumns, statusCounts: statusCountsOnFirstRow})
+        .select({parcel: selectJsonRow(summaryColumns), statusCounts: statusCountsOnFirstRow})
         .from(parcels)
         .where(condition)
         .orderBy(desc(parcels.sequence))
@@ -84,7 +85,7 @@ export function createParcelReader({database, clock}: Pick<Dependencies, 'databa
     .where(eq(sellers.id, sql.placeholder('sellerId')))
     .prepare('parcel_counts');
   const parcelQuery = database
-    .select({...getTableColumns(parcels), eventsJson})
+    .select({parcel: selectJsonRow(getTableColumns(parcels)), eventsJson})
     .from(parcels)
     .where(and(eq(parcels.id, sql.placeholder('parcelId')), isVisibleToSeller))
     .prepare('parcel_by_id');
@@ -112,23 +113,23 @@ export function createParcelReader({database, clock}: Pick<Dependencies, 'databa
     const {listQuery, searchQuery} = selectPageQueries(status);
     const rows = await (parameters.search ? searchQuery : listQuery).execute(parameters);
     const [firstRow] = rows.length > 0 || cursor ? rows : await countsQuery.execute(parameters);
-    const {items, nextCursor} = toCursorPage(rows, PAGE_SIZE, ({sequence}) => sequence);
+    const {items, nextCursor} = toCursorPage(rows, PAGE_SIZE, ({parcel}) => parcel.sequence);
     return {
-      items: items.map(row => toParcelSummary(row, now)),
+      items: items.map(({parcel}) => toParcelSummary(parcel, now)),
       nextCursor,
       statusCounts: firstRow?.statusCounts ?? undefined,
     };
   }
 
   async function getParcel({sellerId, parcelId}: ParcelReference): Promise<ParcelState> {
-    const [parcel] = await parcelQuery.execute({sellerId, parcelId});
-    if (!parcel) throw new ApiError('not_found');
-    const parcelEvents = parcel.eventsJson.map(event => ({
+    const [row] = await parcelQuery.execute({sellerId, parcelId});
+    if (!row) throw new ApiError('not_found');
+    const parcelEvents = row.eventsJson.map(event => ({
       parcelId,
       ...event,
       at: new Date(event.at),
     }));
-    return {parcel, events: parcelEvents, now: clock.now()};
+    return {parcel: row.parcel, events: parcelEvents, now: clock.now()};
   }
 
   return {listParcels, getParcel};

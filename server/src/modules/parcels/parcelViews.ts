@@ -1,4 +1,3 @@
-import {sql} from 'drizzle-orm';
 import type {Config} from '../../config.ts';
 import {parcels, type Parcel} from '../../db/schema/parcels.ts';
 import {maskPhone} from '../../lib/phone.ts';
@@ -15,8 +14,7 @@ export const summaryColumns = {
   sequence: parcels.sequence,
   code: parcels.code,
   description: parcels.description,
-  // The driver parses JSON several times faster than an array literal.
-  photoKeys: sql<string[]>`to_json(${parcels.photoKeys})`,
+  photoKeys: parcels.photoKeys,
   buyerPhone: parcels.buyerPhone,
   destinationCity: parcels.destinationCity,
   mode: parcels.mode,

@@ -1,5 +1,6 @@
 import {and, eq, isNull, sql} from 'drizzle-orm';
 import type {Database} from '../../db/client.ts';
+import {selectJsonRow} from '../../db/jsonRow.ts';
 import {events, parcels, type EventType} from '../../db/schema/parcels.ts';
 import {sellers} from '../../db/schema/sellers.ts';
 import {listReleasedPhotoKeys} from '../../modules/disputes/releasedPhotos.ts';
@@ -23,20 +24,22 @@ const eventTuples = sql<EventTuple[]>`(
 export function createPublicParcelReader(database: Database) {
   const query = database
     .select({
-      id: parcels.id,
-      destinationCity: parcels.destinationCity,
-      mode: parcels.mode,
-      status: parcels.status,
-      condition: parcels.condition,
-      noShowReason: parcels.noShowReason,
-      carrierPhone: parcels.carrierPhone,
-      pendingCarrierPhone: parcels.pendingCarrierPhone,
-      buyerPhone: parcels.buyerPhone,
-      pickedUpAt: parcels.pickedUpAt,
-      createdAt: parcels.createdAt,
-      handle: sellers.handle,
-      trusted: sellers.trusted,
-      verification: sellers.verification,
+      row: selectJsonRow({
+        id: parcels.id,
+        destinationCity: parcels.destinationCity,
+        mode: parcels.mode,
+        status: parcels.status,
+        condition: parcels.condition,
+        noShowReason: parcels.noShowReason,
+        carrierPhone: parcels.carrierPhone,
+        pendingCarrierPhone: parcels.pendingCarrierPhone,
+        buyerPhone: parcels.buyerPhone,
+        pickedUpAt: parcels.pickedUpAt,
+        createdAt: parcels.createdAt,
+        handle: sellers.handle,
+        trusted: sellers.trusted,
+        verification: sellers.verification,
+      }),
       eventTuples,
     })
     .from(parcels)
@@ -45,9 +48,10 @@ export function createPublicParcelReader(database: Database) {
     .prepare('public_parcel_by_code');
 
   return async function findPublicParcel(code: string) {
-    const [row] = await query.execute({code});
-    if (!row) return null;
-    const parcelEvents = row.eventTuples.map(([type, epochMilliseconds, isHandover]) => ({
+    const [result] = await query.execute({code});
+    if (!result) return null;
+    const {row} = result;
+    const parcelEvents = result.eventTuples.map(([type, epochMilliseconds, isHandover]) => ({
       type,
       at: new Date(epochMilliseconds),
       actorPhoneMasked: null,
