@@ -9,6 +9,7 @@ import {Avatar, Notice} from '../components/tinted.tsx';
 import {publicTexts} from '../texts/publicTexts.ts';
 import {PublicLayout} from './PublicLayout.tsx';
 import type {PublicParcel} from './publicParcel.ts';
+import {parcelStylesheet} from './publicStylesheet.ts';
 import {PublicTimeline} from './PublicTimeline.tsx';
 
 interface Props {
@@ -111,7 +112,10 @@ export function ParcelPage({parcel, language, replyNumber}: Props & {replyNumber
   const text = publicTexts[language].parcel;
   const statusLabel = parcelTexts[language].statuses[getDisplayStatus(parcel)];
   return (
-    <PublicLayout language={language} title={`${parcel.code}: ${statusLabel}`}>
+    <PublicLayout
+      language={language}
+      title={`${parcel.code}: ${statusLabel}`}
+      stylesheet={parcelStylesheet}>
       <div className="columns">
         <div className="stack">
           <StatusCard parcel={parcel} language={language} />

@@ -16,7 +16,7 @@ import {HomePage} from './HomePage.tsx';
 import {ParcelPage} from './ParcelPage.tsx';
 import {PrivacyPage} from './PrivacyPage.tsx';
 import {createPublicParcelReader} from './publicParcel.ts';
-import {publicStylesheet} from './publicStylesheet.ts';
+import {parcelStylesheet, publicStylesheet} from './publicStylesheet.ts';
 import {selectLanguage} from './selectLanguage.ts';
 import {SellerPage} from './SellerPage.tsx';
 import {renderSocialImage, SOCIAL_IMAGE} from './socialImage.tsx';
@@ -75,9 +75,12 @@ export const publicRoutes: RoutePlugin = async (app, dependencies) => {
           <ParcelNotFoundPage language={language} input={request.params.code} />
         ));
       }
-      return sendPage(reply, language => (
-        <ParcelPage parcel={parcel} language={language} replyNumber={SMS_REPLY_NUMBER} />
-      ));
+      const language = selectLanguage(request);
+      return sendHtml(
+        reply,
+        parcelStylesheet,
+        <ParcelPage parcel={parcel} language={language} replyNumber={SMS_REPLY_NUMBER} />,
+      );
     },
   );
 

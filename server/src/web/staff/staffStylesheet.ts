@@ -1,4 +1,5 @@
 import {baseCss} from '../styles/baseCss.ts';
+import {fieldCss, messageCss} from '../styles/componentCss.ts';
 import {custodyCss} from '../styles/custodyCss.ts';
 import {createStylesheet} from '../stylesheet.ts';
 
@@ -80,4 +81,10 @@ blockquote { margin-top: 6px; padding: 10px 14px; border-radius: 14px; backgroun
 }
 `;
 
-export const staffStylesheet = createStylesheet(baseCss, custodyCss, staffCss);
+export const staffStylesheet = createStylesheet(
+  baseCss,
+  fieldCss,
+  messageCss,
+  custodyCss,
+  staffCss,
+);

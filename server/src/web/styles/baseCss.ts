@@ -58,20 +58,9 @@ svg { flex: none; width: 1.15em; height: 1.15em; fill: currentColor }
 .notice > svg { margin-top: .15em }
 .screen-reader { position: absolute; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%) }
 
-.field { display: grid; gap: 6px }
-.input { width: 100%; min-height: 56px; padding: 12px 16px; border: 1px solid var(--outline); border-radius: 14px; background: var(--card); color: inherit; font: inherit; font-size: 1rem }
-.input:focus { border-color: transparent; outline: 2px solid var(--accent); outline-offset: -1px }
-.input[aria-invalid] { border-color: var(--danger); outline-color: var(--danger) }
-::placeholder { color: var(--secondary); font-weight: 400 }
-.error { color: var(--danger); font-size: .8125rem; font-weight: 600 }
 .button { display: inline-flex; align-items: center; justify-content: center; gap: 8px; min-height: 56px; padding: 8px 24px; border: 0; border-radius: 16px; background: var(--primary); color: #fff; font: inherit; font-weight: 700; cursor: pointer }
 .button:hover { text-decoration: none; filter: brightness(.94) }
 .button.outline { border: 1px solid var(--border); background: var(--card); color: var(--text) }
 .button.outline:hover { background: var(--muted); filter: none }
 .button.compact { min-height: 44px; padding: 8px 16px; border-radius: 14px }
-
-.message { display: grid; justify-items: center; gap: 12px; max-width: 26rem; margin: 40px auto 24px; text-align: center }
-.message .tinted { width: 96px; height: 96px; margin-bottom: 4px; border-radius: 50%; font-size: 38px }
-.message h2 { font-size: 1.25rem; font-weight: 800 }
-.message .button { margin-top: 8px }
 `;
