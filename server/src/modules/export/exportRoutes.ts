@@ -11,6 +11,8 @@ export const exportRoutes: RoutePlugin = async (app, dependencies) => {
   app.get(
     '/export',
     {
+      // On a phone's connection, the size of a page matters more than the time to compress it.
+      compress: {zlibOptions: {level: 6}},
       schema: {
         operationId: 'getExportPage',
         querystring: ExportQuerySchema,

@@ -1,4 +1,3 @@
-import {gzipSync} from 'node:zlib';
 import {beforeEach, expect, test} from 'vitest';
 import {deleteAccount} from '../../../test/support/accountDeletion.ts';
 import {
@@ -103,7 +102,13 @@ test('the page has no script, and its policy allows none', async () => {
 test('the page is at most 14 kB compressed', async () => {
   await deliverDamaged();
 
-  expect(gzipSync((await getPage('?lang=sw')).body).length).toBeLessThanOrEqual(14_000);
+  const response = await server.app.inject({
+    url: `/p/${parcel.code}?lang=sw`,
+    headers: {'accept-encoding': 'gzip'},
+  });
+
+  expect(response.headers['content-encoding']).toBe('gzip');
+  expect(response.rawPayload.length).toBeLessThanOrEqual(14_000);
 });
 
 test('a photo that no reviewer released is not found', async () => {
