@@ -84,6 +84,22 @@ describe('a list of five pages', () => {
     expect(listItems(store)[4].status).toBe('cancelled');
   });
 
+  test('keeps a change that arrives while its next page loads', async () => {
+    const {store, setResponse} = await loadFivePages();
+    let resolvePage;
+    const page = new Promise(resolve => (resolvePage = resolve));
+    setResponse('GET /parcels', () => page);
+    setResponse('GET /parcels/:id', createParcel({id: 'parcel-4', status: 'cancelled'}));
+    const pageRequest = store.dispatch(listParcelPages.initiate({}, {direction: 'forward'}));
+    await store.dispatch(getParcel.initiate({id: 'parcel-4'}));
+
+    resolvePage(createParcelPage([createParcel({id: 'parcel-5'})]));
+    await pageRequest;
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(listItems(store).slice(4)).toMatchObject([{status: 'cancelled'}, {id: 'parcel-5'}]);
+  });
+
   test('answers inbox items with two page requests, and one for each deep card', async () => {
     const {store, getRequests} = await loadFivePages();
 

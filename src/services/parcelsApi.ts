@@ -7,9 +7,17 @@ type ApiDispatch = ThunkDispatch<ApiState, unknown, UnknownAction>;
 
 function updateListPages(updatePage: (page: ParcelPage) => void) {
   return (dispatch: ApiDispatch, getState: () => ApiState) => {
-    const {selectCachedArgsForQuery, updateQueryData} = parcelListApi.util;
-    for (const filters of selectCachedArgsForQuery(getState(), 'listParcelPages')) {
-      dispatch(updateQueryData('listParcelPages', filters, ({pages}) => pages.forEach(updatePage)));
+    const {endpoints, util} = parcelListApi;
+    for (const filters of util.selectCachedArgsForQuery(getState(), 'listParcelPages')) {
+      const applyUpdate = () =>
+        dispatch(
+          util.updateQueryData('listParcelPages', filters, ({pages}) => pages.forEach(updatePage)),
+        );
+      applyUpdate();
+      // A next-page request appends to the pages that it started with, which undoes the update.
+      if (endpoints.listParcelPages.select(filters)(getState()).isFetchingNextPage) {
+        void dispatch(util.getRunningQueryThunk('listParcelPages', filters))?.then(applyUpdate);
+      }
     }
   };
 }
