@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BarHeader, Button, EmptyState, Screen, Skeleton, SkeletonGroup} from '../../components';
+import {BarHeader, Button, EmptyState, Screen} from '../../components';
 import type {StackScreenProps} from '../../navigation/types';
 import {refetchOptions} from '../../services/api';
 import {useCountExportRowsQuery} from '../../services/exportApi';
@@ -9,6 +9,7 @@ import {ErrorNotice} from '../errors/ErrorNotice';
 import {QueryErrorState} from '../errors/QueryErrorState';
 import {ExportProgress} from './components/ExportProgress';
 import {ExportSummary} from './components/ExportSummary';
+import {ExportSummarySkeleton} from './components/ExportSummarySkeleton';
 import {RangePicker} from './components/RangePicker';
 import {getPresetRange, type Preset} from './dateRanges';
 import {useCsvExport} from './useCsvExport';
@@ -55,12 +56,7 @@ export function ExportScreen({navigation}: StackScreenProps<'Export'>) {
       footer={!hasCountFailed && !hasNoParcels && footer}>
       <RangePicker preset={preset} range={range} onPreset={selectPreset} onRange={setRange} />
       {hasCountFailed && <QueryErrorState query={countQuery} />}
-      {rowCount === undefined && !hasCountFailed && (
-        <SkeletonGroup>
-          <Skeleton className="h-52 rounded-card" />
-          <Skeleton className="h-16 rounded-button" />
-        </SkeletonGroup>
-      )}
+      {rowCount === undefined && !hasCountFailed && <ExportSummarySkeleton />}
       {rowCount === 0 && (
         <EmptyState
           illustration="emptyDocument"
