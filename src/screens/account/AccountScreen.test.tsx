@@ -20,10 +20,10 @@ test('shares the public link', async () => {
   ]);
 });
 
-test("keeps the public link's handle on one line", async () => {
+test("shows the public link's handle as one part, without truncation", async () => {
   await renderAccount();
 
-  expect(await screen.findByText('neema-fashion')).toHaveProp('numberOfLines', 1);
+  expect(await screen.findByText('neema-fashion')).not.toHaveProp('numberOfLines');
 });
 
 test.each([

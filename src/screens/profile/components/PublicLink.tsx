@@ -3,7 +3,7 @@ import {Pressable, View} from 'react-native';
 import {Button, Icon, SectionLabel, Text} from '../../../components';
 import {useDevice} from '../../../context/DeviceProvider';
 
-/** Returns the two parts between which the link may wrap. A break at a hyphen misreads as two words. */
+/** Returns the two parts between which the link wraps first. A break at a hyphen reads as two words. */
 function splitBeforeHandle(url: string): string[] {
   const address = url.replace(/^https?:\/\//, '');
   const handleIndex = address.lastIndexOf('/') + 1;
@@ -23,7 +23,7 @@ export function PublicLink({url}: {url: string}) {
         className="min-h-11 flex-row items-center gap-2 rounded-input bg-accent-tint px-3.5 py-2 active:opacity-70">
         <View className="min-w-0 flex-1 flex-row flex-wrap">
           {splitBeforeHandle(url).map(part => (
-            <Text key={part} variant="caption" weight="semibold" color="accent" numberOfLines={1}>
+            <Text key={part} variant="caption" weight="semibold" color="accent" className="shrink">
               {part}
             </Text>
           ))}
