@@ -71,13 +71,16 @@ blockquote { margin-top: 6px; padding: 10px 14px; border-radius: 14px; backgroun
 .documents .photo { height: 340px }
 
 @media (min-width: 1000px) {
+  fieldset .error { grid-column: 1 / -1 }
+  .split { grid-template-columns: 1fr minmax(320px, 40%) }
+  .documents, fieldset { grid-template-columns: 1fr 1fr }
+}
+
+@media (min-width: 1200px) {
   .console { grid-template: 1fr / 248px 1fr; box-shadow: inset 247px 0 var(--card), inset 248px 0 var(--border) }
   .sidebar { position: sticky; top: 0; flex-flow: column nowrap; height: 100dvh; padding: 20px 16px; border: solid var(--border); border-width: 0 1px 0 0 }
   .sidebar nav { flex-flow: column nowrap }
   .account { padding: 16px 4px 0; border-top: 1px solid var(--border) }
-  fieldset .error { grid-column: 1 / -1 }
-  .split { grid-template-columns: 1fr minmax(320px, 40%) }
-  .documents, fieldset { grid-template-columns: 1fr 1fr }
 }
 `;
 
