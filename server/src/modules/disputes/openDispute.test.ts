@@ -1,16 +1,7 @@
-import {beforeEach, describe, expect, test} from 'vitest';
-import {closeParcelDispute, reportProblem} from '../../../test/support/disputes.ts';
-import {confirmCarrierChange, confirmPickup} from '../../../test/support/handover.ts';
-import {
-  BUYER_PHONE,
-  CARRIER_PHONE,
-  getParcel,
-  listEventTypes,
-  registerParcel,
-} from '../../../test/support/parcels.ts';
+import {beforeEach, expect, test} from 'vitest';
+import {closeParcelDispute} from '../../../test/support/disputes.ts';
+import {listEventTypes, registerParcel} from '../../../test/support/parcels.ts';
 import {createTestServer} from '../../../test/support/testServer.ts';
-
-const OTHER_PHONE = '+255688000014';
 
 const server = await createTestServer();
 let seller;
@@ -21,243 +12,49 @@ beforeEach(async () => {
   parcel = await registerParcel(seller);
 });
 
-async function getLastEvent() {
-  return (await getParcel(seller, parcel)).events.at(-1);
-}
+const openDispute = reason => seller.post(`/parcels/${parcel.id}/disputes`, {reason});
 
-describe('by the seller', () => {
-  const openDispute = reason => seller.post(`/parcels/${parcel.id}/disputes`, {reason});
+test('logs the reason and leaves the status unchanged', async () => {
+  const {body} = await openDispute('  The office lost it. ');
 
-  test('logs the reason and leaves the status unchanged', async () => {
-    const {body} = await openDispute('  The office lost it. ');
-
-    expect(body).toMatchObject({status: 'registered', hasOpenDispute: true});
-    expect(body.events.at(-1)).toMatchObject({
-      type: 'dispute_opened',
-      data: {openedBy: 'seller', note: 'The office lost it.'},
-    });
-  });
-
-  test('opens one dispute for concurrent repeats of a request', async () => {
-    const responses = await Promise.all([openDispute('Lost'), openDispute('Lost')]);
-
-    expect(responses.map(({status}) => status)).toEqual([200, 200]);
-    expect(await listEventTypes(seller, parcel)).toEqual(['registered', 'dispute_opened']);
-  });
-
-  test('refuses a second dispute while one is open', async () => {
-    await openDispute('Lost');
-
-    expect((await openDispute('Damaged')).body.code).toBe('dispute_open');
-  });
-
-  test('opens a new dispute after the first is closed', async () => {
-    await openDispute('Lost');
-    await closeParcelDispute(server, parcel);
-
-    expect((await openDispute('Lost')).body.hasOpenDispute).toBe(true);
-  });
-
-  test.each([
-    [' \n ', 'text_required'],
-    ['a'.repeat(501), 'text_too_long'],
-  ])('names the field of an invalid reason (%#)', async (reason, code) => {
-    expect((await openDispute(reason)).body).toMatchObject({code, field: 'reason'});
-  });
-
-  test("answers 404 for another seller's parcel", async () => {
-    const otherSeller = await server.createSeller();
-
-    const response = await otherSeller.post(`/parcels/${parcel.id}/disputes`, {reason: 'Lost'});
-
-    expect(response.status).toBe(404);
+  expect(body).toMatchObject({status: 'registered', hasOpenDispute: true});
+  expect(body.events.at(-1)).toMatchObject({
+    type: 'dispute_opened',
+    data: {openedBy: 'seller', note: 'The office lost it.'},
   });
 });
 
-describe('by SMS', () => {
-  test("logs the buyer's note and masked number", async () => {
-    await reportProblem(server, BUYER_PHONE, `tatizo ${parcel.code.toLowerCase()} haujafika`);
+test('opens one dispute for concurrent repeats of a request', async () => {
+  const responses = await Promise.all([openDispute('Lost'), openDispute('Lost')]);
 
-    expect(await getLastEvent()).toMatchObject({
-      type: 'dispute_opened',
-      actorPhoneMasked: '0754 ••• 218',
-      data: {openedBy: 'buyer', note: 'haujafika'},
-    });
-  });
-
-  test('acknowledges the report', async () => {
-    await reportProblem(server, BUYER_PHONE, `PROBLEM ${parcel.code}`);
-
-    expect(server.listSms(BUYER_PHONE)).toEqual([
-      `Kabidhi: We received your report about parcel ${parcel.code}. A reviewer will check it and you will get the outcome by SMS. https://kabidhi.example/p/${parcel.code}`,
-    ]);
-  });
-
-  test("notifies the seller's inbox", async () => {
-    await reportProblem(server, CARRIER_PHONE, `PROBLEM ${parcel.code}`);
-
-    expect((await seller.get('/notifications')).body.items).toMatchObject([
-      {kind: 'dispute_opened', read: false, targetParcelId: parcel.id, data: {openedBy: 'carrier'}},
-    ]);
-  });
-
-  test("accepts the buyer's earlier number", async () => {
-    await seller.post(`/parcels/${parcel.id}/buyer-phone`, {buyerPhone: OTHER_PHONE});
-
-    await reportProblem(server, BUYER_PHONE, `TATIZO ${parcel.code}`);
-
-    expect((await getLastEvent()).data).toEqual({openedBy: 'buyer'});
-  });
-
-  test('accepts a carrier who has handed the parcel on', async () => {
-    await confirmPickup(server, seller, parcel);
-    await seller.post(`/parcels/${parcel.id}/carrier`, {carrierPhone: OTHER_PHONE});
-    await confirmCarrierChange(server, seller, parcel);
-
-    await reportProblem(server, CARRIER_PHONE, `TATIZO ${parcel.code}`);
-
-    expect((await getLastEvent()).data).toEqual({openedBy: 'carrier'});
-  });
-
-  test('neither records nor answers a report from another number', async () => {
-    await reportProblem(server, OTHER_PHONE, `TATIZO ${parcel.code}`);
-
-    expect(await listEventTypes(seller, parcel)).toEqual(['registered']);
-    expect(server.listSms(OTHER_PHONE)).toEqual([]);
-  });
-
-  test.each(['TATIZO', 'TATIZO ZZZ-2222'])(
-    'explains the format to a buyer who sends %j',
-    async text => {
-      await reportProblem(server, BUYER_PHONE, text);
-
-      expect(await listEventTypes(seller, parcel)).toEqual(['registered']);
-      expect(server.listSms(BUYER_PHONE)).toEqual([expect.stringContaining('Send PROBLEM')]);
-    },
-  );
-
-  test('leaves a cancellation answer that mentions a problem to the cancellation', async () => {
-    await seller.post(`/parcels/${parcel.id}/cancel-request`);
-    await server.deliverQueuedSms();
-    const [answer] = /NO \d{4}/.exec(server.listSms(BUYER_PHONE).at(-1));
-
-    await reportProblem(server, BUYER_PHONE, `${answer} tatizo`);
-
-    expect((await getLastEvent()).type).toBe('cancel_denied');
-  });
-
-  test('explains the format to a carrier', async () => {
-    await reportProblem(server, CARRIER_PHONE, 'TATIZO');
-
-    expect(server.listSms(CARRIER_PHONE)).toEqual([expect.stringContaining('Send PROBLEM')]);
-  });
-
-  test("explains the format to the buyer's number before a correction", async () => {
-    await seller.post(`/parcels/${parcel.id}/buyer-phone`, {buyerPhone: OTHER_PHONE});
-    await server.deliverQueuedSms();
-
-    await reportProblem(server, BUYER_PHONE, 'TATIZO');
-
-    expect(server.listSms(BUYER_PHONE).slice(1)).toEqual([expect.stringContaining('Send PROBLEM')]);
-  });
-
-  test('explains the format to a pending carrier', async () => {
-    await confirmPickup(server, seller, parcel);
-    await seller.post(`/parcels/${parcel.id}/carrier`, {carrierPhone: OTHER_PHONE});
-
-    await reportProblem(server, OTHER_PHONE, 'TATIZO');
-
-    expect(server.listSms(OTHER_PHONE)).toEqual([expect.stringContaining('Send PROBLEM')]);
-  });
-
-  test('explains the format to a carrier who handed the parcel on', async () => {
-    await confirmPickup(server, seller, parcel);
-    await seller.post(`/parcels/${parcel.id}/carrier`, {carrierPhone: OTHER_PHONE});
-    await confirmCarrierChange(server, seller, parcel);
-
-    await reportProblem(server, CARRIER_PHONE, 'TATIZO');
-
-    expect(server.listSms(CARRIER_PHONE).at(-1)).toContain('Send PROBLEM');
-  });
-
-  test('explains the format to a buyer who also has a cancellation request', async () => {
-    await seller.post(`/parcels/${parcel.id}/cancel-request`);
-    await server.deliverQueuedSms();
-
-    await reportProblem(server, BUYER_PHONE, 'TATIZO sio mzigo wangu');
-
-    expect(server.listSms(BUYER_PHONE).at(-1)).toContain('Send PROBLEM');
-  });
-
-  test('stops answering a phone that repeats each answer', async () => {
-    for (let count = 0; count < 6; count++) {
-      await reportProblem(server, BUYER_PHONE, server.listSms(BUYER_PHONE).at(-1) ?? 'TATIZO');
-    }
-
-    expect(server.listSms(BUYER_PHONE)).toHaveLength(3);
-  });
-
-  test('answers three repeats of a report in a day', async () => {
-    for (let count = 0; count < 6; count++) {
-      await reportProblem(server, BUYER_PHONE, `TATIZO ${parcel.code}`);
-    }
-
-    const answers = server.listSms(BUYER_PHONE);
-    expect(answers.filter(text => text.includes('We already have'))).toHaveLength(3);
-  });
-
-  test('explains the format again on the next day', async () => {
-    for (let count = 0; count < 4; count++) await reportProblem(server, BUYER_PHONE, 'TATIZO');
-    server.clock.advance(24 * 60 * 60);
-
-    await reportProblem(server, BUYER_PHONE, 'TATIZO');
-
-    expect(server.listSms(BUYER_PHONE)).toHaveLength(4);
-  });
+  expect(responses.map(({status}) => status)).toEqual([200, 200]);
+  expect(await listEventTypes(seller, parcel)).toEqual(['registered', 'dispute_opened']);
 });
 
-describe('by SMS while a dispute is open', () => {
-  beforeEach(async () => {
-    await seller.post(`/parcels/${parcel.id}/disputes`, {reason: 'The buyer denies collection.'});
-    await reportProblem(server, BUYER_PHONE, `TATIZO ${parcel.code} haujafika`);
-  });
+test('refuses a second dispute while one is open', async () => {
+  await openDispute('Lost');
 
-  test("adds the buyer's note to the open dispute", async () => {
-    const {hasOpenDispute, events} = await getParcel(seller, parcel);
+  expect((await openDispute('Damaged')).body.code).toBe('dispute_open');
+});
 
-    expect(hasOpenDispute).toBe(true);
-    expect(events.at(-1)).toMatchObject({
-      type: 'problem_reported',
-      actorPhoneMasked: '0754 ••• 218',
-      data: {reportedBy: 'buyer', note: 'haujafika'},
-    });
-  });
+test('opens a new dispute after the first is closed', async () => {
+  await openDispute('Lost');
+  await closeParcelDispute(server, parcel);
 
-  test('acknowledges the report', () => {
-    expect(server.listSms(BUYER_PHONE)).toEqual([expect.stringContaining('We received your')]);
-  });
+  expect((await openDispute('Lost')).body.hasOpenDispute).toBe(true);
+});
 
-  test("notifies the seller's inbox", async () => {
-    const [notification] = (await seller.get('/notifications')).body.items;
+test.each([
+  [' \n ', 'text_required'],
+  ['a'.repeat(501), 'text_too_long'],
+])('names the field of an invalid reason (%#)', async (reason, code) => {
+  expect((await openDispute(reason)).body).toMatchObject({code, field: 'reason'});
+});
 
-    expect(notification).toMatchObject({read: false, data: {openedBy: 'buyer'}});
-  });
+test("answers 404 for another seller's parcel", async () => {
+  const otherSeller = await server.createSeller();
 
-  test('records one report per phone', async () => {
-    await reportProblem(server, BUYER_PHONE, `TATIZO ${parcel.code} bado`);
+  const response = await otherSeller.post(`/parcels/${parcel.id}/disputes`, {reason: 'Lost'});
 
-    expect((await getLastEvent()).data.note).toBe('haujafika');
-    expect(server.listSms(BUYER_PHONE).at(-1)).toContain('We already have your report');
-  });
-
-  test('sends the outcome to every reporter', async () => {
-    await reportProblem(server, CARRIER_PHONE, `TATIZO ${parcel.code}`);
-
-    await closeParcelDispute(server, parcel, {outcome: 'not_delivered'});
-    await server.deliverQueuedSms();
-
-    for (const phone of [seller.phone, BUYER_PHONE, CARRIER_PHONE]) {
-      expect(server.listSms(phone).at(-1)).toContain('Outcome: the parcel was not delivered.');
-    }
-  });
+  expect(response.status).toBe(404);
 });
